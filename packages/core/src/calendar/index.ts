@@ -1,0 +1,4 @@
+export * from './date-schema';
+export * from './day-number';
+export * from './format-date';
+export * from './today';
