@@ -1,1 +1,1 @@
-export {};
+export { serializeCsv } from './serialize-csv';
