@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isoDateSchema, weekdaySchema } from '../calendar';
+import { isoDateSchema, toDayNumber, weekdaySchema, type DayNumber } from '../calendar';
 
 export const MAX_HABIT_NAME_LENGTH = 40;
 
@@ -57,6 +57,10 @@ export type HabitKind = Habit['kind'];
 export type HabitColor = Habit['color'];
 export type ScheduleType = Habit['scheduleType'];
 export type HabitSchedule = Pick<Habit, 'kind' | 'scheduleType' | 'weekdays' | 'timesPerWeek'>;
+
+export function getStartDay(habit: Habit): DayNumber {
+  return toDayNumber(habit.createdAt);
+}
 
 export function isArchived(habit: Habit): boolean {
   return habit.archivedAt !== null;

@@ -1,0 +1,39 @@
+import { toIsoDate, type DayNumber, type IsoDate } from '../calendar';
+import { listMarks, type HabitRecord, type UserData } from '../habits';
+import { BACKUP_SCHEMA_VERSION } from './backup-schema';
+
+function serializeMarks(records: readonly HabitRecord[]): string[] {
+  const datesByDay = new Map<DayNumber, IsoDate>();
+  return records.flatMap(({ habit, marks }) =>
+    listMarks(marks).map(({ day, state, updatedAt, source }) => {
+      const date = datesByDay.get(day) ?? toIsoDate(day);
+      datesByDay.set(day, date);
+      const instant = new Date(updatedAt).toISOString();
+      return JSON.stringify({ habitId: habit.id, date, state, updatedAt: instant, source });
+    }),
+  );
+}
+
+function serializeItems(items: readonly object[]): string[] {
+  return items.map((item) => JSON.stringify(item));
+}
+
+function formatSection(name: string, lines: readonly string[]): string {
+  return lines.length === 0 ? `"${name}":[]` : `"${name}":[\n${lines.join(',\n')}\n]`;
+}
+
+/** Returns the backup file for `data`. One item per line keeps a repository's diffs readable. */
+export function serializeBackup({ records, settings }: UserData): string {
+  const members = [
+    `"schemaVersion":${BACKUP_SCHEMA_VERSION}`,
+    formatSection('habits', serializeItems(records.map((record) => record.habit))),
+    formatSection('marks', serializeMarks(records)),
+    formatSection('reflections', serializeItems(records.flatMap((record) => record.reflections))),
+    formatSection(
+      'patternReports',
+      serializeItems(records.flatMap((record) => record.patternReport ?? [])),
+    ),
+    `"settings":${JSON.stringify(settings)}`,
+  ];
+  return `{\n${members.join(',\n')}\n}\n`;
+}
