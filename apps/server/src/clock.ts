@@ -1,0 +1,6 @@
+export type Clock = () => Date;
+
+/** Returns the instant `durationSeconds` after the current time of `getCurrentTime`. */
+export function getExpiryTime(getCurrentTime: Clock, durationSeconds: number): Date {
+  return new Date(getCurrentTime().getTime() + durationSeconds * 1000);
+}

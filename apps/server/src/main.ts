@@ -1,0 +1,38 @@
+import { readServerConfig } from './config';
+import { createServer } from './create-server';
+
+/** Longer than the slowest request, an assistant turn of 20 s. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+async function startServer(): Promise<void> {
+  const { host, port } = readServerConfig(process.env);
+  const app = await createServer({ environment: process.env });
+  const address = await app.listen({ host, port });
+  console.log(JSON.stringify({ event: 'listening', address }));
+
+  function stopServer(): void {
+    app.log.info({ event: 'shutdown' });
+    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
+    void app.close().then(() => process.exit(0));
+  }
+  process.on('SIGTERM', stopServer);
+  process.on('SIGINT', stopServer);
+
+  // Node's default handler prints the message and properties, which can hold a user's content.
+  process.on('uncaughtException', (error) => {
+    app.log.fatal({ event: 'uncaught_exception', err: error });
+    process.exit(1);
+  });
+}
+
+/** Joins the messages of `error` and its causes. Properties are omitted: they can hold a URL. */
+function describeError(error: unknown): string {
+  if (error instanceof AggregateError) return error.errors.map(describeError).join('; ');
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
+}
+
+startServer().catch((error: unknown) => {
+  console.error(describeError(error));
+  process.exit(1);
+});
