@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface ReceivedMail {
   recipients: string[];
@@ -11,12 +11,16 @@ export interface ReceivedMail {
 }
 
 /** Starts a loopback SMTP server that passes each message to `onMail` and delivers none. */
-export async function startSmtpSink(onMail: (mail: ReceivedMail) => void) {
+export async function startSmtpSink(
+  onMail: (mail: ReceivedMail) => void,
+  options?: SMTPServerOptions,
+) {
   const sink = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     onData(stream, session, finishMessage) {
       simpleParser(stream).then((message) => {
         const recipients = session.envelope.rcptTo.map(({ address }) => address);

@@ -7,6 +7,7 @@ import { createDatabaseIfMissing } from './database-admin';
 import { findFreePort } from './find-free-port';
 import { startSmtpSink, type ReceivedMail } from './smtp-sink';
 
+const HOST = '127.0.0.1';
 /** Shared by the servers of one process. A restart ends pending codes; sessions survive it. */
 const AUTH_SECRET = randomBytes(32).toString('hex');
 
@@ -14,10 +15,6 @@ export interface DevServerOptions extends Partial<Omit<ServerDependencies, 'regi
   databaseUrl: string;
   /** Defaults to a free port. */
   port?: number;
-  /** The interface to listen on. Defaults to loopback. */
-  host?: string;
-  /** The host name in the returned `url`. Defaults to `host`. */
-  publicHost?: string;
   /** The browser origins that CORS allows. */
   previewOrigin?: string | RegExp | string[];
   onMail: (mail: ReceivedMail) => void;
@@ -26,14 +23,12 @@ export interface DevServerOptions extends Partial<Omit<ServerDependencies, 'regi
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
 
 /**
- * Starts the production server with an SMTP sink and the provider stand-ins, creating the database
- * if it is missing. `environment` overrides any setting.
+ * Starts the production server on loopback, with an SMTP sink and the provider stand-ins, creating
+ * the database if it is missing. `environment` overrides any setting.
  */
 export async function startDevServer({
   databaseUrl,
   port,
-  host = '127.0.0.1',
-  publicHost = host,
   previewOrigin,
   onMail,
   environment,
@@ -43,8 +38,8 @@ export async function startDevServer({
   const smtpSink = await startSmtpSink(onMail);
   // The stand-ins need the server's address before it listens, so port 0 cannot be used.
   const serverPort = port || (await findFreePort());
-  const url = `http://${publicHost}:${serverPort}`;
-  const standIns = await startProviderStandIns({ serverUrl: url, host });
+  const url = `http://${HOST}:${serverPort}`;
+  const standIns = await startProviderStandIns({ serverUrl: url, host: HOST });
   let app: FastifyInstance | undefined;
 
   async function close(): Promise<void> {
@@ -73,10 +68,10 @@ export async function startDevServer({
         ...environment,
       },
     });
-    await app.listen({ host, port: serverPort });
+    await app.listen({ host: HOST, port: serverPort });
   } catch (error) {
     await close();
     throw error;
   }
-  return { url, app, standIns, smtpUrl: smtpSink.url, close };
+  return { url, app, standIns, close };
 }

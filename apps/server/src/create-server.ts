@@ -8,6 +8,7 @@ import { createAssistantModel } from './assistant/create-assistant-model';
 import { createAccountRepository } from './auth/account-repository';
 import { registerAccountRoutes } from './auth/account-routes';
 import { createCodeMailer } from './auth/code-mailer';
+import { registerDeletionPage } from './auth/deletion-page';
 import { createKeyedHash } from './auth/secrets';
 import { createSessionGuard } from './auth/session-guard';
 import { registerSignInRoutes } from './auth/sign-in-routes';
@@ -53,8 +54,10 @@ function createApp(config: ServerConfig, logStream: LogStream): FastifyInstance 
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onSend', async (_request, reply) => {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+    // A keep-alive connection whose request ends during shutdown would otherwise block `close()`.
+    if (!app.server.listening) reply.header('connection', 'close');
   });
   app.addHook('onResponse', logResponse);
   app.register(websocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
@@ -105,6 +108,7 @@ export async function createServer({
     clientLimit: config.signInClientLimit,
   });
   app.register(registerAccountRoutes, { accounts, requireSession, deleteCounters });
+  app.register(registerDeletionPage);
   app.register(registerAssistantRoutes, assistantDependencies);
   app.register(registerCallRoutes, assistantDependencies);
   app.register(registerBackupRoutes, { ...routeDependencies, backupConfig });

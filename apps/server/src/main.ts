@@ -1,5 +1,6 @@
 import { readServerConfig } from './config';
 import { createServer } from './create-server';
+import { describeStartupError } from './startup-error';
 
 /** Longer than the slowest request, an assistant turn of 20 s. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -25,14 +26,7 @@ async function startServer(): Promise<void> {
   });
 }
 
-/** Joins the messages of `error` and its causes. Properties are omitted: they can hold a URL. */
-function describeError(error: unknown): string {
-  if (error instanceof AggregateError) return error.errors.map(describeError).join('; ');
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
-}
-
 startServer().catch((error: unknown) => {
-  console.error(describeError(error));
+  console.error(describeStartupError(error));
   process.exit(1);
 });
