@@ -5,7 +5,7 @@ export type AssistantChannel = 'chat' | 'call';
 
 export interface TurnRequest extends ChatRequest {
   channel: AssistantChannel;
-  /** Aborts when the client has disconnected or the turn has timed out. */
+  /** Aborts when the client no longer waits for the turn. */
   signal: AbortSignal;
 }
 

@@ -1,5 +1,6 @@
 import { MAX_TOOL_CALLS_PER_TURN, toolInvocationSchema } from '@habit/core';
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { buildChatRequest, buildToolRound } from '../../../../../test/support/assistant-requests';
 import {
   respondWithJson,
   respondWithMessage,
@@ -14,11 +15,10 @@ const REPLY = respondWithMessage({ content: 'Hello.' });
 
 async function startModel(respond, config = {}) {
   const { baseUrl, requests } = await startLlmStandIn(respond);
-  const model = createLlmModel({ baseUrl, model: 'local-model', ...config });
+  const model = createLlmModel({ baseUrl, model: 'local-model', timeoutMs: 19_000, ...config });
   const createTurn = (overrides = {}) =>
     model.createTurn({
-      messages: [{ role: 'user', text: 'I walked on Sunday' }],
-      habitContext: { today: '2027-01-13', weekStart: 1, habits: [WALK] },
+      ...buildChatRequest(),
       channel: 'chat',
       signal: new AbortController().signal,
       ...overrides,
@@ -27,11 +27,7 @@ async function startModel(respond, config = {}) {
 }
 
 function buildToolExchange(call, outcome) {
-  return [
-    { role: 'user', text: 'Hello' },
-    { role: 'assistant', text: '', toolCalls: [{ id: 'call-1', ...call }] },
-    { role: 'tool', results: [{ toolCallId: 'call-1', outcome }] },
-  ];
+  return [{ role: 'user', text: 'Hello' }, ...buildToolRound(call, outcome)];
 }
 
 afterEach(() => vi.unstubAllEnvs());
@@ -172,9 +168,9 @@ describe('failures', () => {
     ['before the headers', () => {}],
     ['inside the body', (response) => response.writeHead(200).write('{"choices":')],
   ])('reports a timeout when the server stalls %s', async (_label, stall) => {
-    const { createTurn } = await startModel(stall);
+    const { createTurn } = await startModel(stall, { timeoutMs: 100 });
 
-    await expect(createTurn({ signal: AbortSignal.timeout(100) })).rejects.toMatchObject({
+    await expect(createTurn()).rejects.toMatchObject({
       reason: 'timeout',
     });
   });
