@@ -1,0 +1,4 @@
+/** A tool call that cannot run. `message` goes to the model, which can repeat it to the user. */
+export class ToolError extends Error {
+  override readonly name = 'ToolError';
+}
