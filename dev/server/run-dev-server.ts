@@ -26,24 +26,23 @@ async function waitForDatabase(databaseUrl: string): Promise<void> {
 }
 
 async function runDevServer(): Promise<void> {
-  const { PORT, PREVIEW_PORT, PHONE_HOST } = process.env;
+  const port = Number(process.env.PORT);
+  const previewPort = process.env.PREVIEW_PORT;
+  const phoneHost = process.env.PHONE_HOST;
   const databaseUrl = getDevDatabaseUrl();
   await waitForDatabase(databaseUrl);
 
   const { url, app } = await startDevServer({
     databaseUrl,
-    port: Number(PORT),
-    previewOrigin: [`http://localhost:${PREVIEW_PORT}`, `http://127.0.0.1:${PREVIEW_PORT}`],
+    port,
+    previewOrigin: [`http://localhost:${previewPort}`, `http://127.0.0.1:${previewPort}`],
     // An empty variable must not override a development default.
     environment: Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)),
     onMail: ({ recipients, code }) => console.log(`Sign-in code for ${recipients.join()}: ${code}`),
   });
   // A second listener on the phone's network only, rather than one on every interface.
-  if (PHONE_HOST !== new URL(url).hostname) {
-    createServer((socket) => app.server.emit('connection', socket)).listen(
-      Number(PORT),
-      PHONE_HOST,
-    );
+  if (phoneHost !== new URL(url).hostname) {
+    createServer((socket) => app.server.emit('connection', socket)).listen(port, phoneHost);
   }
   console.log(`Listening on ${url}`);
 }
