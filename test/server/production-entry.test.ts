@@ -1,8 +1,7 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startSmtpSink } from '../../dev/server/smtp-sink';
+import { spawnServer } from '../support/server-process';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { createTestDatabase } from '../support/test-database';
 
@@ -18,28 +17,14 @@ beforeAll(async () => {
 });
 afterAll(() => Promise.all([database.drop(), smtpSink.close()]));
 
-function spawnServer(overrides = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
-    env: {
-      DATABASE_URL: database.url,
-      SMTP_URL: smtpSink.url,
-      MAIL_FROM: 'sign-in@example.com',
-      AUTH_SECRET: 's'.repeat(32),
-      PORT: '0',
-      ...overrides,
-    },
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  return { child, exitCode: once(child, 'exit').then(([exitCode]) => exitCode) };
-}
-
-async function readAddress(child) {
-  const [line] = await once(child.stdout, 'data');
-  return JSON.parse(line).address;
+function spawnServerForTest(overrides = {}) {
+  const server = spawnServer({ DATABASE_URL: database.url, SMTP_URL: smtpSink.url, ...overrides });
+  onTestFinished(() => void server.child.kill('SIGKILL'));
+  return server;
 }
 
 test('exits with the name of a missing setting', async () => {
-  const { child, exitCode } = spawnServer({ AUTH_SECRET: '' });
+  const { child, exitCode } = spawnServerForTest({ AUTH_SECRET: '' });
 
   expect(await text(child.stderr)).toContain('AUTH_SECRET: is required');
   expect(await exitCode).toBe(1);
@@ -50,14 +35,14 @@ test('exits with a reason when PostgreSQL is unreachable', async () => {
   onTestFinished(proxy.close);
   proxy.setMode('refusing');
 
-  const { child, exitCode } = spawnServer({ DATABASE_URL: proxy.url });
+  const { child, exitCode } = spawnServerForTest({ DATABASE_URL: proxy.url });
 
   expect(await text(child.stderr)).toContain('database at DATABASE_URL');
   expect(await exitCode).toBe(1);
 });
 
 test('allows no cross-origin request', async () => {
-  const address = await readAddress(spawnServer().child);
+  const address = await spawnServerForTest().readAddress();
 
   const response = await fetch(`${address}/health`, {
     headers: { origin: 'http://localhost:8082' },
@@ -68,8 +53,8 @@ test('allows no cross-origin request', async () => {
 });
 
 test('finishes a request in progress before exiting on SIGTERM', async () => {
-  const { child, exitCode } = spawnServer();
-  const address = await readAddress(child);
+  const { child, exitCode, readAddress } = spawnServerForTest();
+  const address = await readAddress();
   onSmtpConnect = (acceptConnection) => {
     child.stdout.once('data', () => acceptConnection());
     child.kill('SIGTERM');
