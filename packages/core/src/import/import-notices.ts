@@ -5,12 +5,12 @@ import { quoteText } from './import-errors';
 import {
   createConversion,
   createOmission,
+  sanitizeName,
   type AmountTarget,
   type ImportedHabit,
   type ImportFile,
   type ImportNotice,
 } from './imported-habit';
-import { sanitizeName } from './match-habits';
 
 /** A notice whose condition does not hold is `false`. */
 function compactNotices(notices: readonly (ImportNotice | false)[]): ImportNotice[] {

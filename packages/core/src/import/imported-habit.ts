@@ -58,6 +58,14 @@ export function createOmission(text: string): ImportNotice {
   return { type: 'omission', text };
 }
 
+/** Replaces line breaks, other control characters and no-break spaces with a space. */
+export function sanitizeName(name: string): string {
+  return name
+    .replace(/[\x00-\x1f\x7f\xa0]+/g, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
 export function createImportedHabit(
   fields: Partial<ImportedHabit> & { name: string },
 ): ImportedHabit {

@@ -1,5 +1,5 @@
 import { createUniqueName, isArchived, normalizeHabitName, type HabitRecord } from '../habits';
-import type { ImportedHabit } from './imported-habit';
+import { sanitizeName, type ImportedHabit } from './imported-habit';
 
 /** An imported habit with its identity in the app. */
 export interface HabitMatch {
@@ -22,14 +22,6 @@ function deriveHabitId(name: string): string {
     hash = (hash * HASH_MULTIPLIER + (character.codePointAt(0) ?? 0)) % HASH_MODULUS;
   }
   return `imported-${hash.toString(36)}`;
-}
-
-/** Replaces line breaks, other control characters and no-break spaces with a space. */
-export function sanitizeName(name: string): string {
-  return name
-    .replace(/[\x00-\x1f\x7f\xa0]+/g, ' ')
-    .trim()
-    .normalize('NFC');
 }
 
 function identifyHabits(

@@ -1,6 +1,11 @@
 import { createRowError, getCell, type CsvRow } from '../csv-rows';
 import type { CsvTable, HeaderMatcher } from '../csv-table';
-import { createImportedHabit, type ImportedHabit, type ImportFile } from '../imported-habit';
+import {
+  createImportedHabit,
+  sanitizeName,
+  type ImportedHabit,
+  type ImportFile,
+} from '../imported-habit';
 import type { ReadContext } from '../read-context';
 
 /** A CSV format: how to recognise its header, and how to read its rows. */
@@ -20,7 +25,7 @@ export class HabitIndex {
   ) {}
 
   getHabit(row: CsvRow): ImportedHabit {
-    const name = getCell(row, this.nameColumn);
+    const name = sanitizeName(getCell(row, this.nameColumn));
     if (name === '') throw createRowError(row, 'has no habit name');
     const key = `${getCell(row, this.idColumn)}\n${name}`;
     const habit = this.habitsByKey.get(key) ?? createImportedHabit({ name });

@@ -19,6 +19,11 @@ test('reports a repeated row as counted once', async () => {
   expect(notices).toContain('Counted once: 1 repeated row.');
 });
 
+test('treats names that differ by a no-break space as one habit', async () => {
+  const { names } = await importRows('Long\u00A0walk,,,2026-06-01,1,', 'Long walk,,,2026-06-02,1,');
+  expect(names).toEqual(['Long walk']);
+});
+
 test('reports rows without a value', async () => {
   const { notices } = await importRows('Walk,,,2026-06-01,,');
   expect(notices).toContain('Left out: 1 row with no value.');

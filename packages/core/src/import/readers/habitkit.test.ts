@@ -6,6 +6,7 @@ const importHabitKit = (content) => importFile(buildHabitKitFile(content));
 
 test.each([
   ['2026-04-30T22:00:00.000Z', 120, '2026-05-01'],
+  ['2026-04-30 22:00:00Z', 120, '2026-05-01'],
   ['2026-01-02T03:00:00.000Z', -180, '2026-01-02'],
   ['2026-01-02T02:59:59.123456Z', -180, '2026-01-01'],
 ])('dates %s with offset %i on %s', async (date, timezoneOffsetInMinutes, expectedDate) => {
@@ -69,7 +70,7 @@ test('reports completions whose habit is not in the file', async () => {
   expect(notices).toContain('Left out: 1 completion of habits that aren’t in the file.');
 });
 
-test('refuses an impossible date, naming its place in the file', async () => {
+test('refuses an impossible date, naming its path', async () => {
   await expect(importHabitKit({ completions: [{ date: '2026-02-30T00:00:00Z' }] })).rejects.toThrow(
     'completions › 1 › date',
   );

@@ -43,8 +43,10 @@ const COLORS_BY_ALIAS = new Map<string, HabitColor>([
   ...['gray', 'zinc', 'neutral', 'stone'].map((name) => [name, 'slate'] as const),
 ]);
 
-const instantSchema = z.iso
-  .datetime({ offset: true })
+const instantSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }))
   .transform(Date.parse)
   .pipe(
     z
