@@ -2,6 +2,7 @@ export * from './calendar-context';
 export * from './cell-state';
 export * from './day-progress';
 export * from './due-days';
+export * from './format-statistics';
 export * from './runs';
 export * from './statistics';
 export * from './trend';

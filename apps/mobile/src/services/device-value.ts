@@ -1,0 +1,28 @@
+import type * as z from 'zod';
+import type { KeyValueStorage } from './device-services';
+
+export interface DeviceValue<Value> {
+  /** Returns the default when the key is absent or invalid. */
+  read(): Value;
+  /** Throws when the value was not stored. */
+  write(value: Value): void;
+}
+
+/** A typed key for state that is safe to lose, such as a dismissed notice. Not for user data. */
+export function createDeviceValue<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<Value>,
+  defaultValue: Value,
+): DeviceValue<Value> {
+  return {
+    read() {
+      try {
+        return schema.parse(JSON.parse(storage.getString(key) ?? ''));
+      } catch {
+        return defaultValue;
+      }
+    },
+    write: (value) => storage.set(key, JSON.stringify(value)),
+  };
+}
