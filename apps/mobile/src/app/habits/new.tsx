@@ -1,0 +1,1 @@
+export { NewHabitScreen as default } from '../../features/habit-editor/new-habit-screen';

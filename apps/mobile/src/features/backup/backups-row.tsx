@@ -1,0 +1,3 @@
+export function BackupsRow() {
+  return null;
+}

@@ -1,0 +1,66 @@
+import {
+  getCellState,
+  getHabitStatistics,
+  isWeeklyHabit,
+  listDays,
+  type CalendarContext,
+  type DayNumber,
+  type DayRange,
+  type HabitRecord,
+  type Run,
+} from '@habit/core';
+import { StyleSheet, View } from 'react-native';
+import { WEEK_PADDING } from './board-layout';
+import { getPageRange } from './board-page';
+import { DayCell } from './day-cell';
+import { StreakHighlight } from './streak-highlight';
+
+const GLYPH_SIZE = 30;
+const CLEAN_DAY_GLYPH_SIZE = 25;
+
+interface WeekCellsProps {
+  record: HabitRecord;
+  context: CalendarContext;
+  pageIndex: number;
+  onPressDay?: (day: DayNumber) => void;
+}
+
+/** A weekly habit's runs span whole weeks, so a strip would say nothing about its days. */
+function listHighlightedRuns(record: HabitRecord, context: CalendarContext, page: DayRange): Run[] {
+  if (isWeeklyHabit(record.habit)) return [];
+  return getHabitStatistics(record, context).runs.filter(
+    (run) => run.endDay >= page.startDay && run.startDay <= page.endDay,
+  );
+}
+
+export function WeekCells({ record, context, pageIndex, onPressDay }: WeekCellsProps) {
+  const { habit } = record;
+  const page = getPageRange(pageIndex, context.today);
+  return (
+    <View style={styles.week}>
+      {listHighlightedRuns(record, context, page).map((run) => (
+        <StreakHighlight key={run.startDay} run={run} page={page} color={habit.color} />
+      ))}
+      {listDays(page).map((day) => {
+        const state = getCellState(record, day, context);
+        const isPastClearDay = state === 'clear' && day < context.today;
+        return (
+          <DayCell
+            key={day}
+            habitName={habit.name}
+            color={habit.color}
+            day={day}
+            state={state}
+            glyphSize={isPastClearDay && habit.kind === 'break' ? CLEAN_DAY_GLYPH_SIZE : GLYPH_SIZE}
+            isMuted={isPastClearDay && habit.kind === 'build'}
+            onPress={onPressDay}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row', marginHorizontal: WEEK_PADDING },
+});
