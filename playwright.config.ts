@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import path from 'node:path';
+import { findChromium } from './test/support/find-chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: path.join(__dirname, 'test/support/serve-preview.ts'),
+  outputDir: path.join(__dirname, 'test-results'),
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    launchOptions: { executablePath: findChromium() },
+  },
+});

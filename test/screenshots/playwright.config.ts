@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.scenes.ts',
+  fullyParallel: true,
+  use: { ...baseConfig.use, deviceScaleFactor: 2 },
+});
