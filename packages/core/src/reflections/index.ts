@@ -1,1 +1,2 @@
+export * from './counted-reflections';
 export * from './reflection';
