@@ -7,7 +7,7 @@ export type BackupProvider = z.infer<typeof backupProviderSchema>;
 export const MAX_DIRECTORY_LENGTH = 100;
 
 /** The app URL to which the server forwards the result of Google's consent page. */
-export const DRIVE_RETURN_URL = 'habitboard://backups/drive-authorization';
+export const DRIVE_RETURN_URL = 'habitboard://oauth';
 
 export const backupErrorCodeSchema = z.enum([
   'provider_not_configured',
@@ -132,6 +132,7 @@ export const fileRequestSchema = z.object({
   location: backupLocationSchema,
   fileName: z.string().regex(/^\w[\w-]{0,80}\.(json|md)$/),
 });
+export type FileRequest = z.infer<typeof fileRequestSchema>;
 
 /** The provider's hash of a file's content. */
 const fileVersionSchema = z.string().min(1).max(128);
@@ -147,6 +148,7 @@ export const fileWriteRequestSchema = fileRequestSchema.extend({
   /** The version that this write replaces, or null when the file must not exist yet. */
   expectedVersion: fileVersionSchema.nullable(),
 });
+export type FileWriteRequest = z.infer<typeof fileWriteRequestSchema>;
 
 export const writtenFileSchema = z.object({ version: fileVersionSchema, url: webUrlSchema });
 export type WrittenFile = z.infer<typeof writtenFileSchema>;

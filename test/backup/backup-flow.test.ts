@@ -1,0 +1,294 @@
+import { BACKUP_PROVIDERS, parseBackup, serializeBackup, toDayNumber } from '@habit/core';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { buildRecord, buildUserData } from '../support/builders';
+import { CREATE_REMOTE_DIRECTORY } from '../support/remote-directory';
+import { setUpServer } from './backup-fixtures';
+import { createLinkedPhone, NOW } from './test-phone';
+
+const FILE_NAME = 'backup.json';
+const TODAY = toDayNumber('2026-06-10');
+const WALK_DATA = buildUserData(
+  [buildRecord({ days: 'dd.r', reflections: [{ date: '2026-06-03', note: 'Rain ☔' }] })],
+  { weekStart: 0 },
+);
+const SWIM_DATA = buildUserData([buildRecord({ name: 'Swim' })]);
+const SWIM_BACKUP = serializeBackup(SWIM_DATA);
+
+const getServer = setUpServer();
+
+function markToday(phone) {
+  phone.habitStore.setMarks([{ habitId: 'walk', day: TODAY, state: 'done', source: 'tap' }]);
+}
+
+describe.each(BACKUP_PROVIDERS)('backups in %s', (provider) => {
+  let remote;
+  let phone;
+  const createPhone = (data?) => createLinkedPhone(getServer(), remote, data);
+  const getRemoteRecords = () => parseBackup(remote.getFile(FILE_NAME), TODAY).records;
+
+  beforeEach(async () => {
+    remote = CREATE_REMOTE_DIRECTORY[provider](getServer().standIns);
+    phone = await createPhone(WALK_DATA);
+  });
+
+  describe('backing up', () => {
+    test('lets a new phone restore identical data', async () => {
+      await phone.controller.backUp();
+      const newPhone = await createPhone();
+
+      await newPhone.restoreBackup();
+
+      expect(newPhone.getData()).toEqual(phone.getData());
+    });
+
+    test('replaces its own backup unasked, also after a restart', async () => {
+      await phone.controller.backUp();
+      markToday(phone);
+
+      await phone.restart().controller.backUp();
+
+      expect(getRemoteRecords()).toEqual(phone.getData().records);
+    });
+
+    test('recognises its own backup after a lost response', async () => {
+      phone.services.sendRequest = async (url, init) => {
+        const response = await fetch(url, init);
+        return url.endsWith('/write') ? Promise.reject(new TypeError('lost')) : response;
+      };
+      await phone.controller.backUp();
+      phone.services.sendRequest = fetch;
+
+      expect(await phone.controller.backUp()).toBe('saved');
+    });
+
+    test('writes nothing from a phone without habits', async () => {
+      const outcome = await (await createPhone()).controller.backUp();
+
+      expect([outcome, remote.listFileNames()]).toEqual(['empty', []]);
+    });
+
+    test('runs two simultaneous requests one after the other', async () => {
+      const outcomes = await Promise.all([phone.controller.backUp(), phone.controller.backUp()]);
+
+      expect([outcomes, remote.listFileNames()]).toEqual([['saved', 'saved'], [FILE_NAME]]);
+    });
+
+    test('records the link and the time in the settings', async () => {
+      await phone.controller.backUp();
+
+      expect(phone.getData().settings).toMatchObject({
+        backupTarget: provider,
+        backupPath: expect.stringContaining(remote.location.directory),
+        lastBackupAt: NOW,
+      });
+    });
+
+    test('does not count that record as a change', async () => {
+      await phone.controller.backUp();
+
+      expect(phone.restart().getState().hasChanges).toBe(false);
+    });
+
+    test('counts a mark made during the upload as a change', async () => {
+      await phone.controller.backUp();
+      remote.standIn.interceptRequests({
+        ...remote.writeRequest,
+        onRequest: () => markToday(phone),
+      });
+
+      await phone.controller.backUp();
+
+      expect(phone.getState().hasChanges).toBe(true);
+    });
+
+    test('still works when the phone cannot store its state', async () => {
+      phone.services.deviceStorage.remainingWriteCount = 0;
+
+      expect(await phone.controller.backUp()).toBe('saved');
+    });
+  });
+
+  describe('a backup from another phone', () => {
+    beforeEach(() => remote.setFile(FILE_NAME, SWIM_BACKUP));
+
+    async function expectConflict(outcome, expectedContent = SWIM_BACKUP) {
+      expect([await outcome, remote.getFile(FILE_NAME)]).toEqual(['conflict', expectedContent]);
+    }
+
+    test('is not overwritten by an empty phone', async () => {
+      await expectConflict((await createPhone()).controller.backUp());
+    });
+
+    test('is not overwritten by a phone with other habits', async () => {
+      await expectConflict(phone.controller.backUp());
+    });
+
+    test('is not overwritten after a restore was undone', async () => {
+      await phone.restoreBackup();
+      phone.habitStore.undoReplacement();
+
+      await expectConflict(phone.controller.backUp());
+    });
+
+    test('is not overwritten by a phone that restored it and then deleted every habit', async () => {
+      await phone.restoreBackup();
+      phone.habitStore.deleteHabit('swim');
+
+      await expectConflict(phone.controller.backUp());
+    });
+
+    test('is not overwritten when it changes again after the choice', async () => {
+      await phone.controller.backUp();
+      remote.setFile(FILE_NAME, 'newer');
+
+      await expectConflict(phone.resolveConflict('replace'), 'newer');
+    });
+
+    test('is not overwritten when it changes between the check and the write', async () => {
+      await phone.restoreBackup();
+      phone.services.sendRequest = (url, init) => {
+        if (url.endsWith('/write')) remote.setFile(FILE_NAME, 'newer');
+        return fetch(url, init);
+      };
+
+      await expectConflict(phone.controller.backUp(), 'newer');
+    });
+
+    test('is replaced unasked once restored', async () => {
+      await phone.restoreBackup();
+
+      expect(await phone.controller.backUp()).toBe('saved');
+    });
+
+    test('is replaced by Replace', async () => {
+      await phone.controller.backUp();
+
+      await phone.resolveConflict('replace');
+
+      expect([remote.listFileNames(), getRemoteRecords()]).toEqual([
+        [FILE_NAME],
+        WALK_DATA.records,
+      ]);
+    });
+
+    test('is copied to a dated name by Keep both', async () => {
+      await phone.controller.backUp();
+
+      await phone.resolveConflict('keepBoth');
+
+      expect(remote.getFile('backup-2026-06-10.json')).toBe(SWIM_BACKUP);
+      expect(getRemoteRecords()).toEqual(WALK_DATA.records);
+    });
+
+    test('gets a numbered name when the dated one is taken', async () => {
+      remote.setFile('backup-2026-06-10.json', 'earlier copy');
+      await phone.controller.backUp();
+
+      await phone.resolveConflict('keepBoth');
+
+      expect(remote.getFile('backup-2026-06-10-2.json')).toBe(SWIM_BACKUP);
+    });
+  });
+
+  describe('failures', () => {
+    test.each([
+      [{ status: 500 }, /isn’t responding/],
+      ['disconnect', /isn’t responding/],
+      [{ status: 429 }, /is limiting requests/],
+      [{ status: 403 }, /refused access/],
+    ])('names the cause of %j and keeps both sides intact', async (response, expectedTitle) => {
+      await phone.controller.backUp();
+      markToday(phone);
+      const [data, content] = [phone.getData(), remote.getFile(FILE_NAME)];
+      remote.standIn.interceptRequests({ ...remote.writeRequest, response });
+
+      await phone.controller.backUp();
+
+      expect(phone.getState().failure.title).toMatch(expectedTitle);
+      expect([phone.getData(), remote.getFile(FILE_NAME)]).toEqual([data, content]);
+    });
+
+    test('asks for a relink after the tokens are revoked', async () => {
+      remote.standIn.account.revokeTokens();
+
+      await phone.controller.backUp();
+
+      expect(phone.getState().failure.remedy).toBe('relink');
+    });
+
+    test('asks for a relink when the keychain has no tokens', async () => {
+      phone.services.keychain.values.clear();
+
+      await phone.controller.backUp();
+
+      expect(phone.getState().failure.remedy).toBe('relink');
+    });
+
+    test('says that no backup was found', async () => {
+      await phone.controller.downloadBackup();
+
+      expect(phone.getState().failure.title).toBe('No backup found');
+    });
+
+    test('says that a damaged backup is unreadable', async () => {
+      remote.setFile(FILE_NAME, SWIM_BACKUP.slice(0, 50));
+
+      await phone.controller.downloadBackup();
+
+      expect(phone.getState().failure.title).toBe('Backup file unreadable');
+    });
+  });
+
+  describe('tokens', () => {
+    test('are in neither the backup nor the plain storage', async () => {
+      await phone.controller.backUp();
+      const { keychain, deviceStorage, dataStorage } = phone.services;
+      const { accessToken, refreshToken } = JSON.parse(keychain.getString(`${provider}-tokens`));
+
+      const text = [
+        remote.getFile(FILE_NAME),
+        ...deviceStorage.values,
+        ...dataStorage.values,
+      ].join();
+
+      expect([accessToken, refreshToken].filter((token) => text.includes(token))).toEqual([]);
+    });
+
+    test('leave the keychain on unlink', async () => {
+      await phone.controller.unlink();
+
+      expect(phone.services.keychain.getAllKeys()).toEqual([]);
+    });
+  });
+
+  describe('reports', () => {
+    test('go into the same directory under a dated name', async () => {
+      await phone.controller.writeReport(provider);
+
+      expect(remote.getFile('report-2026-06-10.md')).toContain('## Walk');
+    });
+
+    test('replace an earlier report of the same day', async () => {
+      await phone.controller.writeReport(provider);
+      markToday(phone);
+
+      const { url } = await phone.controller.writeReport(provider);
+
+      expect(await (await fetch(url)).text()).toContain('| Walk | 1 day |');
+    });
+
+    test('are not written to a provider that is not linked', async () => {
+      const otherProvider = BACKUP_PROVIDERS.find((candidate) => candidate !== provider);
+
+      expect(await phone.controller.writeReport(otherProvider)).toEqual({ status: 'notLinked' });
+    });
+
+    test('fail with a message that names the cause', async () => {
+      remote.standIn.account.revokeTokens();
+
+      expect((await phone.controller.writeReport(provider)).message).toMatch(
+        /access has ended\. Link/,
+      );
+    });
+  });
+});
