@@ -2,3 +2,5 @@
 export class ToolError extends Error {
   override readonly name = 'ToolError';
 }
+
+export const SAVE_FAILURE_TEXT = 'I couldn’t save that on this phone, so nothing has changed.';
