@@ -1,0 +1,1 @@
+export { BringHistorySheet as default } from '../../features/data-transfer/bring-history-sheet';

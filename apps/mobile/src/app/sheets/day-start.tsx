@@ -1,0 +1,1 @@
+export { DayStartSheet as default } from '../../features/settings/day-start-sheet';

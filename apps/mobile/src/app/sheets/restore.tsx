@@ -1,0 +1,1 @@
+export { RestoreSheet as default } from '../../features/data-transfer/restore-sheet';

@@ -1,0 +1,75 @@
+import { formatCount, type UserData } from '@habit/core';
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useServices } from '../../services';
+import { useStoreState, useToday } from '../../store';
+import { radius, spacing, Text, useTheme } from '../../ui';
+import { formatRecentDay, formatRecentTimestamp, summarizeData } from './data-summary';
+
+/** Two tiles share a row until the text size makes them wider than half of it. */
+const TILE_BASIS = 120;
+
+interface DataSummaryTileProps {
+  label: string;
+  data: UserData;
+  /** When `data` was saved, in milliseconds since the epoch. Replaces the date of the last mark. */
+  savedAt?: number;
+}
+
+export function DataSummaryTile({ label, data, savedAt }: DataSummaryTileProps) {
+  const { colors } = useTheme();
+  const { clock } = useServices();
+  const today = useToday();
+  const { habitCount, markCount, lastMarkDay } = useMemo(() => summarizeData(data), [data]);
+
+  function formatDate(): string {
+    if (savedAt !== undefined) return `Saved ${formatRecentTimestamp(savedAt, clock)}`;
+    if (lastMarkDay === null) return 'Nothing marked';
+    return `Last mark ${formatRecentDay(lastMarkDay, today)}`;
+  }
+
+  const habits = formatCount(habitCount, 'habit');
+  const marks = formatCount(markCount, 'mark');
+  const date = formatDate();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${habits}, ${marks}. ${date}`}
+      style={[styles.tile, { backgroundColor: colors.fill }]}
+    >
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <View>
+        <Text variant="headline">{habits}</Text>
+        <Text variant="headline">{marks}</Text>
+      </View>
+      <Text variant="footnote" color="textSecondary">
+        {date}
+      </Text>
+    </View>
+  );
+}
+
+/** Shows the data on this phone beside the data that would replace it. */
+export function DataComparison(props: DataSummaryTileProps) {
+  const currentData = useStoreState((state) => state.data);
+  const columnStyle = [styles.column, { flexBasis: TILE_BASIS * useWindowDimensions().fontScale }];
+  return (
+    <View style={styles.comparison}>
+      <View style={columnStyle}>
+        <DataSummaryTile label="On this phone" data={currentData} />
+      </View>
+      <View style={columnStyle}>
+        <DataSummaryTile {...props} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  column: { flexGrow: 1, flexShrink: 1 },
+  tile: { flexGrow: 1, gap: spacing.xs, padding: spacing.lg, borderRadius: radius.control },
+});

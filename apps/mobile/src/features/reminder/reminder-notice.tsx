@@ -1,0 +1,56 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useStore } from 'zustand';
+import { useServices } from '../../services';
+import { Button, Notice, useToast } from '../../ui';
+import { useReminderScheduler } from './reminder-provider';
+
+/** Explains why the system does not do what the reminder switch says, and offers the remedy. */
+export function ReminderNotice() {
+  const { system } = useServices();
+  const { showToast } = useToast();
+  const scheduler = useReminderScheduler();
+  const { permission, hasFailed } = useStore(scheduler.status);
+
+  function retryReminder() {
+    void scheduler.synchronize({ canAskPermission: true });
+  }
+
+  function openAppSettings() {
+    system.openAppSettings().catch(() => {
+      showToast({ tone: 'error', message: 'Open your phone’s settings and find Habit Board.' });
+    });
+  }
+
+  if (permission === 'denied') {
+    return (
+      <Notice
+        icon={BellOff}
+        title="Notifications off in system settings"
+        message="Turn them on for Habit Board, and your reminder will arrive."
+      >
+        <Button size="small" label="Open settings" onPress={openAppSettings} />
+      </Notice>
+    );
+  }
+  if (permission === 'undetermined') {
+    return (
+      <Notice
+        icon={BellOff}
+        title="One more step"
+        message="Your phone needs your permission to show the reminder."
+      >
+        <Button size="small" label="Allow notifications" onPress={retryReminder} />
+      </Notice>
+    );
+  }
+  if (!hasFailed) return null;
+  return (
+    <Notice
+      tone="error"
+      title="The reminder couldn’t be updated"
+      message="Your choice is saved, but your phone didn’t accept it."
+    >
+      <Button size="small" label="Try again" onPress={retryReminder} />
+    </Notice>
+  );
+}
