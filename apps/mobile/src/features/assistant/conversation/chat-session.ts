@@ -51,10 +51,6 @@ export class ChatSession {
     this.exchangeController?.abort();
   }
 
-  dismissError(): void {
-    this.state.setState({ error: null });
-  }
-
   private async runToolLoop(service: ChatService, signal: AbortSignal): Promise<void> {
     for (let roundCount = 0; roundCount <= MAX_TOOL_ROUND_COUNT; roundCount += 1) {
       const turn = await service.chat(this.conversation.getMessages(), signal);
