@@ -1,0 +1,26 @@
+import FileSearch from 'lucide-react-native/icons/file-search';
+import { StyleSheet, View } from 'react-native';
+import { Button, EmptyState, ProgressBar, Screen } from '../../ui';
+
+interface ReadingStepProps {
+  fileName: string;
+  fraction: number;
+  onCancel: () => void;
+}
+
+export function ReadingStep({ fileName, fraction, onCancel }: ReadingStepProps) {
+  return (
+    <Screen
+      title="Import"
+      footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
+    >
+      <EmptyState icon={FileSearch} title="Reading your history" message={fileName}>
+        <View style={styles.progress}>
+          <ProgressBar label="Reading the file" fraction={fraction} />
+        </View>
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { width: '70%' } });

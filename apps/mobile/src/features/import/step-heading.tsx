@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { spacing, Text } from '../../ui';
+
+/** The steps share one route, so a screen reader is told of each new one. */
+export function useAnnouncement(text: string): void {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+}
+
+export function StepHeading({ title, message }: { title: string; message: string }) {
+  useAnnouncement(title);
+  return (
+    <View style={styles.heading}>
+      <Text variant="largeTitle" role="heading">
+        {title}
+      </Text>
+      <Text color="textSecondary">{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+});
