@@ -1,0 +1,82 @@
+import { getWordList } from '../data/word-lists';
+import { isMarkIntent, type Intent, type MarkIntent } from '../intents/intent';
+import type { ParsedMessage } from '../requests/parse-message';
+import { containsPhrase, matchPhrase } from '../text/phrases';
+import { isPunctuation } from '../text/token';
+
+const AFFIRMATIONS = getWordList('affirmations');
+const DENIALS = getWordList('denials');
+const CANCELLATIONS = getWordList('cancellations');
+const CORRECTION_OPENERS = new Set([
+  ...getWordList('strongCorrectionMarkers'),
+  ...getWordList('weakCorrectionMarkers'),
+  'not',
+]);
+const CORRECTION_MARKERS = new Set([
+  'instead',
+  'i meant',
+  'i mean',
+  'i said',
+  'wrong',
+  'should be',
+  'make that',
+]);
+const ADDITION_MARKERS = getWordList('additionMarkers');
+
+/** A clause with one of these intents makes no request of its own. */
+const PASSIVE_INTENTS = new Set<Intent>(['fragment', 'other', 'thanks', 'greeting']);
+
+/** A longer message that starts with "yes" or "no" is not just an answer. */
+const MAX_ANSWER_WORD_COUNT = 6;
+
+function startsWithPhrase({ tokens }: ParsedMessage, phrases: ReadonlySet<string>): boolean {
+  return matchPhrase(tokens, tokens[0]?.word === 'oh' ? 1 : 0, phrases) > 0;
+}
+
+function isShort({ tokens }: ParsedMessage): boolean {
+  return tokens.filter((token) => !isPunctuation(token)).length <= MAX_ANSWER_WORD_COUNT;
+}
+
+export function isDenial(message: ParsedMessage): boolean {
+  const isNegated = message.tokens.some(({ word }) => word === 'no' || word === 'not');
+  return (
+    startsWithPhrase(message, DENIALS) ||
+    (startsWithPhrase(message, AFFIRMATIONS) && isNegated && message.tokens[0]?.word !== 'why')
+  );
+}
+
+export function isAffirmation(message: ParsedMessage): boolean {
+  return isShort(message) && startsWithPhrase(message, AFFIRMATIONS) && !isDenial(message);
+}
+
+/** True for "no" and "never mind" with nothing to act on instead. */
+export function isRefusal(message: ParsedMessage): boolean {
+  const hasDetail = message.tokens.some(({ entity, mention }) => entity ?? mention);
+  const isNegative = isDenial(message) || containsPhrase(message.tokens, CANCELLATIONS);
+  return isShort(message) && isNegative && !hasDetail;
+}
+
+export function isCorrection(message: ParsedMessage): boolean {
+  if (containsPhrase(message.tokens, ADDITION_MARKERS)) return false;
+  return (
+    startsWithPhrase(message, CORRECTION_OPENERS) ||
+    containsPhrase(message.tokens, CORRECTION_MARKERS)
+  );
+}
+
+export function isAddition({ tokens }: ParsedMessage): boolean {
+  return tokens[0]?.word === 'and' || containsPhrase(tokens, ADDITION_MARKERS);
+}
+
+/** True when `message` only supplies details, such as a habit or a day. */
+export function hasOnlyDetails({ clauses }: ParsedMessage): boolean {
+  return clauses.every(({ intent }) => PASSIVE_INTENTS.has(intent));
+}
+
+/** Returns the last mark that `message` states, if any. */
+export function findStatedIntent({ clauses }: ParsedMessage): MarkIntent | undefined {
+  return clauses
+    .map(({ intent }) => intent)
+    .filter(isMarkIntent)
+    .findLast((intent) => intent !== 'fragment');
+}

@@ -1,0 +1,18 @@
+import type { Token } from '../text/token';
+import { maskDates } from './date-expressions';
+import type { Calendar } from './entity';
+import { annotateHabitMentions } from './habit-mentions';
+import { flagLiteralNames, type HabitProfile } from './habit-profile';
+import { maskReportTargets } from './report-targets';
+import { maskSchedules } from './schedules';
+
+/** Finds the schedules, dates, report targets and habits in `tokens`. */
+export function annotateTokens(
+  tokens: readonly Token[],
+  profiles: readonly HabitProfile[],
+  calendar: Calendar,
+): Token[] {
+  const withSchedules = maskSchedules(flagLiteralNames(tokens, profiles));
+  const withEntities = maskReportTargets(maskDates(withSchedules, calendar));
+  return annotateHabitMentions(withEntities, profiles);
+}

@@ -1,0 +1,84 @@
+import type { DayNumber, HabitOutline, ReportTarget, WeekStart } from '@habit/core';
+import type { Token } from '../text/token';
+
+export interface Calendar {
+  today: DayNumber;
+  weekStart: WeekStart;
+}
+
+export interface DateValue {
+  /** Ascending. Empty for "the other day" and "soon". */
+  days: DayNumber[];
+  /** A `period` ("last week") contains the days meant, but need not equal them. */
+  precision: 'exact' | 'period' | 'future';
+  /** Present when only weekday names were used, so that the date can also be read as a schedule. */
+  weekdays?: number[];
+}
+
+export type Schedule = Pick<HabitOutline, 'scheduleType' | 'weekdays' | 'timesPerWeek'>;
+
+export type EntityValue =
+  | { type: 'date'; date: DateValue }
+  /** `schedule` is null for one that the app cannot represent, such as "monthly". */
+  | { type: 'schedule'; schedule: Schedule | null }
+  | { type: 'target'; target: ReportTarget };
+
+export type Entity = EntityValue & { sourceTokens: Token[] };
+
+export interface EntityMatch {
+  value: EntityValue;
+  /** Exclusive. */
+  endIndex: number;
+}
+
+function getPlaceholder(value: EntityValue): string {
+  const isFuture = value.type === 'date' && value.date.precision === 'future';
+  return isFuture ? 'FUTURE' : value.type.toUpperCase();
+}
+
+/** Replaces each span that `matchEntity` recognises with a single placeholder token. */
+export function maskEntities(
+  tokens: readonly Token[],
+  matchEntity: (index: number) => EntityMatch | null,
+): Token[] {
+  const results: Token[] = [];
+  let nextIndex = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (index < nextIndex) continue;
+    const match = token.isLiteral ? null : matchEntity(index);
+    if (match === null) {
+      results.push(token);
+      continue;
+    }
+    nextIndex = match.endIndex;
+    const sourceTokens = tokens.slice(index, nextIndex);
+    const word = getPlaceholder(match.value);
+    results.push({
+      word,
+      stem: word,
+      form: 'base',
+      partOfSpeech: word,
+      start: token.start,
+      end: sourceTokens.at(-1)?.end ?? token.end,
+      entity: { ...match.value, sourceTokens },
+    });
+  }
+  return results;
+}
+
+export function listDates(tokens: readonly Token[]): DateValue[] {
+  return tokens.flatMap(({ entity }) => (entity?.type === 'date' ? [entity.date] : []));
+}
+
+export function listSchedules(tokens: readonly Token[]): (Schedule | null)[] {
+  return tokens.flatMap(({ entity }) => (entity?.type === 'schedule' ? [entity.schedule] : []));
+}
+
+export function listTargets(tokens: readonly Token[]): ReportTarget[] {
+  return tokens.flatMap(({ entity }) => (entity?.type === 'target' ? [entity.target] : []));
+}
+
+/** Returns `tokens` with each placeholder replaced by the words that it stands for. */
+export function unmaskEntities(tokens: readonly Token[]): Token[] {
+  return tokens.flatMap((token) => token.entity?.sourceTokens ?? [token]);
+}

@@ -1,0 +1,121 @@
+import type { HabitOutline } from '@habit/core';
+import { readMappings } from '../data/data-file';
+import { getWordList } from '../data/word-lists';
+import { isPunctuation, type Token } from '../text/token';
+import { createToken } from '../text/tokenize';
+import { isPerson } from '../text/word-classes';
+import { findActivityTerms, type ActivityTerm } from './activities';
+import type { HabitProfile } from './habit-profile';
+import { scoreHabit, type HabitMatch, type MatchQuality } from './habit-scoring';
+
+/** A reference to an activity. All of its tokens share one object. */
+export interface HabitMention {
+  /** Several habits when the reference is ambiguous, none when the user tracks no such habit. */
+  candidates: HabitOutline[];
+  quality: MatchQuality;
+  /** True when the mention includes the negation in a name such as "No sugar". */
+  isNegated: boolean;
+}
+
+/** Habits whose scores differ by less than this are equally likely. */
+const AMBIGUITY_MARGIN = 0.15;
+
+const HOMOPHONES = readMappings('vocabulary/homophones.txt');
+const CONJUNCTIONS = getWordList('conjunctions');
+const NAME_NEGATORS = getWordList('nameNegators');
+
+/** Splits at punctuation and conjunctions, which no mention spans. */
+function splitPhrases(tokens: readonly Token[]): Token[][] {
+  const phrases: Token[][] = [[]];
+  for (const token of tokens) {
+    const isBoundary = isPunctuation(token) || CONJUNCTIONS.has(token.word) || token.word === 'or';
+    if (isBoundary && !token.isLiteral) phrases.push([]);
+    else phrases.at(-1)?.push(token);
+  }
+  return phrases;
+}
+
+function rankMatches(
+  phrase: readonly Token[],
+  terms: readonly ActivityTerm[],
+  profiles: readonly HabitProfile[],
+): HabitMatch[] {
+  return profiles
+    .flatMap((profile) => scoreHabit(phrase, terms, profile) ?? [])
+    .sort((left, right) => right.score - left.score);
+}
+
+/** Gives the best match its tokens, then repeats with the tokens that remain. */
+function assignTrackedMentions(
+  phrase: readonly Token[],
+  terms: readonly ActivityTerm[],
+  profiles: readonly HabitProfile[],
+): void {
+  const matches = rankMatches(phrase, terms, profiles);
+  const [best] = matches;
+  if (best === undefined) return;
+  const rivals = matches.filter(
+    ({ score, tokens }) =>
+      best.score - score < AMBIGUITY_MARGIN &&
+      tokens[0] === best.tokens[0] &&
+      tokens.every((token) => best.tokens.includes(token)),
+  );
+  const mention: HabitMention = {
+    candidates: rivals.map(({ profile }) => profile.habit),
+    quality: best.quality,
+    isNegated: best.tokens.some(({ word }) => NAME_NEGATORS.has(word)),
+  };
+  for (const token of best.tokens) token.mention = mention;
+  const remainingMatches = matches.filter((match) => !rivals.includes(match));
+  assignTrackedMentions(
+    phrase,
+    terms,
+    remainingMatches.map(({ profile }) => profile),
+  );
+}
+
+function assignUntrackedMentions(terms: readonly ActivityTerm[]): void {
+  for (const term of terms) {
+    const isAssigned = term.tokens.some(({ mention }) => mention !== undefined);
+    if (isAssigned || term.synonymOf.length === 0 || term.tokens.every(isPerson)) continue;
+    const mention: HabitMention = { candidates: [], quality: 'name', isNegated: false };
+    for (const token of term.tokens) token.mention = mention;
+  }
+}
+
+/** Rewrites "jim" to "gym" in a phrase that names no habit, if the user has such a habit. */
+function replaceHomophones(phrase: readonly Token[], profiles: readonly HabitProfile[]): void {
+  for (const token of phrase) {
+    const intendedWord = HOMOPHONES.get(token.word);
+    if (intendedWord === undefined) continue;
+    if (rankMatches(phrase, findActivityTerms(phrase), profiles).length > 0) return;
+    const intendedToken = createToken({ ...token, word: intendedWord });
+    if (profiles.some(({ keyStems }) => keyStems.has(intendedToken.stem))) {
+      Object.assign(token, intendedToken, { form: token.form });
+    }
+  }
+}
+
+/** Returns copies of `tokens`, with `mention` set on those that refer to an activity. */
+export function annotateHabitMentions(
+  tokens: readonly Token[],
+  profiles: readonly HabitProfile[],
+): Token[] {
+  const annotatedTokens = tokens.map((token) => ({ ...token }));
+  for (const phrase of splitPhrases(annotatedTokens)) {
+    replaceHomophones(phrase, profiles);
+    const terms = findActivityTerms(phrase);
+    assignTrackedMentions(phrase, terms, profiles);
+    assignUntrackedMentions(terms);
+  }
+  return annotatedTokens;
+}
+
+export function isTracked(mention: HabitMention | undefined): boolean {
+  return mention !== undefined && mention.candidates.length > 0;
+}
+
+/** Lists the distinct mentions of the user's own habits, in order. */
+export function listTrackedMentions(tokens: readonly Token[]): HabitMention[] {
+  return [...new Set(tokens.flatMap(({ mention }) => mention ?? []))].filter(isTracked);
+}

@@ -1,0 +1,90 @@
+import type { HabitOutline } from '@habit/core';
+import { getWordList } from '../data/word-lists';
+import { isPunctuation, type Token } from '../text/token';
+import { tokenize } from '../text/tokenize';
+import { analyseWord } from '../text/word-analysis';
+import { findActivityTerms } from './activities';
+
+/** What identifies one of the user's habits in a message. */
+export interface HabitProfile {
+  habit: HabitOutline;
+  nameTokens: Token[];
+  /** The name's distinctive stems: "spanish" in "Spanish practice". */
+  keyStems: Set<string>;
+  /** Its other stems, which only support a match: "practice". */
+  supportingStems: Set<string>;
+  activities: Set<number>;
+}
+
+const NAME_PREPOSITIONS = getWordList('namePrepositions');
+const IGNORED_WORDS = new Set([
+  ...getWordList('determiners'),
+  ...getWordList('nameStopWords'),
+  ...getWordList('nameNegators'),
+  ...NAME_PREPOSITIONS,
+]);
+const GENERIC_STEMS = new Set(
+  [...getWordList('genericNameWords')].map((word) => analyseWord(word).stem),
+);
+
+function isContentWord(token: Token): boolean {
+  return !IGNORED_WORDS.has(token.word) && !/NUM|SYM/.test(token.partOfSpeech);
+}
+
+export function isGenericWord(token: Token): boolean {
+  return GENERIC_STEMS.has(token.stem);
+}
+
+/** Returns the tokens before the name's first qualifier: "phone" in "No phone in bed". */
+function getHeadTokens(nameTokens: readonly Token[]): Token[] {
+  const qualifierIndex = nameTokens.findIndex(({ word }) => NAME_PREPOSITIONS.has(word));
+  return nameTokens.slice(0, qualifierIndex === -1 ? undefined : qualifierIndex);
+}
+
+function findKeyTokens(nameTokens: Token[]): Token[] {
+  const headTokens = getHeadTokens(nameTokens).filter(isContentWord);
+  const contentTokens = nameTokens.filter(isContentWord);
+  const preferences = [
+    headTokens.filter((token) => !isGenericWord(token)),
+    contentTokens.filter((token) => !isGenericWord(token)),
+    contentTokens,
+  ];
+  return preferences.find((tokens) => tokens.length > 0) ?? nameTokens;
+}
+
+export function createHabitProfile(habit: HabitOutline): HabitProfile {
+  const nameTokens = tokenize(habit.name).filter((token) => !isPunctuation(token));
+  const keyTokens = findKeyTokens(nameTokens);
+  const supportingTokens = nameTokens.filter(
+    (token) => isContentWord(token) && !keyTokens.includes(token),
+  );
+  const keyTerms = findActivityTerms(nameTokens).filter(({ tokens }) =>
+    tokens.some((token) => keyTokens.includes(token)),
+  );
+  return {
+    habit,
+    nameTokens,
+    keyStems: new Set(keyTokens.map(({ stem }) => stem)),
+    supportingStems: new Set(supportingTokens.map(({ stem }) => stem)),
+    activities: new Set(keyTerms.flatMap(({ synonymOf }) => synonymOf)),
+  };
+}
+
+/** Flags the tokens that spell a whole name of several words, such as "Sunday reset". */
+export function flagLiteralNames(
+  tokens: readonly Token[],
+  profiles: readonly HabitProfile[],
+): Token[] {
+  const literalIndexes = new Set<number>();
+  for (const { nameTokens } of profiles) {
+    if (nameTokens.length < 2) continue;
+    tokens.forEach((_, index) => {
+      if (nameTokens.every(({ stem }, offset) => tokens[index + offset]?.stem === stem)) {
+        nameTokens.forEach((_, offset) => literalIndexes.add(index + offset));
+      }
+    });
+  }
+  return tokens.map((token, index) =>
+    literalIndexes.has(index) ? { ...token, isLiteral: true } : token,
+  );
+}

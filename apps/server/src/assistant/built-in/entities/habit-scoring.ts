@@ -1,0 +1,135 @@
+import { getWordList } from '../data/word-lists';
+import type { Token } from '../text/token';
+import { isPerson } from '../text/word-classes';
+import { isIdiom, type ActivityTerm } from './activities';
+import { unmaskEntities } from './entity';
+import { isGenericWord, type HabitProfile } from './habit-profile';
+
+/**
+ * - `name`: the habit's own words or a synonym.
+ * - `related`: a related phrase, such as "latte" for "Coffee".
+ * - `partial`: part of the name, which could mean something else.
+ */
+export type MatchQuality = 'name' | 'related' | 'partial';
+
+export interface HabitMatch {
+  profile: HabitProfile;
+  tokens: Token[];
+  score: number;
+  quality: MatchQuality;
+}
+
+const WEIGHTS = { keyWord: 1, synonym: 0.9, related: 0.7, supportingWord: 0.3, wholeName: 0.5 };
+
+const DETERMINERS = getWordList('determiners');
+const QUANTIFIERS = getWordList('quantifiers');
+
+export function isObjectPrefix({ word, number }: Token): boolean {
+  return DETERMINERS.has(word) || QUANTIFIERS.has(word) || number !== undefined;
+}
+
+/** Returns the first token after `token` that is not a determiner or a quantifier. */
+function findObject(phrase: readonly Token[], token: Token): Token | undefined {
+  return phrase.slice(phrase.indexOf(token) + 1).find((next) => !isObjectPrefix(next));
+}
+
+function getTermWeight({ synonymOf, relatedTo }: ActivityTerm, profile: HabitProfile): number {
+  if (synonymOf.some((activity) => profile.activities.has(activity))) return WEIGHTS.synonym;
+  return relatedTo.some((activity) => profile.activities.has(activity)) ? WEIGHTS.related : 0;
+}
+
+/** True when `term` uses a word of the name for something else: "ran late", "read the news". */
+function isOtherMeaning(term: ActivityTerm, profile: HabitProfile): boolean {
+  const isInName = (token: Token) => profile.nameTokens.some(({ stem }) => stem === token.stem);
+  if (term.tokens.length < 2 || term.tokens.every(isInName)) return false;
+  return isIdiom(term) || (profile.activities.size > 0 && getTermWeight(term, profile) === 0);
+}
+
+/** True when the verb `token` has an object that is not this habit: "drank a smoothie". */
+function hasOtherObject(
+  phrase: readonly Token[],
+  token: Token,
+  terms: readonly ActivityTerm[],
+  profile: HabitProfile,
+): boolean {
+  const object = findObject(phrase, token);
+  if (object === undefined || !isGenericWord(token)) return false;
+  if (profile.nameTokens.some(({ stem }) => stem === object.stem)) return false;
+  const objectTerm = terms.find(({ tokens }) => tokens.includes(object));
+  if (objectTerm !== undefined) return getTermWeight(objectTerm, profile) === 0;
+  return /NOUN|UNKNOWN/.test(object.partOfSpeech);
+}
+
+/** True for "mum" in "my mum went swimming", which does not refer to "Call mum". */
+function isSubject(phrase: readonly Token[], token: Token): boolean {
+  const next = phrase[phrase.indexOf(token) + 1];
+  const isBeforeVerb = next?.form === 'past' || /VERB|AUX/.test(next?.partOfSpeech ?? '');
+  return isPerson(token) && !token.isLiteral && isBeforeVerb && next?.word !== 'done';
+}
+
+function weighTokens(
+  phrase: readonly Token[],
+  terms: readonly ActivityTerm[],
+  profile: HabitProfile,
+): Map<Token, number> {
+  const weights = new Map<Token, number>();
+  for (const token of phrase) {
+    if (token.mention !== undefined) continue;
+    const term = terms.find(({ tokens }) => tokens.includes(token));
+    if (term !== undefined && !token.isLiteral && isOtherMeaning(term, profile)) continue;
+    const termWeight = term === undefined ? 0 : getTermWeight(term, profile);
+    const weight = profile.keyStems.has(token.stem) ? WEIGHTS.keyWord : termWeight;
+    const isSingleWord = term === undefined || term.tokens.length === 1;
+    if (weight === 0 || (isSingleWord && hasOtherObject(phrase, token, terms, profile))) continue;
+    weights.set(token, weight);
+  }
+  return weights;
+}
+
+/** Returns the name's other words that adjoin `keyTokens`, such as the verb in "took my vitamins". */
+function findAdjoiningTokens(
+  phrase: readonly Token[],
+  keyTokens: readonly Token[],
+  profile: HabitProfile,
+): Token[] {
+  return phrase.filter((token, index) => {
+    if (token.mention !== undefined || keyTokens.includes(token)) return false;
+    if (token.isLiteral) return profile.nameTokens.some(({ stem }) => stem === token.stem);
+    if (!profile.supportingStems.has(token.stem)) return false;
+    const neighbours = [phrase[index - 1], findObject(phrase, token)];
+    return neighbours.some((neighbour) => neighbour !== undefined && keyTokens.includes(neighbour));
+  });
+}
+
+/** Scores how well `phrase` names the habit of `profile`, ignoring tokens already in a mention. */
+export function scoreHabit(
+  phrase: readonly Token[],
+  terms: readonly ActivityTerm[],
+  profile: HabitProfile,
+): HabitMatch | null {
+  const weights = weighTokens(phrase, terms, profile);
+  const keyTokens = [...weights.keys()];
+  if (keyTokens.every((token) => isSubject(phrase, token))) return null;
+  const weightsByStem = new Map([...weights].map(([{ stem }, weight]) => [stem, weight]));
+  // "This morning" is a date, but it also tells "Morning walk" from "Evening walk".
+  const phraseStems = new Set(unmaskEntities(phrase).map(({ stem }) => stem));
+  const supportCount = [...profile.supportingStems].filter((stem) => phraseStems.has(stem)).length;
+  const hasAllKeyStems = [...profile.keyStems].every((stem) => weightsByStem.has(stem));
+  const ownTerms = terms.filter(({ tokens }) => tokens.some((token) => weights.has(token)));
+  const termWeight = Math.max(0, ...ownTerms.map((term) => getTermWeight(term, profile)));
+  const hasDistinctiveWord = keyTokens.some((token) => !isGenericWord(token));
+
+  let quality: MatchQuality = 'partial';
+  if (hasAllKeyStems || termWeight === WEIGHTS.synonym) quality = 'name';
+  else if (termWeight > 0 || (hasDistinctiveWord && ownTerms.length === 0)) quality = 'related';
+
+  return {
+    profile,
+    tokens: [...keyTokens, ...findAdjoiningTokens(phrase, keyTokens, profile)],
+    score:
+      [...weightsByStem.values()].reduce((sum, weight) => sum + weight, 0) +
+      supportCount * WEIGHTS.supportingWord +
+      (hasAllKeyStems ? WEIGHTS.wholeName : 0),
+    quality,
+  };
+}

@@ -1,0 +1,88 @@
+import { getWordList } from '../data/word-lists';
+import { containsPhrase, matchPhrase } from '../text/phrases';
+import { isPunctuation, type Token } from '../text/token';
+import { createToken } from '../text/tokenize';
+
+const STRONG_MARKERS = getWordList('strongCorrectionMarkers');
+const WEAK_MARKERS = getWordList('weakCorrectionMarkers');
+const FILLERS = getWordList('correctionFillers');
+const ADDITION_MARKERS = getWordList('additionMarkers');
+
+interface Marker {
+  isStrong: boolean;
+  /** Exclusive. */
+  endIndex: number;
+}
+
+/** Matches a run of markers and punctuation, such as ", no wait, sorry,". */
+function matchMarker(tokens: readonly Token[], startIndex: number): Marker | null {
+  let markerCount = 0;
+  let isStrong = false;
+  let index = startIndex;
+  for (let token = tokens[index]; token && !token.mention; token = tokens[index]) {
+    const strongLength = matchPhrase(tokens, index, STRONG_MARKERS);
+    const length = strongLength || matchPhrase(tokens, index, WEAK_MARKERS);
+    if (length === 0 && !isPunctuation(token)) break;
+    if (length > 0) markerCount += 1;
+    isStrong ||= strongLength > 0;
+    index += length || 1;
+  }
+  return markerCount === 0 ? null : { isStrong, endIndex: index };
+}
+
+function getReplaceableType({ entity, mention }: Token): string | undefined {
+  return mention === undefined ? entity?.type : 'habit';
+}
+
+/** Returns the tokens of the entity or mention that follows `marker`, and the index after them. */
+function findReplacement(tokens: readonly Token[], marker: Marker) {
+  let startIndex = marker.endIndex;
+  while (FILLERS.has(tokens[startIndex]?.word ?? '') && !tokens[startIndex]?.mention)
+    startIndex += 1;
+  const first = tokens[startIndex];
+  const type = first && getReplaceableType(first);
+  if (first === undefined || type === undefined) return null;
+  if (type === 'habit' && !marker.isStrong) return null;
+  const endIndex = first.mention
+    ? tokens.findLastIndex(({ mention }) => mention === first.mention) + 1
+    : startIndex + 1;
+  if (containsPhrase(tokens.slice(endIndex, endIndex + 3), ADDITION_MARKERS)) return null;
+  return { type, tokens: tokens.slice(startIndex, endIndex), endIndex };
+}
+
+/** Replaces the last entity or mention of `type` in `tokens`, or returns null if there is none. */
+function replaceLast(tokens: readonly Token[], type: string, replacement: Token[]): Token[] | null {
+  const endIndex = tokens.findLastIndex((token) => getReplaceableType(token) === type);
+  const last = tokens[endIndex];
+  if (last === undefined) return null;
+  const startIndex = last.mention
+    ? tokens.findIndex(({ mention }) => mention === last.mention)
+    : endIndex;
+  return [...tokens.slice(0, startIndex), ...replacement, ...tokens.slice(endIndex + 1)];
+}
+
+/**
+ * Applies "Monday, no wait, Sunday" and "swim, I mean gym". Any other strong marker in the middle
+ * of a message becomes a `CORRECTION` token, which starts a clause that overrides the previous one.
+ */
+export function applySelfCorrections(tokens: readonly Token[]): Token[] {
+  let results: Token[] = [];
+  let nextIndex = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (index < nextIndex) continue;
+    const marker = results.length > 0 ? matchMarker(tokens, index) : null;
+    const replacement = marker && findReplacement(tokens, marker);
+    const corrected = replacement && replaceLast(results, replacement.type, replacement.tokens);
+    const hasReferent = results.some(({ entity, mention }) => entity ?? mention);
+    if (replacement && corrected) {
+      results = corrected;
+      nextIndex = replacement.endIndex;
+    } else if (marker?.isStrong && hasReferent && tokens[marker.endIndex]?.word !== 'to') {
+      results.push({ ...createToken({ ...token, word: ',' }), word: 'CORRECTION' });
+      nextIndex = marker.endIndex;
+    } else {
+      results.push(token);
+    }
+  }
+  return results;
+}

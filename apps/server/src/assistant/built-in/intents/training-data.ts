@@ -1,0 +1,89 @@
+import type { HabitOutline } from '@habit/core';
+import { findActivityTerms, isIdiom } from '../entities/activities';
+import { annotateTokens } from '../entities/annotate';
+import { createHabitProfile, type HabitProfile } from '../entities/habit-profile';
+import { applySelfCorrections } from '../entities/self-corrections';
+import { joinWords } from '../text/phrases';
+import type { Token } from '../text/token';
+import { tokenize } from '../text/tokenize';
+import { isPerson } from '../text/word-classes';
+import { extractClauseFeatures } from './clause-features';
+import { splitClauses, type Clause } from './clauses';
+import type { CorpusSentence } from './corpus';
+import type { Intent } from './intent';
+import type { Example } from './logistic-regression';
+import { extractNameFeatures } from './name-tagger';
+import type { Random } from './random';
+
+/** Any date serves, because the features contain only placeholders. */
+const CALENDAR = { today: 20_000, weekStart: 1 } as const;
+
+/** Verbs that are often part of a habit's name, as in "Take vitamins". */
+const NAME_VERB_STEMS = new Set(
+  tokenize('drink take eat play practice watch').map(({ stem }) => stem),
+);
+
+interface AnnotatedSentence {
+  intent: Intent;
+  tokens: Token[];
+  /** The offsets of the `<name>` of a new habit, if the sentence has one. */
+  nameRange: { start: number; end: number };
+}
+
+function isNewHabitIntent(intent: Intent): boolean {
+  return intent === 'add' || intent === 'resolution';
+}
+
+/** Imagines a user who tracks the first activity in `tokens`. */
+function createProfiles(tokens: readonly Token[], random: Random): HabitProfile[] {
+  const term = findActivityTerms(tokens).find(
+    (candidate) => !isIdiom(candidate) && !candidate.tokens.every(isPerson),
+  );
+  if (term === undefined) return [];
+  const verb = random() < 0.4 && tokens.find(({ stem }) => NAME_VERB_STEMS.has(stem));
+  const name = joinWords(
+    verb && !term.tokens.includes(verb) ? [verb, ...term.tokens] : term.tokens,
+  );
+  const habit: HabitOutline = { name, kind: 'build', scheduleType: 'daily' };
+  return [createHabitProfile(habit)];
+}
+
+export function annotateSentence(
+  { intent, text }: CorpusSentence,
+  random: Random,
+): AnnotatedSentence {
+  const tokens = tokenize(text);
+  const isTracked = random() < (isNewHabitIntent(intent) ? 0.2 : 0.85);
+  const profiles = isTracked ? createProfiles(tokens, random) : [];
+  return {
+    intent,
+    tokens: annotateTokens(tokens, profiles, CALENDAR),
+    nameRange: { start: text.indexOf('<'), end: text.indexOf('>') },
+  };
+}
+
+/** In a request of several clauses, only the one that asks for the habit has the intent `add`. */
+function selectRequestClause(clauses: readonly Clause[]): Clause | undefined {
+  return clauses.find(({ tokens }) =>
+    tokens.some(({ word }) => /^(add|track|tracking|habit|board|create)$/.test(word)),
+  );
+}
+
+export function createIntentExample({ intent, tokens }: AnnotatedSentence): Example<Intent> {
+  const clause =
+    intent === 'add' && selectRequestClause(splitClauses(applySelfCorrections(tokens)));
+  return { features: extractClauseFeatures(clause ? clause.tokens : tokens), label: intent };
+}
+
+/** Returns one example per token of a request for a new habit: whether it is part of the name. */
+export function createNameExamples({
+  intent,
+  tokens,
+  nameRange,
+}: AnnotatedSentence): Example<boolean>[] {
+  if (!isNewHabitIntent(intent)) return [];
+  return tokens.map(({ start }, index) => ({
+    features: extractNameFeatures(tokens, index),
+    label: start > nameRange.start && start < nameRange.end,
+  }));
+}

@@ -1,0 +1,53 @@
+import { listTargets } from '../entities/entity';
+import type { LanguageModel } from '../intents/language-model';
+import { listAddRequests } from './add-requests';
+import { findUnnamedMarkRequest, listMarkRequests } from './mark-requests';
+import type { ParsedClause, ParsedMessage, UserContext } from './parse-message';
+import { listSummaryRequests } from './summary-requests';
+import type { UserRequest } from './user-request';
+
+const MIN_REPORT_PROBABILITY = 0.6;
+
+function listReportRequests(clauses: readonly ParsedClause[]): UserRequest[] {
+  const reportIndex = clauses.findIndex(
+    ({ probabilities }) => (probabilities.get('report') ?? 0) >= MIN_REPORT_PROBABILITY,
+  );
+  if (reportIndex === -1) return [];
+  const targetClauses = clauses.filter(
+    ({ intent, tokens }) =>
+      (intent === 'report' || intent === 'fragment') && tokens[0]?.word !== 'not',
+  );
+  const getTargets = (sources: readonly ParsedClause[]) =>
+    listTargets(
+      sources.flatMap(({ tokens }) =>
+        tokens.filter((_, index) => !/^(not|of|than)$/.test(tokens[index - 1]?.word ?? '')),
+      ),
+    );
+  const ownTargets = getTargets(targetClauses);
+  const targets = [...new Set(ownTargets.length > 0 ? ownTargets : getTargets(clauses))];
+  const isChoice =
+    targets.length > 1 && clauses[reportIndex]?.tokens.some(({ word }) => word === 'or');
+  if (targets.length === 0 || isChoice) return [{ type: 'report', target: null }];
+  return targets.map((target) => ({ type: 'report', target }));
+}
+
+/** Returns everything that `message` asks a tool to do, in the order in which to do it. */
+export function listRequests(
+  message: ParsedMessage,
+  context: UserContext,
+  model: LanguageModel,
+): UserRequest[] {
+  const { clauses } = message;
+  const marks = listMarkRequests(clauses, context);
+  const reports = listReportRequests(clauses);
+  // "Sum up my month and send it to GitHub" is one request.
+  const summaries = reports.length > 0 ? [] : listSummaryRequests(clauses);
+  // In "I swam, add it", there is no new habit.
+  const additions = listAddRequests(message, model).filter(
+    ({ name }) => name !== null || marks.length === 0,
+  );
+  const requests = [...additions, ...marks, ...summaries, ...reports];
+  if (requests.length > 0 || clauses.some(({ mentions }) => mentions.length > 0)) return requests;
+  const unnamedMark = findUnnamedMarkRequest(clauses, context);
+  return unnamedMark === null ? [] : [unnamedMark];
+}

@@ -1,0 +1,145 @@
+import type { HabitKind, HabitOutline } from '@habit/core';
+import { getWordList } from '../data/word-lists';
+import type { HabitMention } from '../entities/habit-mentions';
+import { isMarkIntent, MARK_INTENTS, type MarkIntent } from '../intents/intent';
+import { containsPhrase } from '../text/phrases';
+import { findDateSource, resolveMarkDays } from './mark-dates';
+import { listStatements, type Statement } from './mark-statements';
+import { getMarkOutcome } from './mark-states';
+import type { ParsedClause, UserContext } from './parse-message';
+import { MAX_CANDIDATE_COUNT, type MarkRequest } from './user-request';
+
+/** Below this probability, the assistant asks before it writes. */
+const MIN_WRITE_PROBABILITY = 0.6;
+
+const ALL_HABITS = getWordList('allHabits');
+
+export function listHabitNames(habits: readonly HabitOutline[]): string[] {
+  return habits.slice(0, MAX_CANDIDATE_COUNT).map(({ name }) => name);
+}
+
+/** Sums the probabilities of all intents that would have the same outcome as `intent`. */
+function getOutcomeProbability(
+  clause: ParsedClause,
+  intent: MarkIntent,
+  kind: HabitKind,
+  isNegated: boolean,
+): number {
+  const outcome = getMarkOutcome(intent, kind, isNegated);
+  return MARK_INTENTS.filter((other) => getMarkOutcome(other, kind, isNegated) === outcome).reduce(
+    (sum, other) => sum + (clause.probabilities.get(other) ?? 0),
+    0,
+  );
+}
+
+/** Narrows "reading" to the candidate that another clause names, or that alone can slip. */
+function narrowCandidates(
+  mention: HabitMention,
+  statement: Statement,
+  statements: readonly Statement[],
+) {
+  const namedHabits = statements
+    .flatMap(({ mentions }) => mentions)
+    .flatMap(({ candidates }) => (candidates.length === 1 ? candidates : []));
+  const preferences = [
+    mention.candidates.filter((habit) => namedHabits.includes(habit)),
+    mention.candidates.filter(({ kind }) => kind === 'break' && statement.intent === 'slip'),
+  ];
+  return preferences.find((candidates) => candidates.length === 1) ?? mention.candidates;
+}
+
+function createRequests(
+  statement: Statement,
+  statements: readonly Statement[],
+  clauses: readonly ParsedClause[],
+  { today }: UserContext,
+): MarkRequest[] {
+  const { intent, intentClause, clause } = statement;
+  if (!isMarkIntent(intent)) return [];
+  const dateSource = findDateSource(statement, clauses);
+  const markDays = resolveMarkDays(dateSource ? [dateSource, clause] : [clause], intent, today);
+  if (markDays === null) return [];
+  const isBareName = intent === 'fragment' && dateSource === undefined;
+  return statement.mentions.map((mention) => {
+    const candidates = narrowCandidates(mention, statement, statements);
+    const { isNegated, quality } = mention;
+    const kind = candidates[0]?.kind ?? 'build';
+    const isLikely =
+      getOutcomeProbability(intentClause, intent, kind, isNegated) >= MIN_WRITE_PROBABILITY;
+    return {
+      type: 'mark',
+      habitNames: listHabitNames(candidates),
+      intent,
+      isNegated,
+      ...markDays,
+      isCertain: quality !== 'partial' && !isBareName && (isLikely || statement.isConfirmed),
+    };
+  });
+}
+
+/** Keeps the last word on each habit and day, except that "I didn't go" only explains a mark. */
+function removeSupersededDays(requests: readonly MarkRequest[]): MarkRequest[] {
+  const getRank = (request: MarkRequest) =>
+    (request.intent === 'omitted' ? 0 : 2 * requests.length) +
+    (request.isCertain ? requests.length : 0) +
+    requests.indexOf(request);
+  return requests.flatMap((request) => {
+    const supersededDays = requests
+      .filter((other) => other.habitNames.join() === request.habitNames.join())
+      .filter((other) => other.areDaysExact && getRank(other) > getRank(request))
+      .flatMap(({ days }) => days);
+    const days = request.days.filter((day) => !supersededDays.includes(day));
+    return days.length === 0 && supersededDays.length > 0 ? [] : [{ ...request, days }];
+  });
+}
+
+/** Returns the marks that `clauses` ask for on habits that they name. */
+export function listMarkRequests(
+  clauses: readonly ParsedClause[],
+  context: UserContext,
+): MarkRequest[] {
+  const statements = listStatements(clauses);
+  return removeSupersededDays(
+    statements.flatMap((statement) => createRequests(statement, statements, clauses, context)),
+  );
+}
+
+/** Returns the mark that `clauses` ask for without naming a tracked habit: "did it", "rest day". */
+export function findUnnamedMarkRequest(
+  clauses: readonly ParsedClause[],
+  context: UserContext,
+): MarkRequest | null {
+  const clause = clauses.find(
+    ({ intent, mentions, tokens, probabilities }) =>
+      mentions.length === 0 &&
+      isMarkIntent(intent) &&
+      intent !== 'fragment' &&
+      intent !== 'omitted' &&
+      (intent !== 'performed' || tokens.some(({ mention }) => mention)) &&
+      (probabilities.get(intent) ?? 0) >= MIN_WRITE_PROBABILITY / 2,
+  );
+  if (clause === undefined || !isMarkIntent(clause.intent)) return null;
+  const statement = {
+    clause,
+    intent: clause.intent,
+    intentClause: clause,
+    mentions: [],
+    isConfirmed: false,
+  };
+  const markDays = resolveMarkDays(
+    [findDateSource(statement, clauses) ?? clause],
+    clause.intent,
+    context.today,
+  );
+  if (markDays === null) return null;
+  const isAboutAll = containsPhrase(clause.tokens, ALL_HABITS);
+  const buildHabits = context.habits.filter(({ kind }) => kind === 'build');
+  return {
+    type: 'mark',
+    habitNames: isAboutAll && buildHabits.length > 1 ? listHabitNames(buildHabits) : [],
+    intent: clause.intent,
+    isNegated: false,
+    ...markDays,
+    isCertain: true,
+  };
+}

@@ -1,0 +1,136 @@
+import { getWordList } from '../data/word-lists';
+import { listDates } from '../entities/entity';
+import type { HabitMention } from '../entities/habit-mentions';
+import { isMarkIntent, type Intent } from '../intents/intent';
+import { containsPhrase } from '../text/phrases';
+import type { ParsedClause } from './parse-message';
+
+/** What a message says about some habits, after the clauses that refer back to them are applied. */
+export interface Statement {
+  mentions: HabitMention[];
+  /** The clause that names the habits. */
+  clause: ParsedClause;
+  intent: Intent;
+  /** The clause that gives the intent. */
+  intentClause: ParsedClause;
+  /** True when a second clause asks for the mark: "…, log it". */
+  isConfirmed: boolean;
+}
+
+const PRONOUNS = getWordList('pronouns');
+const RETRACTIONS = getWordList('retractions');
+const OVERRIDING_INTENTS = new Set<Intent>(['rest', 'clear', 'slip', 'kept']);
+const NEUTRAL_INTENTS = new Set<Intent>([
+  'fragment',
+  'other',
+  'alreadyMarked',
+  'greeting',
+  'thanks',
+]);
+
+/** A clause without a habit needs this probability to change what another clause says. */
+const MIN_OVERRIDE_PROBABILITY = 0.6;
+
+export function hasDate(clause: ParsedClause): boolean {
+  return listDates(clause.tokens).length > 0;
+}
+
+function createStatement(clause: ParsedClause, mentions: HabitMention[]): Statement {
+  return { mentions, clause, intent: clause.intent, intentClause: clause, isConfirmed: false };
+}
+
+function isConfident({ intent, probabilities }: ParsedClause): boolean {
+  return (probabilities.get(intent) ?? 0) >= MIN_OVERRIDE_PROBABILITY;
+}
+
+/** Returns `statement` as amended by a later `clause` that names no habit. */
+function amendStatement(statement: Statement, clause: ParsedClause): Statement {
+  const { intent } = clause;
+  const overridden = { ...statement, intent, intentClause: clause };
+  if (intent === 'hold' || containsPhrase(clause.tokens, RETRACTIONS)) {
+    return statement.intent === 'rest' ? statement : { ...overridden, intent: 'hold' };
+  }
+  if (!isConfident(clause) || statement.intent === 'otherPerson') return statement;
+  const isBuildHabit = statement.mentions[0]?.candidates[0]?.kind === 'build';
+  if (OVERRIDING_INTENTS.has(intent)) {
+    const isAside = isBuildHabit
+      ? intent === 'slip'
+      : intent === 'kept' && statement.intent === 'performed';
+    return isAside ? statement : overridden;
+  }
+  const isRetraction = statement.intent === 'alreadyMarked' || clause.link === 'CORRECTION';
+  if (intent === 'omitted' && isRetraction) return { ...overridden, intent: 'clear' };
+  if (
+    intent === 'record' ||
+    intent === 'completed' ||
+    (intent === 'add' && statement.intent === 'performed')
+  ) {
+    const isAfterAll =
+      intent === 'completed' && (statement.intent === 'plan' || clause.link === 'CORRECTION');
+    if (NEUTRAL_INTENTS.has(statement.intent) || isAfterAll)
+      return { ...overridden, isConfirmed: true };
+    return { ...statement, isConfirmed: true };
+  }
+  return statement;
+}
+
+/** True for "rest day Tuesday" after "walked Monday", which is a second mark for the same habit. */
+function isSeparateMark(statement: Statement, clause: ParsedClause): boolean {
+  if (!hasDate(clause) || !hasDate(statement.clause) || clause.link === 'CORRECTION') return false;
+  if (!isMarkIntent(statement.intent) || !isMarkIntent(clause.intent)) return false;
+  const isReference =
+    containsPhrase(clause.tokens, PRONOUNS) || clause.tokens.some(({ word }) => word === 'again');
+  return clause.intent !== 'performed' || isReference;
+}
+
+/** Applies a state that precedes its habit: "Rest day today, no gym". */
+function applyLeadingClause(
+  statement: Statement,
+  leadingClause: ParsedClause | undefined,
+): Statement {
+  if (leadingClause === undefined || statement.clause.link === 'but') return statement;
+  const { intent } = leadingClause;
+  const isOverriding = OVERRIDING_INTENTS.has(intent) && isConfident(leadingClause);
+  const isOpen = NEUTRAL_INTENTS.has(statement.intent) || statement.intent === 'omitted';
+  if (isOverriding && isOpen) return { ...statement, intent, intentClause: leadingClause };
+  const isAgreed = isMarkIntent(intent) && intent !== 'fragment' && isMarkIntent(statement.intent);
+  return isAgreed ? { ...statement, isConfirmed: true } : statement;
+}
+
+/** Returns how many statements at the end of `statements` a following "it" or "them" covers. */
+function countReferents(statements: readonly Statement[], clause: ParsedClause): number {
+  const last = statements.at(-1);
+  const isPlural = clause.tokens.some(({ word }) => /^(both|them|those|all)$/.test(word));
+  const startIndex = statements.findLastIndex(
+    (statement) => !isPlural && statement.intent !== last?.intent,
+  );
+  return statements.length - startIndex - 1;
+}
+
+/** Returns one statement per clause that names a habit, amended by the clauses around it. */
+export function listStatements(clauses: readonly ParsedClause[]): Statement[] {
+  const statements: Statement[] = [];
+  for (const [index, clause] of clauses.entries()) {
+    const last = statements.at(-1);
+    if (clause.mentions.length > 0) {
+      const isReplacement = clause.link === 'CORRECTION' && last?.intent === clause.intent;
+      if (isReplacement) statements.pop();
+      const previous = clauses[index - 1];
+      const leadingClause = last === undefined ? previous : undefined;
+      statements.push(applyLeadingClause(createStatement(clause, clause.mentions), leadingClause));
+    } else if (last !== undefined && !clause.tokens.some(({ mention }) => mention)) {
+      if (isSeparateMark(last, clause)) {
+        const intentClause = clause.intent === 'fragment' ? last.intentClause : clause;
+        statements.push({
+          ...createStatement(clause, last.mentions),
+          intent: intentClause.intent,
+          intentClause,
+        });
+      } else {
+        const referents = statements.splice(-countReferents(statements, clause));
+        statements.push(...referents.map((statement) => amendStatement(statement, clause)));
+      }
+    }
+  }
+  return statements;
+}

@@ -1,0 +1,68 @@
+import { getWordList } from '../data/word-lists';
+import { listDates } from '../entities/entity';
+import { isMarkIntent, type Intent } from '../intents/intent';
+import type { ParsedClause } from './parse-message';
+
+const DETERMINERS = getWordList('determiners');
+const LIST_LINKS = new Set(['and', ',', 'then', 'also']);
+
+/** A verb without a subject stays within the scope of these: "my son swam and read". */
+const SCOPING_INTENTS = new Set<Intent>(['otherPerson', 'plan', 'summary', 'hold', 'reminder']);
+
+/** Pleasantries and remarks that a following list does not continue: "Hi, gym today". */
+const INERT_INTENTS = new Set<Intent>(['greeting', 'thanks', 'other', 'fragment']);
+
+function copyIntent(clause: ParsedClause, { intent, probabilities }: ParsedClause): ParsedClause {
+  return { ...clause, intent, probabilities };
+}
+
+function startsWithHabit({ tokens }: ParsedClause): boolean {
+  return tokens.find(({ word }) => !DETERMINERS.has(word))?.mention !== undefined;
+}
+
+/** Returns the clause that ends the list at `index` with a predicate: "walk, run and gym done". */
+function findListEnd(clauses: readonly ParsedClause[], index: number): ParsedClause | undefined {
+  for (const clause of clauses.slice(index + 1)) {
+    if (!LIST_LINKS.has(clause.link) || !startsWithHabit(clause)) return undefined;
+    if (clause.intent !== 'fragment') return clause;
+  }
+  return undefined;
+}
+
+function isWithinScope(clause: ParsedClause, previous: ParsedClause): boolean {
+  if (clause.link !== 'and' || !SCOPING_INTENTS.has(previous.intent)) return false;
+  if (clause.intent !== 'performed' || clause.tokens.some(({ word }) => word === 'i')) return false;
+  return previous.intent === 'otherPerson' || clause.tokens[0]?.form !== 'past';
+}
+
+function resolveClause(
+  clause: ParsedClause,
+  previous: ParsedClause | undefined,
+  listEnd: ParsedClause | undefined,
+): ParsedClause {
+  const isStated = listEnd !== undefined && listEnd.intent !== 'performed';
+  if (clause.intent === 'record' && isStated && isMarkIntent(listEnd.intent)) {
+    // "Mark walk and gym as rest", but not "Log my walk on Monday, and gym was a rest day".
+    return listDates(clause.tokens).length === 0 ? copyIntent(clause, listEnd) : clause;
+  }
+  if (previous !== undefined && isWithinScope(clause, previous))
+    return copyIntent(clause, previous);
+  if (clause.intent !== 'fragment' || !clause.tokens.some(({ mention }) => mention)) return clause;
+
+  const isContinuation =
+    previous !== undefined &&
+    LIST_LINKS.has(clause.link) &&
+    (!INERT_INTENTS.has(previous.intent) || (clause.link === 'and' && previous.intent === 'other'));
+  const startsNewList = clause.link === ',' && isStated && listEnd.link === 'and';
+  if (isContinuation && !startsNewList) return copyIntent(clause, previous);
+  return listEnd === undefined ? clause : copyIntent(clause, listEnd);
+}
+
+/** Gives each member of a list, such as "gym" in "untick walk and gym", the list's intent. */
+export function shareIntents(clauses: readonly ParsedClause[]): ParsedClause[] {
+  const results: ParsedClause[] = [];
+  for (const [index, clause] of clauses.entries()) {
+    results.push(resolveClause(clause, results.at(-1), findListEnd(clauses, index)));
+  }
+  return results;
+}

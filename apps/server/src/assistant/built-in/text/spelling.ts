@@ -1,0 +1,69 @@
+import getEditDistance from 'damerau-levenshtein';
+import { doubleMetaphone } from 'double-metaphone';
+import type { Token } from './token';
+import { createToken } from './tokenize';
+import { analyseWord } from './word-analysis';
+
+export type SpellingCorrector = (tokens: readonly Token[], habitWords: string[]) => Token[];
+
+const MIN_WORD_LENGTH = 3;
+const MAX_WORD_LENGTH = 20;
+const MIN_LENGTH_FOR_TWO_EDITS = 7;
+
+/** Bounds the work on a message of gibberish. */
+const MAX_CORRECTION_COUNT = 12;
+
+function sortLetters(word: string): string {
+  return [...word].sort().join('');
+}
+
+/** Returns the cost of reading `word` as `candidate`, or Infinity if it is not a likely typo. */
+function getTypoCost(word: string, candidate: string): number {
+  const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  if (Math.abs(word.length - candidate.length) > maxEditCount) return Infinity;
+  if (word[0] !== candidate[0] && word[0] !== candidate[1]) return Infinity;
+  const editCount = getEditDistance(word, candidate).steps;
+  if (editCount > maxEditCount) return Infinity;
+  if (sortLetters(word) === sortLetters(candidate)) return editCount - 0.5;
+  if (doubleMetaphone(word)[0] === doubleMetaphone(candidate)[0]) return editCount - 0.3;
+  if (candidate.length > word.length) return editCount - 0.2;
+  // One changed letter turns most short words into other words, and two do so for long ones.
+  return word.length > 3 && editCount === 1 ? editCount : Infinity;
+}
+
+function listInflections(word: string): string[] {
+  const root = word.replace(/e$/, '');
+  return [word, `${root}ed`, `${root}ing`];
+}
+
+/**
+ * Creates a corrector that replaces each unknown word with the closest word of the user's habit
+ * names or of `vocabulary`, in which earlier words win ties.
+ */
+export function createSpellingCorrector(vocabulary: readonly string[]): SpellingCorrector {
+  const knownStems = new Set(vocabulary.map((word) => analyseWord(word).stem));
+
+  function findCorrection(word: string, habitWords: readonly string[]): string {
+    let best = { word, cost: Infinity };
+    for (const candidate of [...habitWords, ...vocabulary]) {
+      const cost = getTypoCost(word, candidate);
+      if (cost < best.cost) best = { word: candidate, cost };
+    }
+    return best.word;
+  }
+
+  return (tokens, habitWords) => {
+    const habitStems = new Set(habitWords.map((word) => analyseWord(word).stem));
+    const inflectedHabitWords = habitWords.flatMap(listInflections);
+    const misspeltTokens = tokens
+      .filter(({ partOfSpeech }) => partOfSpeech === 'UNKNOWN')
+      .filter(({ word }) => word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH)
+      .filter(({ stem }) => !knownStems.has(stem) && !habitStems.has(stem))
+      .slice(0, MAX_CORRECTION_COUNT);
+    return tokens.map((token) =>
+      misspeltTokens.includes(token)
+        ? createToken({ ...token, word: findCorrection(token.word, inflectedHabitWords) })
+        : token,
+    );
+  };
+}

@@ -1,0 +1,94 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import type { AssistantTurn, HabitContext } from '@habit/core';
+import { createBuiltInModel } from '../../apps/server/src/assistant/built-in/built-in-model';
+import { requestTurn } from '../../apps/server/src/assistant/request-turn';
+import { caseFileSchema, expectationSchema, scoreTurn, type CaseScore } from './assistant-scoring';
+
+const USAGE = 'Usage: npm run eval:assistant -- FILE [--json] [--transport chat|call]';
+
+async function requestChatTurns(
+  texts: readonly string[],
+  habitContext: HabitContext,
+): Promise<AssistantTurn[]> {
+  const model = createBuiltInModel();
+  const { signal } = new AbortController();
+  return Promise.all(
+    texts.map((text) =>
+      requestTurn(model, {
+        messages: [{ role: 'user', text }],
+        habitContext,
+        channel: 'chat',
+        signal,
+      }),
+    ),
+  );
+}
+
+function formatScores(label: string, scores: readonly CaseScore[]): string {
+  const formatShare = (count: number) =>
+    `${count}/${scores.length} (${((100 * count) / scores.length).toFixed(1)}%)`;
+  const exactCount = scores.filter(({ isExact }) => isExact).length;
+  const wrongWriteCount = scores.filter(({ hasWrongWrite }) => hasWrongWrite).length;
+  return `${label.padEnd(12)} exact ${formatShare(exactCount).padEnd(18)} wrong writes ${formatShare(wrongWriteCount)}`;
+}
+
+function formatCalls(calls: readonly { name: string; arguments: unknown }[]): string {
+  return calls.map((call) => `${call.name} ${JSON.stringify(call.arguments)}`).join(', ');
+}
+
+async function evaluateAssistant(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { json: { type: 'boolean' }, transport: { type: 'string', default: 'chat' } },
+    allowPositionals: true,
+  });
+  const [path] = positionals;
+  if (path === undefined || values.transport !== 'chat') throw new Error(USAGE);
+  // npm runs scripts in the repository root, and passes the caller's directory as INIT_CWD.
+  const fileText = readFileSync(resolve(process.env.INIT_CWD ?? '.', path), 'utf8');
+  const { context, cases } = caseFileSchema.parse(JSON.parse(fileText));
+  const turns = await requestChatTurns(
+    cases.map(({ text }) => text),
+    context,
+  );
+  const results = cases.flatMap((testCase, index) => {
+    const turn = turns[index];
+    return turn === undefined ? [] : [{ ...testCase, turn }];
+  });
+
+  if (values.json) {
+    const output = results.map(({ id, turn }) => ({
+      id,
+      toolCalls: turn.toolCalls.map((call) => ({ name: call.name, arguments: call.arguments })),
+      text: turn.text,
+    }));
+    console.log(JSON.stringify(output, null, 2));
+    return;
+  }
+
+  const scores = results.map(({ id, category, text, turn, expected }) => {
+    const expectation = expectationSchema.parse(expected);
+    const score = scoreTurn(turn, expectation);
+    if (!score.isExact) {
+      console.log(`${score.hasWrongWrite ? 'WRONG WRITE' : 'MISMATCH'} ${id}: ${text}`);
+      console.log(`  expected ${expectation.reply ?? formatCalls(expectation.toolCalls)}`);
+      console.log(`  received ${formatCalls(turn.toolCalls) || turn.text}`);
+    }
+    return { ...score, category };
+  });
+  for (const category of new Set(scores.map((score) => score.category))) {
+    console.log(
+      formatScores(
+        category,
+        scores.filter((score) => score.category === category),
+      ),
+    );
+  }
+  console.log(formatScores('total', scores));
+}
+
+evaluateAssistant().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});
