@@ -11,7 +11,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createId } from '../services/create-id';
 import type { Cryptography } from '../services/device-services';
 import * as habitChanges from './habit-changes';
-import { setMark, type MarkChange } from './mark-changes';
+import { setMarks, type MarkChange } from './mark-changes';
 import {
   DataRepository,
   type RepositoryServices,
@@ -95,9 +95,7 @@ export class HabitStore {
   /** Applies all of `changes`, or none. */
   setMarks(changes: readonly MarkChange[]): boolean {
     const timestamp = this.services.clock.getTimestamp();
-    return this.save((data, today) =>
-      changes.reduce((current, change) => setMark(current, change, today, timestamp), data),
-    );
+    return this.save((data, today) => setMarks(data, changes, today, timestamp));
   }
 
   /** Saves all of `inputs`, or none. An input replaces the habit's reflection of the same date. */
@@ -137,6 +135,15 @@ export class HabitStore {
   /** Swaps the current data with the undo copy, so a second call reverses the first. */
   undoReplacement(): boolean {
     return this.write(() => this.replaceKeepingLink(this.repository.readUndoData(), 'undo'));
+  }
+
+  /** Returns what `undoReplacement` would bring back, or null if there is no readable copy. */
+  readUndoData(): UserData | null {
+    try {
+      return this.repository.readUndoData();
+    } catch {
+      return null;
+    }
   }
 
   discardUndoCopy(): boolean {

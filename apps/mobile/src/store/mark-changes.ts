@@ -19,7 +19,7 @@ export interface MarkChange {
 }
 
 /** Returns `data` itself when the day already has the state. */
-export function setMark(
+function setMark(
   data: UserData,
   { habitId, day, state, source = 'tap' }: MarkChange,
   today: DayNumber,
@@ -33,4 +33,18 @@ export function setMark(
   if (getDayState(marks, day) === state) return data;
   const mark = state === 'clear' ? null : { state, source, updatedAt };
   return updateRecord(data, habitId, () => ({ marks: replaceMark(marks, day, mark) }));
+}
+
+/** Applies the last of `changes` for each day, so a day that ends as it began keeps its timestamp. */
+export function setMarks(
+  data: UserData,
+  changes: readonly MarkChange[],
+  today: DayNumber,
+  updatedAt: number,
+): UserData {
+  const lastChanges = new Map(changes.map((change) => [`${change.day}/${change.habitId}`, change]));
+  return [...lastChanges.values()].reduce(
+    (current, change) => setMark(current, change, today, updatedAt),
+    data,
+  );
 }

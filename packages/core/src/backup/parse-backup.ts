@@ -41,7 +41,9 @@ function describeIssues(error: z.ZodError): string {
 function validateFile(value: unknown): BackupFile {
   const version = backupVersionSchema.safeParse(value);
   if (!version.success) {
-    throw createUnreadableBackupError('It isn’t a backup from this app: it has no schemaVersion.');
+    throw createUnreadableBackupError(
+      'It isn’t a backup from this app: its schemaVersion is missing or isn’t a whole number.',
+    );
   }
   if (version.data.schemaVersion > BACKUP_SCHEMA_VERSION) {
     throw new FileError(

@@ -2,16 +2,18 @@ import { toIsoDate, type DayNumber, type IsoDate } from '../calendar';
 import { listMarks, type HabitRecord, type UserData } from '../habits';
 import { BACKUP_SCHEMA_VERSION } from './backup-schema';
 
+/** Only `habitId` can need escaping, and a template is much faster than an object per mark. */
 function serializeMarks(records: readonly HabitRecord[]): string[] {
   const datesByDay = new Map<DayNumber, IsoDate>();
-  return records.flatMap(({ habit, marks }) =>
-    listMarks(marks).map(({ day, state, updatedAt, source }) => {
+  return records.flatMap(({ habit, marks }) => {
+    const habitId = JSON.stringify(habit.id);
+    return listMarks(marks).map(({ day, state, updatedAt, source }) => {
       const date = datesByDay.get(day) ?? toIsoDate(day);
       datesByDay.set(day, date);
       const instant = new Date(updatedAt).toISOString();
-      return JSON.stringify({ habitId: habit.id, date, state, updatedAt: instant, source });
-    }),
-  );
+      return `{"habitId":${habitId},"date":"${date}","state":"${state}","updatedAt":"${instant}","source":"${source}"}`;
+    });
+  });
 }
 
 function serializeItems(items: readonly object[]): string[] {

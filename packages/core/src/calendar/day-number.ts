@@ -32,7 +32,8 @@ const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 /** Returns the day number of a date. A `month` or `dayOfMonth` out of range carries over. */
 export function createDayNumber(year: number, month: number, dayOfMonth: number): DayNumber {
-  return Date.UTC(year, month - 1, dayOfMonth) / MILLISECONDS_PER_DAY;
+  // The quotient is whole. Rounding makes an interpreter hold it as an integer, not a boxed float.
+  return Math.round(Date.UTC(year, month - 1, dayOfMonth) / MILLISECONDS_PER_DAY);
 }
 
 /** Returns the day number of a date, or null if it is impossible or outside the supported years. */

@@ -35,9 +35,7 @@ const CODES_BY_SOURCE: Record<MarkSource, Record<MarkState, string>> = {
 };
 
 export function getDayState(history: MarkHistory, day: DayNumber): DayState {
-  const index = day - history.firstDay;
-  if (index < 0 || index >= history.codes.length) return 'clear';
-  switch (history.codes[index]) {
+  switch (history.codes[day - history.firstDay]) {
     case 'd':
     case 'D':
       return 'done';

@@ -71,7 +71,9 @@ export class DataRepository {
   /** Makes `data` current, and keeps the data that it replaces as the undo copy. */
   replace(data: UserData, reason: UndoCopy['reason']): void {
     const { dataStorage, recoveryStorage, clock } = this.services;
-    if (this.loadFailure !== null) {
+    if (this.loadFailure === 'newerFormat')
+      throw new Error('cannot replace data of a newer format');
+    if (this.loadFailure === 'unreadable') {
       preserveRawData(dataStorage, recoveryStorage, clock.getTimestamp());
       dataStorage.remove(JOURNAL_KEY);
       this.writeAndSwitch(data, null);

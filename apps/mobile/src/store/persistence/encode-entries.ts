@@ -65,7 +65,7 @@ function isMarkHistory(value: unknown): value is MarkHistory {
 
 function areValuesEqual(left: unknown, right: unknown): boolean {
   if (left === right) return true;
-  // A mark's timestamp changes only with its code, so comparing the codes is enough.
+  // `setMarks` changes a timestamp only together with its code, so comparing the codes is enough.
   if (isMarkHistory(left) && isMarkHistory(right)) {
     return left.firstDay === right.firstDay && left.codes === right.codes;
   }
