@@ -20,6 +20,8 @@ const expoEnvironment = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
+  // The root tsconfig.json covers both projects. Expo would generate another in each.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
   // With --host localhost, Expo would otherwise listen on ::1 alone on some systems.
   NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
 };

@@ -57,6 +57,9 @@ test('code step', async ({ page, server }) => {
 
   await page.getByRole('button', { name: 'Send a new code' }).click();
   await expect(page.getByText('We sent a new code')).toBeVisible();
+  await page.clock.setFixedTime('2027-01-13T09:42:00Z');
+  await captureWhenVisible(page, 'Nothing yet?', 'sign-in-code-resend');
+
   await page.clock.setFixedTime('2027-01-13T10:00:00Z');
   await captureWhenVisible(page, 'That code has expired', 'sign-in-code-expired');
 });

@@ -93,7 +93,7 @@ export function AccountScreen() {
           title="Your session has ended"
           message={`Sign in again as ${account.user.email} to use the assistant. Your board is just as you left it.`}
         >
-          <Button label="Sign in again" onPress={openSignIn} />
+          <Button label="Sign in again" onPress={openSignIn} style={styles.signInButton} />
           <Button label="Sign out" variant="plain" onPress={signOut} />
         </EmptyState>
       )}
@@ -103,7 +103,7 @@ export function AccountScreen() {
           title="You’re signed out"
           message="An account adds the assistant and miss patterns. Everything else works without one."
         >
-          <Button label="Sign in" onPress={openSignIn} />
+          <Button label="Sign in" onPress={openSignIn} style={styles.signInButton} />
         </EmptyState>
       )}
     </Screen>
@@ -120,5 +120,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: radius.pill,
   },
+  signInButton: { minWidth: 200 },
   email: { alignSelf: 'stretch' },
 });

@@ -68,6 +68,11 @@ function CodeActions({ form }: { form: ReturnType<typeof useCodeForm> }) {
           onPress={form.resendCode}
         />
       )}
+      {isLive && form.resendDelaySeconds === 0 && (
+        <Text variant="footnote" color="textSecondary" align="center">
+          Nothing yet? Look in your spam folder, or go back to check the address.
+        </Text>
+      )}
     </View>
   );
 }
