@@ -1,3 +1,5 @@
+import { FakeSpeech } from '../../../dev/stand-ins/fake-speech';
+
 export function createFakeSpeech() {
-  return {};
+  return new FakeSpeech();
 }

@@ -14,12 +14,19 @@ import { useMemo } from 'react';
 import type * as z from 'zod';
 import { ApiError, useApiClient } from '../../services';
 import { useAccount } from '../account/use-account';
+import {
+  openCallConnection,
+  type CallConnection,
+  type CallConnectionOptions,
+} from '../voice-call/call-connection';
 import { useConversation } from './conversation-provider';
 import { toScheduleOutline } from './tools/habit-context';
 
 /** `chat` and `analyse` send one request, never retry, and reject with `ApiError`. */
 export interface AssistantService {
   chat(messages: ChatMessage[], signal?: AbortSignal): Promise<AssistantTurn>;
+  /** Opens the connection that carries a voice call's turns. */
+  startCall(options: CallConnectionOptions): CallConnection;
   /** Returns a paragraph about `reflections`, which are sorted oldest first. */
   analyse(reflections: readonly Reflection[], habit: Habit): Promise<string>;
 }
@@ -57,6 +64,14 @@ export function useAssistantService(): AssistantService {
         const body = { messages, habitContext: conversation.getHabitContext() };
         return postRequest('/v1/assistant/chat', body, assistantTurnSchema, signal);
       },
+      startCall: ({ onReady, onEnd }) =>
+        openCallConnection(apiClient, sessionToken ?? undefined, {
+          onReady,
+          onEnd(reason) {
+            if (reason === 'invalidSession') reportExpiredSession();
+            onEnd(reason);
+          },
+        }),
       async analyse(reflections, habit) {
         const body = {
           habit: toScheduleOutline(habit),

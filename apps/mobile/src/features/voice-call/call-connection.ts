@@ -21,14 +21,6 @@ export const HEARTBEAT_TIMEOUT_MS = 2.5 * CALL_HEARTBEAT_INTERVAL_MS;
 export type ConnectionEndReason =
   ServerEndReason | 'unreachable' | 'connectTimeout' | 'disconnected' | 'closed';
 
-export class ConnectionEndedError extends Error {
-  override readonly name = 'ConnectionEndedError';
-
-  constructor(readonly reason: ConnectionEndReason) {
-    super(`The call connection ended with reason ${reason}`);
-  }
-}
-
 export interface CallConnectionOptions {
   onReady: () => void;
   /** Called once. The reason is `closed` after `close()`. */
@@ -36,7 +28,7 @@ export interface CallConnectionOptions {
 }
 
 export interface CallConnection {
-  /** One request at a time, after `onReady`. Rejects with `ConnectionEndedError`. */
+  /** One request at a time, after `onReady`. Rejects with `ApiError`, as a chat request does. */
   requestTurn: (request: ChatRequest) => Promise<AssistantTurn>;
   close: () => void;
 }
@@ -48,15 +40,31 @@ function getCredentialFailureReason(error: unknown): ConnectionEndReason {
   return error.statusCode === 429 ? 'busy' : 'unavailable';
 }
 
+/** Returns the error of the equivalent chat failure, which the chat then explains. */
+function createTurnError(reason: ConnectionEndReason): ApiError {
+  switch (reason) {
+    case 'busy':
+      return new ApiError('status', { statusCode: 429 });
+    case 'unavailable':
+      return new ApiError('status', { statusCode: 502 });
+    case 'timeout':
+      return new ApiError('timeout');
+    case 'disconnected':
+      return new ApiError('offline');
+    default:
+      return new ApiError('cancelled');
+  }
+}
+
 /** Exchanges `sessionToken` for a call credential and opens the socket. It never reconnects. */
 export function openCallConnection(
   apiClient: ApiClient,
-  sessionToken: string,
+  sessionToken: string | undefined,
   { onReady, onEnd }: CallConnectionOptions,
 ): CallConnection {
   const credentialController = new AbortController();
   let socket: WebSocket | undefined;
-  let endError: ConnectionEndedError | undefined;
+  let endError: ApiError | undefined;
   let pendingTurn:
     { resolve: (turn: AssistantTurn) => void; reject: (error: Error) => void } | undefined;
   let heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
@@ -64,7 +72,7 @@ export function openCallConnection(
 
   function endConnection(reason: ConnectionEndReason): void {
     if (endError !== undefined) return;
-    endError = new ConnectionEndedError(reason);
+    endError = createTurnError(reason);
     clearTimeout(responseTimer);
     clearTimeout(heartbeatTimer);
     credentialController.abort();

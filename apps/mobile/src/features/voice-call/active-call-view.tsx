@@ -1,0 +1,69 @@
+import { useRef } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Screen, spacing, Text } from '../../ui';
+import type { ConversationEntry } from '../assistant/conversation/conversation-entry';
+import { CallControls } from './call-controls';
+import { CallHeader } from './call-header';
+import type { ActiveCallState } from './call-state';
+import { CallTranscript } from './call-transcript';
+import { LevelBars } from './level-bars';
+import { LiveCaption } from './live-caption';
+import type { VoiceCall } from './voice-call';
+
+const BARS_HEIGHT_FRACTION = 0.19;
+
+interface ActiveCallViewProps {
+  call: VoiceCall;
+  state: ActiveCallState;
+  entries: readonly ConversationEntry[];
+}
+
+export function ActiveCallView({ call, state, entries }: ActiveCallViewProps) {
+  const { height, fontScale } = useWindowDimensions();
+  // Larger text takes its room from the bars.
+  const barsHeight = (height * BARS_HEIGHT_FRACTION) / Math.max(fontScale, 1);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isSpeaking = state.status === 'speaking';
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<CallHeader status={state.status} />}
+      footer={<CallControls isMuted={state.isMuted} onToggleMute={() => call.toggleMute()} />}
+    >
+      <Pressable
+        role="button"
+        aria-label="Interrupt the reply"
+        aria-hidden={!isSpeaking}
+        disabled={!isSpeaking}
+        onPress={() => call.interruptReply()}
+        style={({ pressed }) => [
+          styles.barsArea,
+          { paddingTop: barsHeight / 4 },
+          pressed && styles.pressed,
+        ]}
+      >
+        <LevelBars status={state.status} level={call.level} height={barsHeight} />
+        <Text variant="caption" color="textSecondary" style={!isSpeaking && styles.transparent}>
+          Tap to interrupt
+        </Text>
+      </Pressable>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+        contentContainerStyle={styles.transcript}
+      >
+        <CallTranscript entries={entries} isCallEnded={false} />
+        <LiveCaption state={state} isFirstTurn={entries.length === 0} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  barsArea: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.md },
+  pressed: { opacity: 0.6 },
+  transparent: { opacity: 0 },
+  transcript: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
+});

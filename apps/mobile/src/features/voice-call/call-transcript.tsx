@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui';
+import type { ConversationEntry } from '../assistant/conversation/conversation-entry';
+import { ReceiptView } from '../assistant/entries/receipt-view';
+
+interface TranscriptEntryProps {
+  entry: ConversationEntry;
+  /** True for the last entry of an ended call, which no reply can follow. */
+  isFinal: boolean;
+}
+
+const TranscriptEntry = memo(function TranscriptEntry({ entry, isFinal }: TranscriptEntryProps) {
+  switch (entry.type) {
+    case 'user':
+      return (
+        <View>
+          <Text color="textSecondary" style={styles.line}>
+            {entry.text}
+          </Text>
+          {(entry.isUnanswered || isFinal) && (
+            <Text variant="caption" color="danger">
+              Not answered, so nothing changed
+            </Text>
+          )}
+        </View>
+      );
+    case 'assistant':
+      return <Text style={styles.line}>{entry.text}</Text>;
+    default:
+      return <ReceiptView entry={entry} />;
+  }
+});
+
+interface CallTranscriptProps {
+  entries: readonly ConversationEntry[];
+  isCallEnded: boolean;
+}
+
+export function CallTranscript({ entries, isCallEnded }: CallTranscriptProps) {
+  return entries.map((entry) => (
+    <TranscriptEntry
+      key={entry.id}
+      entry={entry}
+      isFinal={isCallEnded && entry === entries.at(-1)}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({ line: { fontSize: 18, lineHeight: 25 } });

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, Screen, spacing } from '../../ui';
+import type { ConversationEntry } from '../assistant/conversation/conversation-entry';
+import { useAnnouncement } from '../assistant/use-announcement';
+import { CALL_ENDINGS } from './call-endings';
+import type { CallEndReason } from './call-state';
+import { CallTranscript } from './call-transcript';
+import { RemedyButtons } from './remedy-buttons';
+
+interface EndedCallViewProps {
+  reason: CallEndReason;
+  entries: readonly ConversationEntry[];
+  onCallAgain: () => void;
+}
+
+/** Says why the call ended, above its last exchange, which shows how far that exchange got. */
+export function EndedCallView({ reason, entries, onCallAgain }: EndedCallViewProps) {
+  const { remedy, ...explanation } = CALL_ENDINGS[reason];
+  const lastUtteranceIndex = entries.map(({ type }) => type).lastIndexOf('user');
+  useAnnouncement(explanation.title);
+
+  return (
+    <Screen
+      title="Assistant"
+      leading="close"
+      footer={<RemedyButtons remedy={remedy} onCallAgain={onCallAgain} />}
+    >
+      <EmptyState {...explanation} />
+      {lastUtteranceIndex >= 0 && (
+        <View style={styles.transcript}>
+          <CallTranscript entries={entries.slice(lastUtteranceIndex)} isCallEnded />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  transcript: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingBottom: spacing.xxl },
+});
