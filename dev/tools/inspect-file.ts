@@ -14,7 +14,6 @@ import {
   getHabitStatistics,
   isArchived,
   isoDateSchema,
-  parseBackupFile,
   planImport,
   readImportFile,
   toDayNumber,
@@ -66,10 +65,9 @@ async function readUserData(
   dateOrder?: DateOrder,
 ): Promise<UserData> {
   assertFileSize((await stat(path)).size);
-  const bytes = await readFile(path);
-  const file = await readImportFile(bytes, { today, dateOrder });
+  const file = await readImportFile(await readFile(path), { today, dateOrder });
   // A restore keeps the backup's week start, on which weekly streaks depend.
-  if (file.format === 'backup') return parseBackupFile(bytes, today);
+  if (file.backupData !== undefined) return file.backupData;
   const plan = planImport(EMPTY_USER_DATA, file, { today, timestamp: Date.now() });
   printNotices(plan);
   return applyImport(EMPTY_USER_DATA, plan.habits);

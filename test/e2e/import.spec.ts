@@ -2,7 +2,9 @@ import { expect, openApp, test } from './fixtures';
 import { buildLargeFile, chooseFile, LOOP_ZIP } from './import-helpers';
 
 test('habits from a Loop zip are on the Board after a restart', async ({ page }) => {
-  await openApp(page, { path: '/import' });
+  await openApp(page);
+  await page.getByRole('button', { name: 'Restore or import' }).click();
+  await page.getByRole('button', { name: /another app/i }).click();
   await chooseFile(page, 'Loop Habits CSV.zip', LOOP_ZIP);
 
   await page.getByRole('button', { name: 'Import 3 habits' }).click();
@@ -14,13 +16,15 @@ test('habits from a Loop zip are on the Board after a restart', async ({ page })
 });
 
 test('undoing an import empties the Board again', async ({ page }) => {
-  await openApp(page, { path: '/import' });
+  await openApp(page, { path: '/settings' });
+  await page.getByRole('button', { name: 'Import from another app' }).click();
   await chooseFile(page, 'Loop Habits CSV.zip', LOOP_ZIP);
   await page.getByRole('button', { name: 'Import 3 habits' }).click();
 
   await page.getByRole('button', { name: 'Undo import' }).click();
   await page.getByRole('button', { name: 'Undo', exact: true }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Bring your history')).toBeVisible();
+  await page.goto('/');
 
   await expect(page.getByText('No habits yet')).toBeVisible();
 });

@@ -1,6 +1,12 @@
 import { DAYS_PER_WEEK, type DayNumber } from '../calendar';
 import { DAILY_SCHEDULE, type Schedule } from '../export/csv-format';
-import { getPrimaryState, type Habit, type HabitColor, type MarkState } from '../habits';
+import {
+  getPrimaryState,
+  type Habit,
+  type HabitColor,
+  type MarkState,
+  type UserData,
+} from '../habits';
 import type { Reflection } from '../reflections';
 
 export type ImportFormat =
@@ -43,6 +49,8 @@ export interface ImportFile {
   habits: ImportedHabit[];
   /** Notices that concern the whole file. */
   notices: ImportNotice[];
+  /** The whole content of this app's backup, which can be restored instead of imported. */
+  backupData?: UserData;
 }
 
 export type AmountTarget =

@@ -134,6 +134,18 @@ test('a backup is offered as habits to add', async () => {
   expect(screen.getByRole('button', { name: 'Import 1 habit' })).toBeEnabled();
 });
 
+test('a backup can be restored instead', async () => {
+  const data = buildUserData([buildRecord({ name: 'Swim', createdAt: '2027-01-13' })]);
+  const app = await renderApp({ url: '/import', data });
+  const backup = buildUserData([buildRecord({ name: 'Walk', createdAt: '2027-01-13' })]);
+  await chooseFile(app, buildTextFile(serializeBackup(backup)));
+
+  await press('Restore instead');
+  await press('Replace');
+
+  expect(listNames(app)).toEqual(['Walk']);
+});
+
 test('a refusal names its cause', async () => {
   await openFile(buildTextFile('Date,Walk', '2026-02-30,x'));
 

@@ -9,7 +9,8 @@ import {
 import { useMemo, useState } from 'react';
 import { useServices } from '../../services';
 import { useStoreState, useToday } from '../../store';
-import { Button, Card, Notice, Screen, Section } from '../../ui';
+import { Button, Card, Screen, Section } from '../../ui';
+import { BackupNotice } from './backup-notice';
 import { HabitPlanCard } from './habit-plan-card';
 import { NoticeList } from './notice-list';
 import { StepHeading } from './step-heading';
@@ -63,15 +64,10 @@ export function PreviewStep({ file, onImport, onChooseFile }: PreviewStepProps) 
       ) : (
         <StepHeading
           title="Nothing new to add"
-          message="Importing this file would change nothing."
+          message="This file has no new habits or days to add to yours."
         />
       )}
-      {plan.format === 'backup' && (
-        <Notice
-          title="This is a Habit Board backup"
-          message="Importing adds to what is here. To replace everything with it, restore it from Settings."
-        />
-      )}
+      {file.backupData && <BackupNotice data={file.backupData} />}
     </>
   );
   const fileNotices = hasAdditions && plan.notices.length > 0 && (
@@ -105,7 +101,7 @@ export function PreviewStep({ file, onImport, onChooseFile }: PreviewStepProps) 
   return (
     <Screen title="Import" isScrollable={false} footer={footer}>
       <StepList
-        data={plan.habits}
+        data={hasAdditions ? plan.habits : plan.habits.filter(({ notices }) => notices.length > 0)}
         keyExtractor={({ record }) => record.habit.id}
         ListHeaderComponent={header}
         ListFooterComponent={fileNotices || null}

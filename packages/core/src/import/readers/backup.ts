@@ -32,9 +32,11 @@ function convertRecord({ habit, marks, reflections }: HabitRecord): ImportedHabi
 
 /** Reads this app's backup as habits to add, where a restore would replace everything. */
 export function readBackupJson(text: string, today: DayNumber): ImportFile {
+  const backupData = parseBackup(text, today);
   return {
     format: 'backup',
-    habits: parseBackup(text, today).records.map(convertRecord),
+    backupData,
+    habits: backupData.records.map(convertRecord),
     notices: [createOmission('The backup’s settings and pattern reports are left out.')],
   };
 }
