@@ -15,11 +15,10 @@ import {
   type HabitRecord,
   type UserData,
 } from '../habits';
-import { REFLECTION_TAGS } from '../reflections';
+import { countTags, listCountedReflections } from '../reflections';
 import {
   getCellState,
   getHabitStatistics,
-  isMissDay,
   type CalendarContext,
   type CellState,
   type Trend,
@@ -81,12 +80,7 @@ function formatRecentWeeks(record: HabitRecord, context: CalendarContext): strin
 
 /** Returns, for example, "energy (3), time (1)", or an empty string without answers. */
 function formatReasons(record: HabitRecord, context: CalendarContext): string {
-  const tags = record.reflections
-    .filter(({ dismissed, date }) => !dismissed && isMissDay(record, toDayNumber(date), context))
-    .flatMap((reflection) => reflection.tags);
-  return REFLECTION_TAGS.map((tag) => ({ tag, count: tags.filter((used) => used === tag).length }))
-    .filter(({ count }) => count > 0)
-    .sort((left, right) => right.count - left.count)
+  return countTags(listCountedReflections(record, context))
     .map(({ tag, count }) => `${tag} (${count})`)
     .join(', ');
 }

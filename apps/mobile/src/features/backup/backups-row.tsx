@@ -23,7 +23,7 @@ export function BackupsRow() {
       label="Backups"
       icon={CloudUpload}
       value={summary}
-      onPress={() => router.push('/backups')}
+      onPress={() => router.navigate('/backups')}
     />
   );
 }

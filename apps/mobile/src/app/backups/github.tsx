@@ -1,0 +1,1 @@
+export { GithubCodeScreen as default } from '../../features/backup/link/github-code-screen';

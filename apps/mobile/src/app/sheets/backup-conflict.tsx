@@ -1,0 +1,1 @@
+export { ConflictSheet as default } from '../../features/backup/status/conflict-sheet';
