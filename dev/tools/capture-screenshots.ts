@@ -3,7 +3,7 @@ import path from 'node:path';
 
 const [outputDirectory, ...playwrightArguments] = process.argv.slice(2);
 if (outputDirectory === undefined) {
-  console.error('Usage: npm run capture:screenshots -- DIRECTORY [FILTER] [--project PROJECT]');
+  console.error('Usage: npm run capture:screenshots -- DIRECTORY [FILTER]');
   process.exit(1);
 }
 

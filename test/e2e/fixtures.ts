@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { serializeBackup, toDayNumber, type UserData } from '@habit/core';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { PreviewOptions } from '../../dev/preview/preview-globals';
+import { emulateTextScale } from '../support/emulate-text-scale';
 
 /** Wednesday 13 January 2027. */
 export const NOW = '2027-01-13T09:41:00Z';
@@ -39,10 +40,13 @@ export async function findAccessibilityViolations(page: Page) {
   );
 }
 
-export const test = base.extend({
+export const test = base.extend<{ textScale: number }>({
+  /** Stands in for the system's text size. */
+  textScale: [1, { option: true }],
   baseURL: async ({}, use) => use(process.env.PREVIEW_URL),
   // An uncaught error in the page fails the test.
-  page: async ({ page }, use) => {
+  page: async ({ page, textScale }, use) => {
+    await emulateTextScale(page, textScale);
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
     await use(page);

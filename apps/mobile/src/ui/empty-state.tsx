@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radius.pill,
   },
-  message: { paddingHorizontal: spacing.lg },
+  message: { maxWidth: 310 },
   actions: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.sm, marginTop: spacing.md },
 });

@@ -29,6 +29,7 @@ export function ScreenHeader({ title, leading = 'back', trailing }: ScreenHeader
           role="heading"
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
           {title}

@@ -4,6 +4,14 @@ import { typography, type Palette } from './tokens';
 
 export const MAX_FONT_SCALE = 2;
 
+/** As in the systems' own type scales, text that is already large grows less. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.25,
+  largeTitle: 1.4,
+  sheetTitle: 1.5,
+  title: 1.6,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: keyof Palette;
@@ -14,7 +22,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

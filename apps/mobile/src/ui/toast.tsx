@@ -57,7 +57,7 @@ export function ToastOutlet({ bottom }: { bottom: number }) {
   return (
     <View role="status" style={[styles.toast, { bottom, backgroundColor: colors.primary }]}>
       {toast.tone === 'error' && <CircleAlert size={20} color={colors.onPrimary} />}
-      <Text variant="label" color="onPrimary" style={styles.message}>
+      <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.5} style={styles.message}>
         {toast.message}
       </Text>
       {action && (
@@ -68,7 +68,12 @@ export function ToastOutlet({ bottom }: { bottom: number }) {
             action.onPress();
           }}
         >
-          <Text variant="label" color="onPrimary" style={styles.actionLabel}>
+          <Text
+            variant="label"
+            color="onPrimary"
+            maxFontSizeMultiplier={1.5}
+            style={styles.actionLabel}
+          >
             {action.label}
           </Text>
         </Touchable>

@@ -13,6 +13,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 import { selectCalendarContext, useStoreState, useToday } from '../../store';
 import { IconButton, spacing, Text, useTheme } from '../../ui';
+import { HEADER_FONT_SCALE } from './board-layout';
 import { getDayLabel } from './board-page';
 import { Celebration } from './celebration';
 import { useCelebration } from './use-celebration';
@@ -43,7 +44,13 @@ function DayProgressLabel() {
           {isCelebrating && <Celebration colors={CELEBRATION_COLORS.map(getHabitColor)} />}
         </View>
       )}
-      <Text variant="footnote" color="textSecondary" aria-live="polite" style={styles.progressText}>
+      <Text
+        variant="footnote"
+        color="textSecondary"
+        aria-live="polite"
+        maxFontSizeMultiplier={HEADER_FONT_SCALE}
+        style={styles.progressText}
+      >
         {hasHabitsDue ? formatProgress(progress) : getDayLabel(today)}
       </Text>
     </View>
@@ -55,13 +62,13 @@ export function BoardHeader({ pageIndex }: { pageIndex: number }) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="largeTitle" role="heading" maxFontSizeMultiplier={1.3}>
+        <Text variant="largeTitle" role="heading" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
           {pageIndex === 0 ? 'Today' : 'Earlier'}
         </Text>
         {pageIndex === 0 ? (
           <DayProgressLabel />
         ) : (
-          <Text variant="footnote" color="textSecondary">
+          <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
             {formatCount(pageIndex, 'week')} ago
           </Text>
         )}

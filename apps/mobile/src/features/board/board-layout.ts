@@ -5,6 +5,9 @@ import { spacing } from '../../ui';
 export const CELL_HEIGHT = 46;
 const NARROW_SCREEN_WIDTH = 360;
 
+/** The pinned header grows less than the rows, so that seven columns fit and the rows stay in view. */
+export const HEADER_FONT_SCALE = 1.3;
+
 /** The space between a card's edge and its first and last cells. */
 export const WEEK_PADDING = 6;
 

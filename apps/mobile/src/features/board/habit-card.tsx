@@ -47,17 +47,17 @@ export function HabitCard({ record, context, onOpen, children }: HabitCardProps)
         hitSlop={{ top: spacing.xs }}
         style={styles.header}
       >
-        <ColorDot color={habit.color} />
-        <View style={styles.titles}>
-          <Text variant="headline" style={styles.title}>
+        <View style={styles.name}>
+          <ColorDot color={habit.color} />
+          <Text variant="headline" style={styles.text}>
             {habit.name}
           </Text>
-          {caption !== '' && (
-            <Text variant="caption" color="textSecondary" style={styles.title}>
-              {caption}
-            </Text>
-          )}
         </View>
+        {caption !== '' && (
+          <Text variant="caption" color="textSecondary" style={styles.text}>
+            {caption}
+          </Text>
+        )}
         <StreakLabel habit={habit} statistics={statistics} />
       </Touchable>
       {children}
@@ -67,21 +67,19 @@ export function HabitCard({ record, context, onOpen, children }: HabitCardProps)
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm, borderRadius: radius.card, overflow: 'hidden' },
+  // The caption and the streak wrap below a name that leaves them no room.
   header: {
     minHeight: 40,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
     paddingHorizontal: spacing.lg,
-    paddingTop: 10,
+    paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  titles: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-  },
-  title: { flexShrink: 1 },
+  name: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flexShrink: 1 },
 });

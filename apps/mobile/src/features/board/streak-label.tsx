@@ -65,7 +65,13 @@ export function StreakLabel({ habit, statistics }: { habit: Habit; statistics: H
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: {
+    maxWidth: '100%',
+    marginStart: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   textBox: { flexShrink: 1 },
   text: { fontFamily: fontFamilies.bold },
 });

@@ -4,7 +4,6 @@ import {
   getDayState,
   getMarkViolation,
   getNextDayState,
-  getStartDay,
   toHabitDraft,
   toIsoDate,
   type DayNumber,
@@ -46,7 +45,7 @@ export function useCycleDay(habitId: string): (day: DayNumber) => void {
 
       if (violation === 'beforeStart') {
         showToast({
-          message: `${habit.name} starts on ${formatShortDay(getStartDay(habit), today)}.`,
+          message: `That’s before ${habit.name} began.`,
           action: { label: `Start on ${formatShortDay(day, today)}`, onPress: moveStartAndMark },
         });
       } else if (violation === null && store.setMarks([{ habitId, day, state }])) {

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { WEEK_PADDING } from './board-layout';
 import { getPageRange } from './board-page';
 import { DayCell } from './day-cell';
+import { StartCaption } from './start-caption';
 import { StreakHighlight } from './streak-highlight';
 
 const GLYPH_SIZE = 30;
@@ -38,6 +39,7 @@ export function WeekCells({ record, context, pageIndex, onPressDay }: WeekCellsP
   const page = getPageRange(pageIndex, context.today);
   return (
     <View style={styles.week}>
+      <StartCaption record={record} page={page} today={context.today} />
       {listHighlightedRuns(record, context, page).map((run) => (
         <StreakHighlight key={run.startDay} run={run} page={page} color={habit.color} />
       ))}

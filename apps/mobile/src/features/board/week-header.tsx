@@ -11,13 +11,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../store';
 import { IconButton, MIN_TOUCH_TARGET, radius, spacing, Text, Touchable, useTheme } from '../../ui';
-import { WEEK_PADDING } from './board-layout';
+import { HEADER_FONT_SCALE, WEEK_PADDING } from './board-layout';
 import { getPageRange } from './board-page';
 import { PagedView } from './paged-view';
 import type { WeekPager } from './use-week-pager';
-
-/** Seven columns have to fit the screen's width at any text size. */
-const COLUMN_FONT_SCALE = 1.3;
 
 function DayColumn({ day, isToday }: { day: DayNumber; isToday: boolean }) {
   const { colors } = useTheme();
@@ -27,7 +24,7 @@ function DayColumn({ day, isToday }: { day: DayNumber; isToday: boolean }) {
         <Text
           variant="caption"
           color={isToday ? 'onPrimary' : 'textSecondary'}
-          maxFontSizeMultiplier={COLUMN_FONT_SCALE}
+          maxFontSizeMultiplier={HEADER_FONT_SCALE}
           style={styles.weekday}
         >
           {getShortWeekdayName(getWeekday(day))}
@@ -35,7 +32,7 @@ function DayColumn({ day, isToday }: { day: DayNumber; isToday: boolean }) {
         <Text
           variant="headline"
           color={isToday ? 'onPrimary' : 'text'}
-          maxFontSizeMultiplier={COLUMN_FONT_SCALE}
+          maxFontSizeMultiplier={HEADER_FONT_SCALE}
         >
           {getDateParts(day).dayOfMonth}
         </Text>
@@ -49,7 +46,7 @@ function TodayButton({ onPress }: { onPress: () => void }) {
   return (
     <Touchable onPress={onPress} style={styles.todayTarget}>
       <View style={[styles.todayPill, { backgroundColor: colors.primary }]}>
-        <Text variant="caption" color="onPrimary">
+        <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
           Today
         </Text>
       </View>
@@ -77,7 +74,13 @@ export function WeekHeader({ pager, onShowPage }: WeekHeaderProps) {
           onPress={() => onShowPage(pageIndex + 1)}
         />
         <View style={styles.range}>
-          <Text variant="headline" align="center" aria-live="polite" style={styles.rangeText}>
+          <Text
+            variant="headline"
+            align="center"
+            aria-live="polite"
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+            style={styles.rangeText}
+          >
             {formatDayRange(getPageRange(pageIndex, today), today)}
           </Text>
           {pageIndex > 0 && <TodayButton onPress={() => onShowPage(0)} />}
