@@ -1,5 +1,6 @@
 import { DRIVE_RETURN_URL } from '@habit/core';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { redirectSystemPath } from '../../apps/mobile/src/app/+native-intent';
 import { authorizeDrive } from '../../apps/mobile/src/features/backup/link/authorize-drive';
 import { DRIVE_FILE_SCOPE } from '../../dev/stand-ins/google/google-account';
 import { createApi, setUpServer } from './backup-fixtures';
@@ -135,6 +136,12 @@ describe('the Drive authorisation', () => {
     const response = await fetch(callbackUrl, { redirect: 'manual' });
 
     expect(response.headers.get('location')).toBe(`${DRIVE_RETURN_URL}?state=s&code=c`);
+  });
+
+  test('keeps its return link, and no other, away from the router', () => {
+    const paths = [`${DRIVE_RETURN_URL}?code=c`, 'habitboard://settings'];
+
+    expect(paths.map((path) => redirectSystemPath({ path }))).toEqual([null, paths[1]]);
   });
 
   test('resolves with null when the user closes the browser', async () => {

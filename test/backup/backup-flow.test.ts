@@ -1,5 +1,6 @@
 import { BACKUP_PROVIDERS, parseBackup, serializeBackup, toDayNumber } from '@habit/core';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { HabitStore } from '../../apps/mobile/src/store/habit-store';
 import { buildRecord, buildUserData } from '../support/builders';
 import { CREATE_REMOTE_DIRECTORY } from '../support/remote-directory';
 import { setUpServer } from './backup-fixtures';
@@ -137,6 +138,14 @@ describe.each(BACKUP_PROVIDERS)('backups in %s', (provider) => {
       await expectConflict(phone.controller.backUp());
     });
 
+    test('is not overwritten after a recovery from unreadable storage', async () => {
+      await phone.restoreBackup();
+      phone.services.dataStorage.values.clear();
+      new HabitStore(phone.services, () => {}).replaceData(WALK_DATA, 'restore');
+
+      await expectConflict(phone.restart().controller.backUp());
+    });
+
     test('is not overwritten when it changes again after the choice', async () => {
       await phone.controller.backUp();
       remote.setFile(FILE_NAME, 'newer');
@@ -222,6 +231,17 @@ describe.each(BACKUP_PROVIDERS)('backups in %s', (provider) => {
       await phone.controller.backUp();
 
       expect(phone.getState().failure.remedy).toBe('relink');
+    });
+
+    test('stops saying that the phone is offline on reconnecting', async () => {
+      phone.controller.setOnline(false);
+      phone.services.sendRequest = () => Promise.reject(new TypeError('Network request failed'));
+      await phone.controller.downloadBackup();
+      const offlineTitle = phone.getState().failure.title;
+
+      phone.controller.setOnline(true);
+
+      expect([offlineTitle, phone.getState().failure]).toEqual(['You’re offline', null]);
     });
 
     test('says that no backup was found', async () => {

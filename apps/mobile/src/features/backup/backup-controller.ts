@@ -21,7 +21,7 @@ import { createBackupTarget, type BackupTarget } from './target/backup-target';
 import { ProviderSession } from './target/provider-session';
 import { BACKUP_FILE_NAME, writeBackup, type ConflictResolution } from './write-backup';
 
-export type BackupOutcome = 'saved' | 'conflict' | 'empty' | 'queued' | 'failed';
+type BackupOutcome = 'saved' | 'conflict' | 'empty' | 'queued' | 'failed';
 
 /** A validated remote backup that has not been applied yet. */
 export interface RestoreCandidate {
@@ -84,6 +84,11 @@ export class BackupController {
     const linkedProvider = this.state.getState().location?.provider;
     const providers = BACKUP_PROVIDERS.filter((provider) => provider !== linkedProvider);
     await Promise.allSettled(providers.map((provider) => this.sessions[provider].removeTokens()));
+  }
+
+  setOnline(isOnline: boolean): void {
+    const { failure } = this.state.getState();
+    this.state.setState({ isOnline, failure: failure === OFFLINE_FAILURE ? null : failure });
   }
 
   backUp(resolution: ConflictResolution | null = null): Promise<BackupOutcome> {

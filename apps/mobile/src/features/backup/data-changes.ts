@@ -7,6 +7,7 @@ import type { BackupState, BackupStateStore } from './backup-state';
 type LinkSettings = Pick<Settings, 'backupTarget' | 'backupPath' | 'lastBackupAt'>;
 
 const NO_LINK: LinkSettings = { backupTarget: 'none', backupPath: '', lastBackupAt: null };
+const NO_KNOWN_VERSION = { knownVersion: null, isKnownVersionRestored: false, uploadDigest: null };
 
 /** Ignores the link settings, which every backup itself updates. */
 export function hasContentChanged(before: UserData, after: UserData): boolean {
@@ -37,6 +38,12 @@ export function connectHabitStore(state: BackupStateStore, habitStore: HabitStor
     if (!isCurrent) habitStore.updateSettings(linkSettings);
   }
 
+  // Recovery from unreadable storage resets the link settings, and may leave less than the backup has.
+  const isRecovered =
+    state.getState().location !== null &&
+    habitStore.getState().data.settings.backupTarget === 'none';
+  if (isRecovered) state.setState({ ...NO_KNOWN_VERSION, hasChanges: true });
+
   const unsubscribeFromHabits = habitStore.state.subscribe((current, previous) => {
     const { hasChanges, isKnownVersionRestored } = state.getState();
     const isUndo =
@@ -44,7 +51,7 @@ export function connectHabitStore(state: BackupStateStore, habitStore: HabitStor
       current.undoCopy.generation !== previous.undoCopy?.generation;
     // Once its restore is undone, this phone no longer holds what the remote backup holds.
     if (isUndo && isKnownVersionRestored) {
-      state.setState({ knownVersion: null, isKnownVersionRestored: false, uploadDigest: null });
+      state.setState(NO_KNOWN_VERSION);
     }
     if (!hasChanges && hasContentChanged(previous.data, current.data)) {
       state.setState({ hasChanges: true });

@@ -64,7 +64,7 @@ export function scheduleBackups(options: ScheduleOptions): () => void {
       if (isForeground) restartTimer();
     }),
     services.network.subscribe((isOnline) => {
-      controller.state.setState({ isOnline });
+      controller.setOnline(isOnline);
       if (controller.state.getState().isQueued) void runDueBackup();
       restartTimer();
     }),

@@ -84,7 +84,7 @@ export function RepositoryScreen() {
         <EmptyState
           icon={Lock}
           title="No private repositories yet"
-          message="Create a private repository on GitHub and give the app access to it. It will then appear here."
+          message="Create one on GitHub and give the app access to it. It will then appear here."
         >
           <Button
             label="Check again"

@@ -1,5 +1,6 @@
 import type { BackupLocation } from '@habit/core';
 import { useRouter } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Folder from 'lucide-react-native/icons/folder';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -92,7 +93,7 @@ export function LinkedBackups({ location }: { location: BackupLocation }) {
         <ListRow
           label={providerName}
           icon={PROVIDER_ICONS[location.provider]}
-          value={repository ? formatRepository(repository) : 'Linked'}
+          value={repository ? formatRepository(repository) : undefined}
           isDisabled={isBusy}
           onPress={repository && chooseRepository}
         />
@@ -105,20 +106,20 @@ export function LinkedBackups({ location }: { location: BackupLocation }) {
         />
         <SwitchRow
           label="Back up automatically"
-          description="Once a day, when something has changed"
+          description="Once a day, after a change"
           icon={RefreshCw}
           isOn={isAutomatic}
           onChange={(isOn) => controller.state.setState({ isAutomatic: isOn })}
         />
       </ListSection>
       <Button label="Back up now" isDisabled={isBusy} onPress={() => void backUpNow()} />
-      <Button
-        label="Restore"
-        variant="secondary"
-        isDisabled={isBusy}
-        onPress={() => void restoreBackup()}
-      />
       <ListSection>
+        <ListRow
+          label="Restore"
+          icon={CloudDownload}
+          isDisabled={isBusy}
+          onPress={() => void restoreBackup()}
+        />
         <UnlinkRow providerName={providerName} isDisabled={isBusy} />
       </ListSection>
     </>

@@ -45,13 +45,17 @@ function getStatus(state: BackupState, lastBackupAge: string | null, hasHabits: 
   if (state.isQueued) {
     return { icon: CloudOff, title: 'Will retry when online', detail: 'Your backup is queued' };
   }
+  if (lastBackupAge === null && state.conflict !== null) {
+    return { icon: Cloud, title: 'Found a backup', detail: 'This phone hasn’t restored it' };
+  }
   if (lastBackupAge === null) {
     const detail = hasHabits ? 'Your record is only on this phone' : 'There are no habits to save';
     return { icon: Cloud, title: 'Not backed up yet', detail };
   }
   const title = `Backed up ${lastBackupAge}`;
   if (state.hasChanges) return { icon: Cloud, title, detail: 'You’ve made changes since' };
-  return { icon: CloudCheck, title, detail: 'No changes since', isUpToDate: true };
+  const isUpToDate = state.failure === null && state.conflict === null;
+  return { icon: isUpToDate ? CloudCheck : Cloud, title, detail: 'No changes since', isUpToDate };
 }
 
 export function StatusCard() {
@@ -74,7 +78,9 @@ export function StatusCard() {
             {status.detail}
           </Text>
           {progressFraction !== undefined && (
-            <ProgressBar label={status.title} fraction={progressFraction} />
+            <View style={styles.progress}>
+              <ProgressBar label={status.title} fraction={progressFraction} />
+            </View>
           )}
         </View>
       </View>
@@ -91,5 +97,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  labels: { flex: 1, gap: 3 },
+  labels: { flex: 1, gap: 2 },
+  progress: { marginTop: spacing.xs },
 });
