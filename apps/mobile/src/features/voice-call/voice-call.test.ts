@@ -1,0 +1,338 @@
+import { MAX_USER_TEXT_LENGTH } from '@habit/core';
+import fc from 'fast-check';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { FakeSpeech } from '../../../../../dev/stand-ins/fake-speech';
+import { buildRecord, buildUserData } from '../../../../../test/support/builders';
+import { buildMarkTurn, createFakeCallServer } from '../../../../../test/support/fake-call-server';
+import { openTestStore } from '../../../../../test/support/store-harness';
+import { createApiClient } from '../../services/api-client';
+import { ChatSession } from '../assistant/conversation/chat-session';
+import { Conversation } from '../assistant/conversation/conversation';
+import { openCallConnection } from './call-connection';
+import { SILENCE_TIMEOUT_MS, VoiceCall } from './voice-call';
+
+const TODAY = '2026-06-10';
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => {
+  vi.useRealTimers();
+  vi.unstubAllGlobals();
+});
+
+function createEventSource() {
+  const listeners = new Set();
+  return {
+    listeners,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+  };
+}
+
+/** Returns a call on the real conversation, tool runner, store and connection. */
+function createCall() {
+  const server = createFakeCallServer();
+  vi.stubGlobal('WebSocket', server.WebSocket);
+  const apiClient = createApiClient({ baseUrl: 'https://server.test', fetch: server.fetch });
+  const { store } = openTestStore(buildUserData([buildRecord()]), TODAY);
+  const writeReport = vi.fn();
+  const conversation = new Conversation({ store, writeReport });
+  const dependencies = {
+    conversation,
+    chatSession: new ChatSession(conversation),
+    speech: new FakeSpeech(),
+    lifecycle: createEventSource(),
+    network: createEventSource(),
+    assistantService: { startCall: (options) => openCallConnection(apiClient, 'token', options) },
+  };
+  const call = new VoiceCall(dependencies);
+  return {
+    ...dependencies,
+    call,
+    server,
+    writeReport,
+    getState: () => call.state.getState(),
+    getEntryTypes: () => conversation.entries.getState().map(({ type }) => type),
+  };
+}
+
+/** Runs each step, and lets the promises that it started settle. */
+async function runSteps(...steps) {
+  for (const step of steps) {
+    step();
+    await vi.advanceTimersByTimeAsync(0);
+  }
+}
+
+async function startListening() {
+  const harness = createCall();
+  await runSteps(() => harness.call.start(), harness.server.acceptCall);
+  return harness;
+}
+
+async function startAwaitingResponse() {
+  const harness = await startListening();
+  await runSteps(() => harness.speech.emitResult({ text: 'i walked' }));
+  return harness;
+}
+
+async function startSpeaking() {
+  const harness = await startAwaitingResponse();
+  await runSteps(() => harness.server.sendTurn({ text: 'Done.' }));
+  return harness;
+}
+
+/** Keeps the connection alive while `durationMs` passes. */
+async function advanceWithHeartbeats(server, durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 1000) {
+    server.sendFrame({ type: 'ping' });
+    await vi.advanceTimersByTimeAsync(1000);
+  }
+}
+
+describe('turn taking', () => {
+  test('biases the recogniser with the habit names', async () => {
+    const { speech } = await startListening();
+
+    expect([...speech.recognitions.keys()][0].phrases).toEqual(['Walk']);
+  });
+
+  test('speaks the reply that follows the tool results', async () => {
+    const { server, speech } = await startAwaitingResponse();
+
+    await runSteps(
+      () => server.sendTurn(buildMarkTurn(TODAY)),
+      () => server.sendTurn({ text: 'Done.' }),
+    );
+
+    expect([...speech.playbacks]).toEqual([{ text: 'Done.' }]);
+  });
+
+  test('listens again after the reply', async () => {
+    const { speech } = await startSpeaking();
+
+    await vi.advanceTimersByTimeAsync(speech.wordDurationMs);
+
+    expect(speech.isListening).toBe(true);
+  });
+
+  test('stops the reply and listens when interrupted', async () => {
+    const { call, speech } = await startSpeaking();
+
+    call.interruptReply();
+
+    expect(speech.playbacks.size).toBe(0);
+    expect(speech.isListening).toBe(true);
+  });
+
+  test('stays muted after a reply during which the user muted', async () => {
+    const { call, speech, getState } = await startSpeaking();
+
+    call.toggleMute();
+    await vi.advanceTimersByTimeAsync(speech.wordDurationMs);
+
+    expect(getState().status).toBe('muted');
+  });
+
+  test('discards an unfinished utterance on mute', async () => {
+    const { call, speech, getEntryTypes } = await startListening();
+
+    await runSteps(
+      () => speech.emitTranscript('i walked'),
+      () => call.toggleMute(),
+    );
+
+    expect(getEntryTypes()).toEqual([]);
+  });
+
+  test('restarts a recogniser that stopped without a word', async () => {
+    const { speech } = await startListening();
+
+    await runSteps(() => speech.emitResult({ text: '' }));
+
+    expect(speech.isListening).toBe(true);
+  });
+
+  test('sends an utterance after a typed exchange that was still running', async () => {
+    const { chatSession, speech, getEntryTypes } = await startListening();
+    let resolveTypedTurn;
+    const chat = () => new Promise((resolve) => (resolveTypedTurn = resolve));
+
+    await runSteps(
+      () => chatSession.sendMessage({ chat }, 'Hello'),
+      () => speech.emitResult({ text: 'i walked' }),
+      () => resolveTypedTurn({ text: 'Hi.', toolCalls: [] }),
+    );
+
+    expect(getEntryTypes()).toEqual(['user', 'assistant', 'user']);
+  });
+});
+
+describe('endings', () => {
+  test('ends after the silence timeout', async () => {
+    const { server, getState } = await startListening();
+
+    await advanceWithHeartbeats(server, SILENCE_TIMEOUT_MS);
+
+    expect(getState()).toEqual({ status: 'ended', reason: 'silence' });
+  });
+
+  test('restarts the silence timeout at each recognised word', async () => {
+    const { server, speech, getState } = await startListening();
+
+    await advanceWithHeartbeats(server, SILENCE_TIMEOUT_MS - 1000);
+    speech.emitTranscript('i');
+    await advanceWithHeartbeats(server, 2000);
+
+    expect(getState().status).toBe('listening');
+  });
+
+  test('refuses an utterance over the message limit', async () => {
+    const { speech, getState } = await startListening();
+
+    speech.emitTranscript('a'.repeat(MAX_USER_TEXT_LENGTH + 1));
+
+    expect(getState()).toEqual({ status: 'ended', reason: 'utteranceTooLong' });
+  });
+
+  test('continues when the permission dialog sends the app to the background', async () => {
+    const { call, lifecycle, getState } = createCall();
+
+    call.start();
+    await runSteps(() => lifecycle.emit(false));
+
+    expect(getState().status).toBe('connecting');
+  });
+
+  test('ends when the speech service rejects', async () => {
+    const { call, speech, getState } = createCall();
+    speech.prepareRecognition = () => Promise.reject(new Error('error_14'));
+
+    await runSteps(() => call.start());
+
+    expect(getState()).toEqual({ status: 'ended', reason: 'recognitionFailed' });
+  });
+});
+
+describe('a drop during a tool call', () => {
+  /** Drops the connection while a report is being written, before the turn's mark has run. */
+  async function dropDuringToolCalls() {
+    const harness = await startAwaitingResponse();
+    let resolveReport;
+    harness.writeReport.mockReturnValue(new Promise((resolve) => (resolveReport = resolve)));
+    const reportCall = { id: 'report', name: 'writeReport', arguments: { target: 'github' } };
+    const turn = { text: '', toolCalls: [reportCall, ...buildMarkTurn(TODAY).toolCalls] };
+    await runSteps(
+      () => harness.server.sendTurn(turn),
+      harness.server.dropConnection,
+      () => resolveReport({ status: 'written', url: 'https://example.com', fileName: 'report.md' }),
+    );
+    return { ...harness, turn };
+  }
+
+  test('still commits every change of the turn', async () => {
+    const { getEntryTypes } = await dropDuringToolCalls();
+
+    expect(getEntryTypes()).toEqual(['user', 'report', 'change']);
+  });
+
+  test('lets the chat resume from the tool results', async () => {
+    const { chatSession } = await dropDuringToolCalls();
+    const chat = vi.fn(async () => ({ text: 'Done.', toolCalls: [] }));
+
+    await chatSession.continueExchange({ chat });
+
+    expect(chat.mock.lastCall[0].map(({ role }) => role)).toEqual(['user', 'assistant', 'tool']);
+  });
+
+  test('repeats no change when the same turn arrives again', async () => {
+    const { conversation, writeReport, turn, getEntryTypes } = await dropDuringToolCalls();
+
+    await conversation.applyTurn(turn);
+
+    expect(writeReport).toHaveBeenCalledOnce();
+    expect(getEntryTypes()).toEqual(['user', 'report', 'change']);
+  });
+});
+
+describe('any sequence of events', () => {
+  const STEPS = {
+    accept: ({ server }) => server.acceptCall(),
+    transcript: ({ speech }) => speech.emitTranscript('i'),
+    utterance: ({ speech }) => speech.emitResult({ text: 'i walked' }),
+    emptyUtterance: ({ speech }) => speech.emitResult({ text: '' }),
+    toolTurn: ({ server }) => server.sendTurn(buildMarkTurn(TODAY)),
+    reply: ({ server }) => server.sendTurn({ text: 'Done.' }),
+    toggleMute: ({ call }) => call.toggleMute(),
+    interrupt: ({ call }) => call.interruptReply(),
+    advanceTime: () => vi.advanceTimersByTime(1000),
+  };
+  const ENDINGS = {
+    hangUp: ({ call }) => call.end('closed'),
+    drop: ({ server }) => server.dropConnection(),
+    busy: ({ server }) => server.sendFrame({ type: 'end', reason: 'busy' }),
+    phoneCall: ({ speech }) => speech.emitResult({ failure: 'interrupted' }),
+    background: ({ lifecycle }) => lifecycle.emit(false),
+    offline: ({ network }) => network.emit(false),
+    timeout: () => vi.advanceTimersByTime(SILENCE_TIMEOUT_MS),
+  };
+  const steps = fc.array(fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.boolean()), {
+    maxLength: 60,
+    size: 'max',
+  });
+
+  /** A step whose flag is false races with the next one. */
+  async function runSequence(harness, sequence, assertInvariant = () => {}) {
+    for (const [name, shouldSettle] of sequence) {
+      STEPS[name](harness);
+      assertInvariant();
+      if (shouldSettle) await vi.advanceTimersByTimeAsync(0);
+      assertInvariant();
+    }
+  }
+
+  function createStartedCall() {
+    vi.clearAllTimers();
+    const harness = createCall();
+    harness.call.start();
+    return harness;
+  }
+
+  test('never listens while speaking or muted', async () => {
+    await fc.assert(
+      fc.asyncProperty(steps, async (sequence) => {
+        const harness = createStartedCall();
+        const { speech, getState } = harness;
+
+        await runSequence(harness, sequence, () => {
+          expect(speech.recognitions.size + speech.playbacks.size).toBeLessThanOrEqual(1);
+          if (getState().isMuted) expect(speech.isListening).toBe(false);
+        });
+      }),
+    );
+  });
+
+  test('releases the microphone and every other resource at each ending', async () => {
+    const endings = fc.constantFrom(...Object.keys(ENDINGS));
+    await fc.assert(
+      fc.asyncProperty(steps, endings, steps, async (sequence, ending, lateSequence) => {
+        const harness = createStartedCall();
+        const { speech, server, lifecycle, network, getState } = harness;
+
+        await runSequence(harness, sequence);
+        await runSteps(() => ENDINGS[ending](harness));
+        fc.pre(getState().status === 'ended');
+        await runSequence(harness, lateSequence);
+
+        expect(speech.isListening).toBe(false);
+        expect(speech.isSessionHeld).toBe(false);
+        expect(speech.playbacks.size).toBe(0);
+        expect(server.sockets.filter(({ isClosed }) => !isClosed)).toEqual([]);
+        expect(lifecycle.listeners.size + network.listeners.size).toBe(0);
+        expect(vi.getTimerCount()).toBe(0);
+      }),
+    );
+  });
+});

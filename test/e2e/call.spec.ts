@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+import {
+  dropCallWhen,
+  getVisibleText,
+  hasToolResults,
+  openAssistant,
+  startCall,
+} from './call-steps';
+import { expect, test } from './server-fixtures';
+
+const MEDITATE_CHIP = 'Marked Meditate done today';
+
+/** Waits until the call listens, then types `text` into the preview's microphone. */
+async function speakText(page: Page, text: string) {
+  const microphone = page.getByLabel('Preview microphone');
+  await microphone.fill(text);
+  await microphone.press('Enter');
+}
+
+test('a call marks a day, asks a follow-up question and reads a summary', async ({
+  page,
+  server,
+}) => {
+  await openAssistant(page, server);
+  await startCall(page);
+
+  await speakText(page, 'um i meditated this morning');
+  await expect(getVisibleText(page, MEDITATE_CHIP)).toBeVisible();
+
+  await speakText(page, 'mark today as done');
+  await expect(getVisibleText(page, /which habit/i)).toBeVisible();
+  await speakText(page, 'read');
+  await expect(getVisibleText(page, 'Marked Read done today')).toBeVisible();
+
+  await speakText(page, 'how is meditate going');
+  await expect(getVisibleText(page, /best/i).last()).toContainText('7');
+
+  await page.getByRole('button', { name: 'Hang up' }).click();
+  await expect(page.getByLabel('Preview microphone')).toBeHidden();
+  await expect(page).toHaveURL(/assistant$/);
+  await expect(getVisibleText(page, 'um i meditated this morning')).toBeVisible();
+
+  await page.goto('/');
+  for (const name of ['Meditate', 'Read']) {
+    const cell = page.getByRole('button', { name: `${name}, Wednesday 13 January, done` });
+    await expect(cell).toBeVisible();
+  }
+});
+
+test('a drop during a tool call keeps the change, and the chat finishes the exchange', async ({
+  page,
+  server,
+}) => {
+  await dropCallWhen(page, hasToolResults);
+  await openAssistant(page, server);
+  await startCall(page);
+
+  await speakText(page, 'i meditated this morning');
+  await expect(page.getByText('The call dropped')).toBeVisible();
+  await page.getByRole('button', { name: 'Type instead' }).click();
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(getVisibleText(page, /7 days/)).toBeVisible();
+  await expect(getVisibleText(page, MEDITATE_CHIP)).toHaveCount(1);
+});
+
+test('a drop before the turn changes nothing until the chat sends the words again', async ({
+  page,
+  server,
+}) => {
+  await dropCallWhen(page, (frameText) => frameText.includes('turnRequest'));
+  await openAssistant(page, server);
+  await startCall(page);
+
+  await speakText(page, 'i meditated this morning');
+  await expect(page.getByText('Not answered, so nothing changed')).toBeVisible();
+  await page.getByRole('button', { name: 'Type instead' }).click();
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(getVisibleText(page, MEDITATE_CHIP)).toHaveCount(1);
+});
