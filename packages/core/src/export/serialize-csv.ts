@@ -1,55 +1,82 @@
 import Papa from 'papaparse';
-import { toIsoDate, type IsoDate } from '../calendar';
-import { listMarks, type Habit, type HabitRecord, type UserData } from '../habits';
-import { CSV_COLUMNS, FORMULA_PATTERN, formatScheduleCell, type CsvColumn } from './csv-format';
-
-type CsvRow = Partial<Record<CsvColumn, string>>;
+import { toDayNumber, toIsoDate, type DayNumber, type IsoDate } from '../calendar';
+import { getDayState, listMarks, type Habit, type HabitRecord, type UserData } from '../habits';
+import type { Reflection } from '../reflections';
+import { CSV_COLUMNS, FORMULA_PATTERN, formatScheduleCell } from './csv-format';
 
 /** Without it, Excel decodes a CSV file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
 
-function createHabitCells(habit: Habit): CsvRow {
-  return {
-    name: habit.name,
-    kind: habit.kind,
-    schedule: formatScheduleCell(habit),
-    color: habit.color,
-    createdAt: habit.createdAt,
-    archivedAt: habit.archivedAt ?? '',
-    archivedPeriods: habit.archivedPeriods
-      .map(({ startDate, endDate }) => `${startDate}..${endDate}`)
-      .join(' '),
-    id: habit.id,
+/** Returns `cells` as part of a row: quoted where needed, and never a formula. */
+function formatCells(cells: readonly string[]): string {
+  return Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN });
+}
+
+/** Returns a `toIsoDate` that formats each distinct day once. */
+function createDateFormatter(): (day: DayNumber) => IsoDate {
+  const datesByDay = new Map<DayNumber, IsoDate>();
+  return (day) => {
+    const date = datesByDay.get(day) ?? toIsoDate(day);
+    datesByDay.set(day, date);
+    return date;
   };
 }
 
-/** Returns one row per day with a mark or a reflection, or one undated row when there is none. */
-function createRecordRows({ habit, marks, reflections }: HabitRecord): CsvRow[] {
-  const dayCellsByDate = new Map<IsoDate, CsvRow>();
-  for (const { day, state } of listMarks(marks)) dayCellsByDate.set(toIsoDate(day), { state });
-  for (const { date, dismissed, tags, note } of reflections) {
-    dayCellsByDate.set(date, {
-      ...dayCellsByDate.get(date),
-      reflection: dismissed ? 'skipped' : 'answered',
-      tags: tags.join(' '),
-      note,
+/** The columns from "Reflection" to "Note". */
+function formatReflectionCells({ dismissed, tags, note }: Reflection): string {
+  return formatCells([dismissed ? 'skipped' : 'answered', tags.join(' '), note]);
+}
+
+/** The columns from "Kind" to "Habit ID". */
+function formatHabitCells(habit: Habit): string {
+  return formatCells([
+    habit.kind,
+    formatScheduleCell(habit),
+    habit.color,
+    habit.createdAt,
+    habit.archivedAt ?? '',
+    habit.archivedPeriods.map(({ startDate, endDate }) => `${startDate}..${endDate}`).join(' '),
+    habit.id,
+  ]);
+}
+
+/**
+ * Returns one row per day with a mark or a reflection, or one undated row when there is none.
+ * Escaping dominates the cost, so the habit's cells are escaped once; dates and states need none.
+ */
+function formatRecordRows(
+  { habit, marks, reflections }: HabitRecord,
+  formatDate: (day: DayNumber) => IsoDate,
+): string[] {
+  const nameCell = formatCells([habit.name]);
+  const habitCells = formatHabitCells(habit);
+  const formatRow = (date: string, state: string, reflectionCells = ',,') =>
+    `${nameCell},${date},${state},${reflectionCells},${habitCells}`;
+  const reflectionCellsByDay = new Map(
+    reflections.map((reflection) => [
+      toDayNumber(reflection.date),
+      formatReflectionCells(reflection),
+    ]),
+  );
+  const days = new Set([...listMarks(marks).map(({ day }) => day), ...reflectionCellsByDay.keys()]);
+  if (days.size === 0) return [formatRow('', '')];
+  return [...days]
+    .sort((left, right) => left - right)
+    .map((day) => {
+      const state = getDayState(marks, day);
+      return formatRow(
+        formatDate(day),
+        state === 'clear' ? '' : state,
+        reflectionCellsByDay.get(day),
+      );
     });
-  }
-  const habitCells = createHabitCells(habit);
-  if (dayCellsByDate.size === 0) return [habitCells];
-  return [...dayCellsByDate.keys()]
-    .sort()
-    .map((date) => ({ ...habitCells, date, ...dayCellsByDate.get(date) }));
 }
 
 /** Returns every habit, mark and reflection in `data` as CSV text that the importer reads back. */
 export function serializeCsv(data: UserData): string {
-  const columns = Object.keys(CSV_COLUMNS) as CsvColumn[];
-  const rows = data.records
-    .flatMap(createRecordRows)
-    .map((row) => columns.map((column) => row[column] ?? ''));
-  const text = Papa.unparse([Object.values(CSV_COLUMNS), ...rows], {
-    escapeFormulae: FORMULA_PATTERN,
-  });
-  return `${BYTE_ORDER_MARK}${text}\r\n`;
+  const formatDate = createDateFormatter();
+  const rows = data.records.flatMap((record) => formatRecordRows(record, formatDate));
+  const header = formatCells(Object.values(CSV_COLUMNS));
+  return BYTE_ORDER_MARK + [header, ...rows].join(LINE_END) + LINE_END;
 }
