@@ -152,6 +152,12 @@ test('a refusal names its cause', async () => {
   expect(screen.getByText(/Row 2 has “2026-02-30”/)).toBeOnTheScreen();
 });
 
+test('a refusal leaves out a file name that is only a document id', async () => {
+  await openFile(buildTextFile(''), { name: 'msf:1000000033' });
+
+  expect(screen.getByText('Nothing was imported.')).toBeOnTheScreen();
+});
+
 test('a file over the limit is refused without being read', async () => {
   const readBytes = jest.fn();
 

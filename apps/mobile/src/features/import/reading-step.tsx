@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, ProgressBar, Screen } from '../../ui';
 
 interface ReadingStepProps {
-  fileName: string;
+  fileName: string | null;
   fraction: number;
   onCancel: () => void;
 }
@@ -14,7 +14,7 @@ export function ReadingStep({ fileName, fraction, onCancel }: ReadingStepProps) 
       title="Import"
       footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
-      <EmptyState icon={FileSearch} title="Reading your history" message={fileName}>
+      <EmptyState icon={FileSearch} title="Reading your history" message={fileName ?? undefined}>
         <View style={styles.progress}>
           <ProgressBar label="Reading the file" fraction={fraction} />
         </View>

@@ -4,7 +4,6 @@ import { Button, EmptyState, Screen, Text } from '../../ui';
 import { useAnnouncement } from './step-heading';
 
 interface RefusedStepProps {
-  /** Null when the picker itself failed. */
   fileName: string | null;
   error: FileError;
   onChooseFile: () => void;

@@ -17,11 +17,16 @@ import { createProgressListener, waitForRepaint } from './repaint';
 
 export type ImportStep =
   | { name: 'start' }
-  | { name: 'reading'; fileName: string; fraction: number }
+  | { name: 'reading'; fileName: string | null; fraction: number }
   | { name: 'dateOrder'; pickedFile: PickedFile; question: DateOrderQuestion }
   | { name: 'preview'; file: ImportFile }
   | { name: 'refused'; fileName: string | null; error: FileError }
   | { name: 'imported'; habitPlans: readonly HabitPlan[] };
+
+/** On Android, `name` can be a document id such as "msf:1000000033", which means nothing to the user. */
+function getDisplayName({ name }: PickedFile): string | null {
+  return /\.[a-z]+$/i.test(name) ? name : null;
+}
 
 function createRefusedStep(error: unknown, fileName: string | null): ImportStep {
   const fileError =
@@ -48,11 +53,11 @@ export function useImportFlow() {
     readController.current?.abort();
     readController.current = new AbortController();
     const { signal } = readController.current;
+    const fileName = getDisplayName(pickedFile);
     const showStep = (nextStep: ImportStep) => {
       if (!signal.aborted) setStep(nextStep);
     };
-    const showProgress = (fraction: number) =>
-      showStep({ name: 'reading', fileName: pickedFile.name, fraction });
+    const showProgress = (fraction: number) => showStep({ name: 'reading', fileName, fraction });
 
     try {
       assertFileSize(pickedFile.byteCount);
@@ -68,7 +73,7 @@ export function useImportFlow() {
       showStep(
         error instanceof AmbiguousDatesError
           ? { name: 'dateOrder', pickedFile, question: error.question }
-          : createRefusedStep(error, pickedFile.name),
+          : createRefusedStep(error, fileName),
       );
     }
   }
