@@ -1,11 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { buildRecord, buildUserData } from '../support/builders';
-import { createUniqueEmail } from '../support/test-server';
 import { openApp } from './fixtures';
 import { expect, openSignedInApp, test } from './server-fixtures';
 import { confirmDeletion, getCodeField, openCodeScreen, submitWrongCode } from './sign-in-steps';
 
 async function startSignIn(page, server) {
-  const email = createUniqueEmail();
+  const email = `${randomUUID()}@example.com`;
   await openApp(page, { path: '/account', serverUrl: server.url });
   await page.getByRole('button', { name: 'Sign in' }).click();
   await openCodeScreen(page, email);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import { require as requireWithTsx } from 'tsx/cjs/api';
 import { ACCOUNT_SECRET_NAME } from '../../apps/mobile/src/features/account/stored-account';
-import { startTestServer, type TestServer } from '../support/test-server';
+import type { TestServer } from '../support/test-server';
 import { test as base, openApp, type OpenAppOptions } from './fixtures';
 
 interface ServerFixtures {
@@ -14,6 +15,8 @@ export const test = base.extend<object, ServerFixtures>({
   serverEnvironment: [{}, { scope: 'worker', option: true }],
   server: [
     async ({ serverEnvironment }, use) => {
+      // Playwright's own CommonJS transform cannot load the server's `import.meta`.
+      const { startTestServer } = requireWithTsx('../support/test-server.ts', __filename);
       const server = await startTestServer({
         environment: serverEnvironment,
         previewOrigin: process.env.PREVIEW_URL,
