@@ -3,6 +3,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useStoreState } from '../../../store';
 import {
   CellGlyph,
@@ -25,16 +26,18 @@ interface ExampleProps {
 /** Fills the composer and does not send, because an example may not be true of the user. */
 function Example({ text, color, icon }: ExampleProps) {
   const chatSession = useChatSession();
+  const hasDraft = useStore(chatSession.state, ({ draft }) => draft !== '');
   const { getHabitTint } = useTheme();
   return (
     <Touchable
       accessibilityHint="Puts this example in the message box"
+      disabled={hasDraft}
       onPress={() => chatSession.setDraft(text)}
       style={[styles.example, { backgroundColor: getHabitTint(color) }]}
     >
       {icon}
       <Text variant="label" style={styles.exampleText}>
-        {text}
+        “{text}”
       </Text>
     </Touchable>
   );

@@ -1,13 +1,20 @@
 import { MAX_USER_TEXT_LENGTH } from '@habit/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Mic from 'lucide-react-native/icons/mic';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { FieldError, IconButton, spacing, TextField } from '../../../ui';
+import {
+  FieldError,
+  IconButton,
+  MAX_FONT_SCALE,
+  spacing,
+  TextField,
+  typography,
+} from '../../../ui';
 import { useChatSession } from '../conversation-provider';
 
 const CONTROL_HEIGHT = 52;
-const MAX_INPUT_HEIGHT = 132;
+const MAX_LINE_COUNT = 5;
 const TOO_LONG_MESSAGE = `That’s over ${MAX_USER_TEXT_LENGTH} characters. Try it in shorter messages.`;
 
 interface ComposerProps {
@@ -23,6 +30,11 @@ export function Composer({ isEditable, canSend, onSend, onStartCall }: ComposerP
   const draft = useStore(chatSession.state, (state) => state.draft);
   const text = draft.trim();
   const isTooLong = text.length > MAX_USER_TEXT_LENGTH;
+
+  // An empty box stays one line high, also where large text wraps the placeholder.
+  const lineCount = draft === '' ? 1 : MAX_LINE_COUNT;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const maxHeight = lineCount * typography.body.lineHeight * fontScale + 2 * spacing.md;
 
   function sendDraft() {
     if (!canSend || text === '' || isTooLong) return;
@@ -48,7 +60,7 @@ export function Composer({ isEditable, canSend, onSend, onStartCall }: ComposerP
             enterKeyHint="send"
             background="surface"
             containerStyle={styles.box}
-            style={styles.input}
+            style={{ maxHeight }}
           />
         </View>
         <IconButton
@@ -70,5 +82,4 @@ const styles = StyleSheet.create({
   field: { flex: 1 },
   disabledField: { opacity: 0.5 },
   box: { borderRadius: CONTROL_HEIGHT / 2 },
-  input: { maxHeight: MAX_INPUT_HEIGHT },
 });

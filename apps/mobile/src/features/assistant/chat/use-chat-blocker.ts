@@ -25,8 +25,7 @@ const BLOCKERS = {
   signedOut: {
     icon: Sparkles,
     title: 'Sign in to use the assistant',
-    message:
-      'Type or talk to mark days, add habits and hear how it’s going. All it takes is your email address.',
+    message: 'Type or talk to mark days, add habits and hear how it’s going.',
     offersSignIn: true,
   },
   expired: {
