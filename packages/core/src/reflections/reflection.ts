@@ -21,7 +21,16 @@ export const reflectionNoteSchema = z
     `Keep the note to ${MAX_NOTE_LENGTH} characters.`,
   );
 
+/** The fields of a reflection that the user sets. Its messages appear in the form. */
+export const reflectionAnswerSchema = z
+  .object({ tags: z.array(reflectionTagSchema), note: reflectionNoteSchema })
+  .refine(({ tags, note }) => tags.length > 0 || note.trim() !== '', {
+    path: ['tags'],
+    message: 'Choose a reason or add a note.',
+  });
+
 export type ReflectionTag = (typeof REFLECTION_TAGS)[number];
+export type ReflectionAnswer = z.infer<typeof reflectionAnswerSchema>;
 
 /** The answer to one miss prompt. A habit has at most one per date. */
 export interface Reflection {
