@@ -1,0 +1,1 @@
+export { PromptSheet as default } from '../../features/reflection/prompt-sheet';

@@ -1,0 +1,1 @@
+export { TakeBreakScreen as default } from '../features/take-break/take-break-screen';

@@ -1,0 +1,40 @@
+import type { DayNumber, DayRange } from '@habit/core';
+import * as z from 'zod';
+import type { KeyValueStorage } from '../../services/device-services';
+import { createDeviceValue } from '../../services/device-value';
+import { writeIfPossible } from './write-if-possible';
+
+/** The fewest days between two visits that make an absence. */
+const MIN_ABSENCE_DAYS = 4;
+
+const visitStateSchema = z.object({
+  lastVisitDay: z.int().nullable(),
+  absence: z.object({ startDay: z.int(), endDay: z.int() }).nullable(),
+});
+
+export interface AbsenceTracker {
+  recordVisit(today: DayNumber): void;
+  /** Returns the days of the latest absence, until `clearAbsence` is called. */
+  getAbsence(): DayRange | null;
+  clearAbsence(): void;
+}
+
+export function createAbsenceTracker(storage: KeyValueStorage): AbsenceTracker {
+  const visitState = createDeviceValue(storage, 'visits', visitStateSchema, {
+    lastVisitDay: null,
+    absence: null,
+  });
+  return {
+    recordVisit(today) {
+      const { lastVisitDay, absence } = visitState.read();
+      if (lastVisitDay === today) return;
+      const isAbsence = lastVisitDay !== null && today - lastVisitDay >= MIN_ABSENCE_DAYS;
+      writeIfPossible(visitState, {
+        lastVisitDay: today,
+        absence: isAbsence ? { startDay: lastVisitDay + 1, endDay: today - 1 } : absence,
+      });
+    },
+    getAbsence: () => visitState.read().absence,
+    clearAbsence: () => writeIfPossible(visitState, { ...visitState.read(), absence: null }),
+  };
+}

@@ -1,0 +1,16 @@
+import {
+  formatDay,
+  formatDayRange,
+  getDateParts,
+  getMissedWeek,
+  isWeeklyHabit,
+  type DayNumber,
+  type Habit,
+} from '@habit/core';
+
+/** Returns "Sunday 10 Jan", or "4 – 10 January" for the failed week of a weekly habit. */
+export function formatMissDate(habit: Habit, missDay: DayNumber, today: DayNumber): string {
+  if (isWeeklyHabit(habit)) return formatDayRange(getMissedWeek(missDay), today);
+  const isCurrentYear = getDateParts(missDay).year === getDateParts(today).year;
+  return formatDay(missDay, isCurrentYear ? 'EEEE d MMM' : 'EEEE d MMM yyyy');
+}
