@@ -81,7 +81,7 @@ test('Take a break without habits', async ({ page }) => {
 
 test('Habit detail', async ({ page }) => {
   await openApp(page, { path: '/habits/read', data: createDemoData(TODAY) });
-  await expect(page.getByText('Your runs')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your runs' })).toBeVisible();
   await captureScene(page, 'habit-detail');
 
   await page.getByRole('button', { name: 'Dinner ran late' }).scrollIntoViewIfNeeded();
@@ -99,7 +99,7 @@ for (const [habitId, sceneName] of [
 ]) {
   test(sceneName, async ({ page }) => {
     await openApp(page, { path: `/habits/${habitId}`, data: createDemoData(TODAY) });
-    await expect(page.getByText('Your runs')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Your runs' })).toBeVisible();
     await captureScene(page, sceneName);
   });
 }
@@ -108,7 +108,7 @@ test('Habit detail of a new habit with a long name', async ({ page }) => {
   const name = 'Practise the piano before breakfast time';
   const record = buildRecord({ id: 'piano', name, color: 'red', createdAt: toIsoDate(TODAY) });
   await openApp(page, { path: '/habits/piano', data: buildUserData([record]) });
-  await expect(page.getByText('Your runs')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your runs' })).toBeVisible();
   await captureScene(page, 'habit-detail-new');
 });
 

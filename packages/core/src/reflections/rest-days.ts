@@ -3,7 +3,9 @@ import {
   createMarkHistory,
   getDayState,
   isWeeklyHabit,
+  joinMarkHistories,
   listMarks,
+  sliceMarkHistory,
   type HabitRecord,
   type Mark,
 } from '../habits';
@@ -39,7 +41,7 @@ export function listRestCorrectionDays(record: HabitRecord, missDay: DayNumber):
   return unmarkedDays.slice(allowedUnmarkedCount);
 }
 
-/** Returns the statistics that `record` would have with `restDays` marked as rest. */
+/** Returns the statistics that `record` would have with `restDays`, oldest first, marked as rest. */
 export function computeStatisticsWithRest(
   record: HabitRecord,
   restDays: readonly DayNumber[],
@@ -51,6 +53,12 @@ export function computeStatisticsWithRest(
     source: 'tap',
     updatedAt: 0,
   }));
-  const marks = createMarkHistory([...listMarks(record.marks), ...restMarks]);
+  // Only the marks from the first rest day onward are rebuilt, not years of earlier ones.
+  const firstRestDay = restDays[0] ?? Infinity;
+  const laterMarks = listMarks(sliceMarkHistory(record.marks, firstRestDay, Infinity));
+  const marks = joinMarkHistories([
+    sliceMarkHistory(record.marks, -Infinity, firstRestDay - 1),
+    createMarkHistory([...laterMarks, ...restMarks]),
+  ]);
   return computeHabitStatistics({ ...record, marks }, context);
 }

@@ -52,8 +52,7 @@ function computeEffect(
 ): BreakEffect {
   const restDays = listUnmarkedDueDays(record, range, context.today);
   const before = getHabitStatistics(record, context);
-  const after =
-    restDays.length === 0 ? before : computeStatisticsWithRest(record, restDays, context);
+  const after = computeStatisticsWithRest(record, restDays, context);
   return { habit: record.habit, restDays, before, after };
 }
 

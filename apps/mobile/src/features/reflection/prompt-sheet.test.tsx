@@ -1,0 +1,361 @@
+import { getDayState, listMarks, toDayNumber, toIsoDate } from '@habit/core';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { buildRecord, buildUserData } from '../../../../../test/support/builders';
+import { advanceTime, press, renderApp, resumeApp, typeText } from '../../../test/render-app';
+import { STEP_TRANSITION_MS } from './step-transition';
+
+// The fake clock says Wednesday 13 January 2027.
+const TODAY = toDayNumber('2027-01-13');
+const YESTERDAY = TODAY - 1;
+const QUESTION = 'What got in the way?';
+
+/** Returns data with one habit whose `days` end yesterday. */
+function buildData(days, options = {}) {
+  return buildUserData([
+    buildRecord({ days, createdAt: toIsoDate(TODAY - days.length), ...options }),
+  ]);
+}
+
+/** The week of 4 to 10 January has one done day of three, and it is the last. */
+const buildFailedWeek = () =>
+  buildData('......d..', { name: 'Gym', scheduleType: 'weeklyCount', timesPerWeek: 3 });
+
+const readRecord = (app) => app.readStoredData().records[0];
+
+async function finishStep(buttonName) {
+  await press(buttonName);
+  await advanceTime(STEP_TRANSITION_MS);
+}
+
+async function dragSheetAway() {
+  act(() => router.back());
+  await advanceTime();
+}
+
+describe('the miss prompt', () => {
+  test('saves a reflection for a day that was due and unmarked yesterday', async () => {
+    const app = await renderApp({ data: buildData('.') });
+
+    await press('Energy', 'checkbox');
+    await press('Save');
+
+    expect(readRecord(app).reflections).toMatchObject([
+      { date: '2027-01-12', tags: ['energy'], dismissed: false },
+    ]);
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('stores a dismissal on Skip', async () => {
+    const app = await renderApp({ data: buildData('.') });
+
+    await press('Skip');
+
+    expect(readRecord(app).reflections).toMatchObject([{ date: '2027-01-12', dismissed: true }]);
+  });
+
+  test('refuses an empty answer', async () => {
+    await renderApp({ data: buildData('.') });
+
+    await press('Save');
+
+    expect(screen.getByText('Choose a reason or add a note.')).toBeOnTheScreen();
+  });
+
+  test('refuses a note of 141 characters', async () => {
+    await renderApp({ data: buildData('.') });
+
+    await typeText('Note', 'a'.repeat(141));
+    await press('Save');
+
+    expect(screen.getByText('Keep the note to 140 characters.')).toBeOnTheScreen();
+  });
+
+  test('keeps the answer on screen when storage fails', async () => {
+    const app = await renderApp({ data: buildData('.') });
+    app.services.dataStorage.remainingWriteCount = 0;
+
+    await typeText('Note', 'Rain');
+    await press('Save');
+
+    expect(screen.getByText(/That change wasn’t saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Rain');
+  });
+
+  test('returns at the next launch, with its draft, after being dragged away', async () => {
+    const app = await renderApp({ data: buildData('.') });
+    await typeText('Note', 'Rain');
+    await dragSheetAway();
+
+    await app.restart();
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Rain');
+  });
+
+  test('dates the reflection by the miss when it is answered after midnight', async () => {
+    const app = await renderApp({ data: buildData('.') });
+    await press('Time', 'checkbox');
+
+    await resumeApp(app.services, '2027-01-14T00:05:00Z');
+    await press('Save');
+
+    expect(readRecord(app).reflections.map(({ date }) => date)).toEqual(['2027-01-12']);
+  });
+
+  test('asks three times per app open, newest first', async () => {
+    const app = await renderApp({ data: buildData('.....') });
+
+    await finishStep('Skip');
+    await finishStep('Skip');
+    await finishStep('Skip');
+
+    expect(app.getPathname()).toBe('/');
+    expect(readRecord(app).reflections.map(({ date }) => date)).toEqual([
+      '2027-01-10',
+      '2027-01-11',
+      '2027-01-12',
+    ]);
+  });
+
+  test('a double tap answers one prompt', async () => {
+    const app = await renderApp({ data: buildData('..') });
+
+    await press('I did it');
+    fireEvent.press(screen.getByText('I did it'));
+
+    expect(listMarks(readRecord(app).marks)).toHaveLength(1);
+  });
+
+  test('Skip all dismisses every pending miss', async () => {
+    const app = await renderApp({ data: buildData('....') });
+
+    await press('Skip all');
+
+    expect(readRecord(app).reflections.filter(({ dismissed }) => dismissed)).toHaveLength(4);
+  });
+
+  test('Skip all is not offered for three misses', async () => {
+    await renderApp({ data: buildData('...') });
+
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+    expect(screen.queryByText('Skip all')).toBeNull();
+  });
+});
+
+describe('a correction', () => {
+  test.each([
+    ['I did it', 'build', '.', 'done'],
+    ['I didn’t slip', 'break', 's', 'clear'],
+    ['It was a rest day', 'build', '.', 'rest'],
+  ])('"%s" on a %s habit changes "%s" to %s', async (buttonName, kind, days, expectedState) => {
+    const app = await renderApp({ data: buildData(days, { kind }) });
+
+    await press(buttonName);
+
+    expect(getDayState(readRecord(app).marks, YESTERDAY)).toBe(expectedState);
+  });
+
+  test('of a failed week marks the days that the user chooses', async () => {
+    const app = await renderApp({ data: buildFailedWeek() });
+
+    await press('I did it');
+    await press('Gym, Monday 4 January, clear');
+    await press('Gym, Thursday 7 January, clear');
+    await press('Mark done');
+
+    expect(readRecord(app).marks.codes).toBe('d..d..d');
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('that leaves a week short returns to the question', async () => {
+    await renderApp({ data: buildFailedWeek() });
+
+    await press('I did it');
+    await press('Gym, Monday 4 January, clear');
+    await press('Mark done');
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+    expect(screen.getByText('2 of 3 done that week.')).toBeOnTheScreen();
+  });
+
+  test('to a rest week keeps the done day', async () => {
+    const app = await renderApp({ data: buildFailedWeek() });
+
+    await press('It was a rest week');
+
+    expect(readRecord(app).marks.codes).toBe('rrd');
+  });
+});
+
+describe('the run summary', () => {
+  test('follows a miss that ended a run', async () => {
+    const reflections = [{ date: '2027-01-08', dismissed: true }];
+    await renderApp({ data: buildData('dd.ddd.', { reflections }) });
+
+    await finishStep('Skip');
+
+    expect(screen.getByText('That run lasted 3 days')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Best run: 3')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Restart: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Trend: Longer')).toBeOnTheScreen();
+  });
+
+  test('appears once', async () => {
+    const app = await renderApp({ data: buildData('ddd.') });
+    await finishStep('Skip');
+
+    const restartedApp = await app.restart();
+
+    expect(restartedApp.getPathname()).toBe('/');
+  });
+
+  test('does not follow a correction', async () => {
+    const app = await renderApp({ data: buildData('ddd.') });
+
+    await press('I did it');
+
+    expect(app.getPathname()).toBe('/');
+  });
+});
+
+describe('the sheet', () => {
+  test('does not open after a tap that creates a miss', async () => {
+    const app = await renderApp({ data: buildData('r') });
+
+    await press('Walk, Tuesday 12 January, rest day');
+    await resumeApp(app.services);
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('does not reopen at a second foreground of the day', async () => {
+    const app = await renderApp({ data: buildData('.') });
+    await dragSheetAway();
+
+    await resumeApp(app.services, '2027-01-13T18:00:00Z');
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('opens at the first foreground of the next day', async () => {
+    const app = await renderApp({ data: buildData('d') });
+
+    await resumeApp(app.services, '2027-01-14T08:00:00Z');
+
+    expect(screen.getByText('Walk · Wednesday 13 Jan')).toBeOnTheScreen();
+  });
+
+  test('waits for the Board when the app opens on another screen', async () => {
+    const app = await renderApp({ url: '/archive', data: buildData('.') });
+    expect(app.getPathname()).toBe('/archive');
+
+    await press('Back');
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  test('does not open after westward travel', async () => {
+    const app = await renderApp({
+      data: buildUserData([buildRecord({ createdAt: '2026-06-01', days: 'ddd' })]),
+      now: '2026-06-03T01:00:00Z',
+      timeZone: 'Asia/Tokyo',
+    });
+
+    app.services.clock.timeZone = 'America/Los_Angeles';
+    await resumeApp(app.services);
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('does not ask about 1 June at 01:00 on 2 June when the day starts at 03:00', async () => {
+    const app = await renderApp({
+      data: buildUserData([buildRecord({ createdAt: '2026-06-01' })], { dayStartHour: 3 }),
+      now: '2026-06-02T01:00:00Z',
+      timeZone: 'UTC',
+    });
+
+    expect(app.getPathname()).toBe('/');
+  });
+});
+
+describe('the break offer', () => {
+  /** Launches on 13 January with a three-day run through that day, and returns on the 18th. */
+  async function returnAfterAbsence() {
+    const data = buildUserData([buildRecord({ createdAt: '2027-01-11', days: 'ddd' })]);
+    const app = await renderApp({ data });
+    await resumeApp(app.services, '2027-01-18T09:00:00Z');
+    return app;
+  }
+
+  test('marks the days of the absence as rest', async () => {
+    const app = await returnAfterAbsence();
+
+    await press('Take a break');
+
+    expect(readRecord(app).marks.codes).toBe('dddrrrr');
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('gives way to the prompts when declined', async () => {
+    await returnAfterAbsence();
+
+    await finishStep('No thanks');
+
+    expect(screen.getByText('Walk · Sunday 17 Jan')).toBeOnTheScreen();
+  });
+
+  test('returns at the next launch after being dragged away', async () => {
+    const app = await returnAfterAbsence();
+    await dragSheetAway();
+
+    await app.restart();
+
+    expect(screen.getByText('Welcome back')).toBeOnTheScreen();
+  });
+});
+
+describe('Take a break', () => {
+  function renderTakeBreak() {
+    const data = buildUserData([
+      buildRecord({ name: 'Walk', createdAt: '2027-01-09', days: 'dd.d' }),
+      buildRecord({ name: 'Sugar', kind: 'break', createdAt: '2027-01-09' }),
+    ]);
+    return renderApp({ url: '/take-break', data });
+  }
+  const readCodes = (app) => app.readStoredData().records.map(({ marks }) => marks.codes);
+
+  test('marks the unmarked days of build habits by default', async () => {
+    const app = await renderTakeBreak();
+
+    await press('Mark as rest days');
+
+    expect(readCodes(app)).toEqual(['ddrdr', '']);
+  });
+
+  test('applies to the chosen dates and habits', async () => {
+    const app = await renderTakeBreak();
+
+    await press(/^To,/);
+    await typeText('To picker', '2027-01-12');
+    fireEvent(screen.getByLabelText('Walk'), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Sugar'), 'valueChange', true);
+    await press('Mark as rest days');
+
+    expect(readCodes(app)).toEqual(['dd.d', 'rr']);
+  });
+
+  test('shows the effect on each streak', async () => {
+    await renderTakeBreak();
+
+    expect(screen.getByText('2 rest days · Streak 1 → 3')).toBeOnTheScreen();
+  });
+
+  test('can be undone', async () => {
+    const app = await renderTakeBreak();
+    await press('Mark as rest days');
+
+    await press('Undo');
+
+    expect(readCodes(app)).toEqual(['dd.d', '']);
+  });
+});
