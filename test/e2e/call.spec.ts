@@ -8,7 +8,9 @@ import {
 } from './call-steps';
 import { expect, test } from './server-fixtures';
 
-const MEDITATE_CHIP = 'Marked Meditate done today';
+function getDoneChip(page: Page, habitName: string) {
+  return page.getByRole('button', { name: `Undo: Marked ${habitName} done today` });
+}
 
 /** Waits until the call listens, then types `text` into the preview's microphone. */
 async function speakText(page: Page, text: string) {
@@ -25,15 +27,15 @@ test('a call marks a day, asks a follow-up question and reads a summary', async 
   await startCall(page);
 
   await speakText(page, 'um i meditated this morning');
-  await expect(getVisibleText(page, MEDITATE_CHIP)).toBeVisible();
+  await expect(getDoneChip(page, 'Meditate')).toBeVisible();
 
   await speakText(page, 'mark today as done');
   await expect(getVisibleText(page, /which habit/i)).toBeVisible();
   await speakText(page, 'read');
-  await expect(getVisibleText(page, 'Marked Read done today')).toBeVisible();
+  await expect(getDoneChip(page, 'Read')).toBeVisible();
 
   await speakText(page, 'how is meditate going');
-  await expect(getVisibleText(page, /best/i).last()).toContainText('7');
+  await expect(getVisibleText(page, /^Meditate is at 7 days/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Hang up' }).click();
   await expect(page.getByLabel('Preview microphone')).toBeHidden();
@@ -61,7 +63,7 @@ test('a drop during a tool call keeps the change, and the chat finishes the exch
   await page.getByRole('button', { name: 'Try again' }).click();
 
   await expect(getVisibleText(page, /7 days/)).toBeVisible();
-  await expect(getVisibleText(page, MEDITATE_CHIP)).toHaveCount(1);
+  await expect(getDoneChip(page, 'Meditate')).toHaveCount(1);
 });
 
 test('a drop before the turn changes nothing until the chat sends the words again', async ({
@@ -77,5 +79,5 @@ test('a drop before the turn changes nothing until the chat sends the words agai
   await page.getByRole('button', { name: 'Type instead' }).click();
   await page.getByRole('button', { name: 'Try again' }).click();
 
-  await expect(getVisibleText(page, MEDITATE_CHIP)).toHaveCount(1);
+  await expect(getDoneChip(page, 'Meditate')).toHaveCount(1);
 });

@@ -1,5 +1,4 @@
-import { useRef } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Screen, spacing, Text } from '../../ui';
 import type { ConversationEntry } from '../assistant/conversation/conversation-entry';
 import { CallControls } from './call-controls';
@@ -8,6 +7,7 @@ import type { ActiveCallState } from './call-state';
 import { CallTranscript } from './call-transcript';
 import { LevelBars } from './level-bars';
 import { LiveCaption } from './live-caption';
+import { TranscriptScrollView } from './transcript-scroll-view';
 import type { VoiceCall } from './voice-call';
 
 const BARS_HEIGHT_FRACTION = 0.19;
@@ -22,8 +22,8 @@ export function ActiveCallView({ call, state, entries }: ActiveCallViewProps) {
   const { height, fontScale } = useWindowDimensions();
   // Larger text takes its room from the bars.
   const barsHeight = (height * BARS_HEIGHT_FRACTION) / Math.max(fontScale, 1);
-  const scrollViewRef = useRef<ScrollView>(null);
   const isSpeaking = state.status === 'speaking';
+  const isHearingWords = state.status === 'listening' && state.transcript !== '';
 
   return (
     <Screen
@@ -48,22 +48,16 @@ export function ActiveCallView({ call, state, entries }: ActiveCallViewProps) {
           Tap to interrupt
         </Text>
       </Pressable>
-      <ScrollView
-        ref={scrollViewRef}
-        tabIndex={0}
-        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
-        contentContainerStyle={styles.transcript}
-      >
+      <TranscriptScrollView isPinnedToEnd={entries.length > 0 || isHearingWords}>
         <CallTranscript entries={entries} isCallEnded={false} />
         <LiveCaption state={state} isFirstTurn={entries.length === 0} />
-      </ScrollView>
+      </TranscriptScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  barsArea: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.md },
+  barsArea: { alignItems: 'center', gap: spacing.md },
   pressed: { opacity: 0.6 },
   transparent: { opacity: 0 },
-  transcript: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
 });

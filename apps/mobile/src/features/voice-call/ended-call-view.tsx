@@ -20,21 +20,18 @@ export function EndedCallView({ reason, entries, onCallAgain }: EndedCallViewPro
   useAnnouncement(explanation.title);
 
   return (
-    <Screen
-      title="Assistant"
-      leading="close"
-      footer={<RemedyButtons remedy={remedy} onCallAgain={onCallAgain} />}
-    >
+    <Screen title="Assistant" leading="close">
       <EmptyState {...explanation} />
       {lastUtteranceIndex >= 0 && (
         <View style={styles.transcript}>
           <CallTranscript entries={entries.slice(lastUtteranceIndex)} isCallEnded />
         </View>
       )}
+      <RemedyButtons remedy={remedy} onCallAgain={onCallAgain} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  transcript: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingBottom: spacing.xxl },
+  transcript: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
 });

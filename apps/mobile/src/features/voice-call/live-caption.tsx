@@ -49,7 +49,7 @@ export function LiveCaption({ state, isFirstTurn }: LiveCaptionProps) {
     return (
       <Prompt
         title="Tell me what you did"
-        message="Or ask “How was my week?” Your voice stays on this phone. Only the words are sent."
+        message="Or ask “How was my week?” Only your words are sent, never your voice."
       />
     );
   }

@@ -25,7 +25,7 @@ function DownloadLanguageButton({ onCallAgain }: { onCallAgain: () => void }) {
   if (download.data === 'pending') {
     return (
       <>
-        <Notice message="Your phone is taking care of the download, and may wait for Wi-Fi. Call again once it has finished." />
+        <Notice message="Your phone is handling the download. Call again once it has finished." />
         <CallAgainButton onPress={onCallAgain} />
       </>
     );

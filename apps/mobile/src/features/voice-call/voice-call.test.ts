@@ -197,6 +197,14 @@ describe('endings', () => {
     expect(getState()).toEqual({ status: 'ended', reason: 'utteranceTooLong' });
   });
 
+  test('ends when the phone goes offline', async () => {
+    const { network, getState } = await startListening();
+
+    network.emit(false);
+
+    expect(getState()).toEqual({ status: 'ended', reason: 'offline' });
+  });
+
   test('continues when the permission dialog sends the app to the background', async () => {
     const { call, lifecycle, getState } = createCall();
 
