@@ -2,18 +2,27 @@ import type { ReminderPermission, Reminders } from '@habit/mobile/src/services/r
 
 export interface FakeReminders extends Reminders {
   permission: ReminderPermission;
+  /** The user's answer when the permission dialog opens. */
+  requestResult: ReminderPermission;
+  requestCount: number;
   scheduledTime: string | null;
   tapReminder(): void;
 }
 
-/** @param requestResult - What the user answers when asked for permission. */
+/** Starts as a fresh install does: the permission is undetermined until it is requested. */
 export function createFakeReminders(requestResult: ReminderPermission = 'granted'): FakeReminders {
   const listeners = new Set<() => void>();
   const reminders: FakeReminders = {
-    permission: requestResult,
+    permission: 'undetermined',
+    requestResult,
+    requestCount: 0,
     scheduledTime: null,
     getPermission: async () => reminders.permission,
-    requestPermission: async () => reminders.permission,
+    async requestPermission() {
+      reminders.requestCount += 1;
+      if (reminders.permission === 'undetermined') reminders.permission = reminders.requestResult;
+      return reminders.permission;
+    },
     async scheduleDaily(time) {
       reminders.scheduledTime = time;
     },

@@ -8,6 +8,7 @@ const UTI_BY_MIME_TYPE: Record<SharedFile['mimeType'], string> = {
 };
 
 export const files: Files = {
+  // The file stays in the cache: on Android the receiving app can read it after `shareAsync` ends.
   async shareFile({ name, mimeType, content }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
@@ -15,6 +16,7 @@ export const files: Files = {
     await shareAsync(file.uri, { mimeType, UTI: UTI_BY_MIME_TYPE[mimeType] });
   },
   // No type filter: providers label JSON and CSV files inconsistently, and the content decides.
+  // The library reports a picker that failed to open as a cancellation.
   async pickFile() {
     const { canceled, result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
     return canceled

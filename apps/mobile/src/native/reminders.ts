@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import type { ReminderPermission, Reminders } from '../services';
 
+/** Both systems replace a scheduled notification that has the same identifier. */
 const REMINDER_ID = 'dailyReminder';
 const CHANNEL_ID = 'dailyReminder';
 
@@ -12,22 +13,46 @@ async function createChannel(): Promise<void> {
   });
 }
 
-function toPermission(result: Notifications.NotificationPermissionsStatus): ReminderPermission {
-  if (result.status === Notifications.PermissionStatus.GRANTED) return 'granted';
-  return result.canAskAgain ? 'undetermined' : 'denied';
+/** Android lets the user block one channel while the app keeps its permission. */
+async function isChannelBlocked(): Promise<boolean> {
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function getPermission(): Promise<ReminderPermission> {
+  // Android 13 reports `denied` before the first request, so only `canAskAgain` shows a refusal.
+  // Its `granted` field ignores the app's notification switch, which `status` includes.
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status !== Notifications.PermissionStatus.GRANTED) {
+    return canAskAgain ? 'undetermined' : 'denied';
+  }
+  return (await isChannelBlocked()) ? 'denied' : 'granted';
 }
 
 export function createReminders(): Reminders {
+  // Without a handler, a reminder that is due while the app is open is dropped.
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+
   return {
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    getPermission,
     async requestPermission() {
       await createChannel();
-      return toPermission(await Notifications.requestPermissionsAsync());
+      await Notifications.requestPermissionsAsync();
+      return getPermission();
     },
     async scheduleDaily(time) {
       await createChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: REMINDER_ID,
+        // A lock screen is public, so the text names no habit.
         content: { title: 'How did today go?', body: 'Take a moment to fill in your board.' },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DAILY,

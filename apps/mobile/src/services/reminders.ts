@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './device-services';
 
-/** `undetermined` means that the system would still show its permission dialog. */
+/** `undetermined` means that the system may still show its permission dialog. */
 export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface Reminders {

@@ -1,8 +1,8 @@
 import { formatCount, type UserData } from '@habit/core';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../services';
-import { useStoreState, useToday } from '../../store';
+import { useHabitStore, useToday } from '../../store';
 import { radius, spacing, Text, useTheme } from '../../ui';
 import { formatRecentDay, formatRecentTimestamp, summarizeData } from './data-summary';
 
@@ -54,7 +54,9 @@ export function DataSummaryTile({ label, data, savedAt }: DataSummaryTileProps) 
 
 /** Shows the data on this phone beside the data that would replace it. */
 export function DataComparison(props: DataSummaryTileProps) {
-  const currentData = useStoreState((state) => state.data);
+  const store = useHabitStore();
+  // Read once, so that the figures stay the same while a sheet closes after the replacement.
+  const [currentData] = useState(() => store.getState().data);
   const columnStyle = [styles.column, { flexBasis: TILE_BASIS * useWindowDimensions().fontScale }];
   return (
     <View style={styles.comparison}>

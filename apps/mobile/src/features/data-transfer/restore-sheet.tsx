@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../services';
-import { useHabitStore, useStoreState } from '../../store';
+import { useHabitStore } from '../../store';
 import { Button, Sheet, Text, useGoBack } from '../../ui';
 import { ButtonStack } from './button-stack';
 import { formatRecentTimestamp } from './data-summary';
@@ -11,7 +11,7 @@ import { useUndoToast } from './use-undo-toast';
 function RestorePreview({ data, savedAt, onRestored }: RestoreRequest) {
   const store = useHabitStore();
   const { clock, haptics } = useServices();
-  const undoCopy = useStoreState((state) => state.undoCopy);
+  const [{ undoCopy }] = useState(() => store.getState());
   const showUndoToast = useUndoToast();
   const goBack = useGoBack();
   const isRestoredRef = useRef(false);

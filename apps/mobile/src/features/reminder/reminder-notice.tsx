@@ -9,11 +9,7 @@ export function ReminderNotice() {
   const { system } = useServices();
   const { showToast } = useToast();
   const scheduler = useReminderScheduler();
-  const { permission, hasFailed } = useStore(scheduler.status);
-
-  function retryReminder() {
-    void scheduler.synchronize({ canAskPermission: true });
-  }
+  const { isBlocked, hasFailed } = useStore(scheduler.status);
 
   function openAppSettings() {
     system.openAppSettings().catch(() => {
@@ -21,25 +17,14 @@ export function ReminderNotice() {
     });
   }
 
-  if (permission === 'denied') {
+  if (isBlocked) {
     return (
       <Notice
         icon={BellOff}
         title="Notifications off in system settings"
-        message="Turn them on for Habit Board, and your reminder will arrive."
+        message="Turn them on for Habit Board to get your reminder."
       >
         <Button size="small" label="Open settings" onPress={openAppSettings} />
-      </Notice>
-    );
-  }
-  if (permission === 'undetermined') {
-    return (
-      <Notice
-        icon={BellOff}
-        title="One more step"
-        message="Your phone needs your permission to show the reminder."
-      >
-        <Button size="small" label="Allow notifications" onPress={retryReminder} />
       </Notice>
     );
   }
@@ -50,7 +35,7 @@ export function ReminderNotice() {
       title="The reminder couldn’t be updated"
       message="Your choice is saved, but your phone didn’t accept it."
     >
-      <Button size="small" label="Try again" onPress={retryReminder} />
+      <Button size="small" label="Try again" onPress={() => void scheduler.synchronize()} />
     </Notice>
   );
 }

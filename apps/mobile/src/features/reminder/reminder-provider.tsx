@@ -1,8 +1,11 @@
-import { router } from 'expo-router';
+import { useNavigationContainerRef, useRouter } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { createRequiredContext, useServices } from '../../services';
 import { useHabitStore, useStoreState } from '../../store';
 import { ReminderScheduler } from './reminder-scheduler';
+
+/** The Board opens this route by itself, on the same foreground that a tap causes. */
+const PROMPTS_ROUTE_NAME = 'sheets/prompts';
 
 const [ReminderSchedulerContext, useReminderScheduler] = createRequiredContext<ReminderScheduler>(
   'ReminderSchedulerContext',
@@ -10,8 +13,18 @@ const [ReminderSchedulerContext, useReminderScheduler] = createRequiredContext<R
 
 export { useReminderScheduler };
 
-function showBoard() {
-  if (router.canDismiss()) router.dismissTo('/');
+function useBoardOnReminderTap(): void {
+  const { reminders } = useServices();
+  const router = useRouter();
+  const navigation = useNavigationContainerRef();
+  useEffect(
+    () =>
+      reminders.subscribeToTaps(() => {
+        if (!router.canDismiss()) return;
+        if (navigation.getCurrentRoute()?.name !== PROMPTS_ROUTE_NAME) router.dismissTo('/');
+      }),
+    [navigation, reminders, router],
+  );
 }
 
 /** Keeps the reminder in step with the settings, whether a switch, a restore or an undo set them. */
@@ -25,20 +38,19 @@ export function ReminderProvider({ children }: { children: ReactNode }) {
   );
 
   useEffect(() => {
-    void scheduler.synchronize({ canAskPermission: true });
+    void scheduler.synchronize();
   }, [scheduler, reminderOn, reminderTime]);
 
-  // The permission or the time zone may have changed. Android also reports a foreground when its
-  // permission dialog closes, so asking here would reopen a dismissed dialog.
+  // The permission or the time zone can change in the background, and Android's alarm is an instant.
   useEffect(
     () =>
       lifecycle.subscribe((isForeground) => {
-        if (isForeground) void scheduler.synchronize({ canAskPermission: false });
+        if (isForeground) void scheduler.synchronize();
       }),
     [lifecycle, scheduler],
   );
 
-  useEffect(() => reminders.subscribeToTaps(showBoard), [reminders]);
+  useBoardOnReminderTap();
 
   return <ReminderSchedulerContext value={scheduler}>{children}</ReminderSchedulerContext>;
 }

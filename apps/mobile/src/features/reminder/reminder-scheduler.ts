@@ -2,11 +2,11 @@ import type { Settings } from '@habit/core';
 import { createStore } from 'zustand/vanilla';
 import type { ReminderPermission, Reminders } from '../../services/reminders';
 
-export type ReminderSettings = Pick<Settings, 'reminderOn' | 'reminderTime'>;
+type ReminderSettings = Pick<Settings, 'reminderOn' | 'reminderTime'>;
 
-export interface ReminderStatus {
-  /** Null while the reminder is off, and until the system has answered. */
-  permission: ReminderPermission | null;
+interface ReminderStatus {
+  /** The reminder is on, but the system will not show it. */
+  isBlocked: boolean;
   hasFailed: boolean;
 }
 
@@ -15,22 +15,19 @@ export interface ReminderStatus {
  * reads the settings when it runs, so the last change wins however slow the system is.
  */
 export class ReminderScheduler {
-  readonly status = createStore<ReminderStatus>(() => ({ permission: null, hasFailed: false }));
+  readonly status = createStore<ReminderStatus>(() => ({ isBlocked: false, hasFailed: false }));
   private lastUpdate = Promise.resolve();
+  private hasRequestedPermission = false;
 
   constructor(
     private readonly reminders: Reminders,
     private readonly getSettings: () => ReminderSettings,
   ) {}
 
-  /**
-   * Never rejects: a failure sets `status.hasFailed`.
-   *
-   * @param canAskPermission - Whether the system's permission dialog may open.
-   */
-  synchronize({ canAskPermission }: { canAskPermission: boolean }): Promise<void> {
+  /** Never rejects: a failure sets `status.hasFailed`. */
+  synchronize(): Promise<void> {
     this.lastUpdate = this.lastUpdate
-      .then(() => this.applySettings(canAskPermission))
+      .then(() => this.applySettings())
       .then(
         () => this.status.setState({ hasFailed: false }),
         () => this.status.setState({ hasFailed: true }),
@@ -38,18 +35,27 @@ export class ReminderScheduler {
     return this.lastUpdate;
   }
 
-  private async applySettings(canAskPermission: boolean): Promise<void> {
+  private async applySettings(): Promise<void> {
     const { reminderOn, reminderTime } = this.getSettings();
     if (!reminderOn) {
-      this.status.setState({ permission: null });
+      this.hasRequestedPermission = false;
+      this.status.setState({ isBlocked: false });
       return this.reminders.cancel();
     }
-    let permission = await this.reminders.getPermission();
-    if (permission === 'undetermined' && canAskPermission) {
-      permission = await this.reminders.requestPermission();
-    }
-    this.status.setState({ permission });
+    const permission = await this.resolvePermission();
+    this.status.setState({ isBlocked: permission !== 'granted' });
     // Scheduled without permission too: the user can grant it in system settings and not come back.
     await this.reminders.scheduleDaily(reminderTime);
+  }
+
+  /**
+   * Requests the permission at most once while the reminder stays on. Android reports a foreground
+   * when its dialog closes, and the update that follows would otherwise reopen it.
+   */
+  private async resolvePermission(): Promise<ReminderPermission> {
+    const permission = await this.reminders.getPermission();
+    if (permission !== 'undetermined' || this.hasRequestedPermission) return permission;
+    this.hasRequestedPermission = true;
+    return this.reminders.requestPermission();
   }
 }

@@ -14,6 +14,7 @@ import { ListRow, ListSection, Screen } from '../../ui';
 import { AccountRow } from '../account/account-row';
 import { BackupsRow } from '../backup/backups-row';
 import { RestoreFileRow } from '../data-transfer/restore-file-row';
+import { UndoSection } from '../data-transfer/undo-section';
 import { ReminderSection } from '../reminder/reminder-section';
 import { formatDayStart } from './format-day-start';
 import { SegmentedRow } from './segmented-row';
@@ -106,6 +107,7 @@ export function SettingsScreen() {
       <BoardSection />
       <HabitsSection />
       <DataSection />
+      <UndoSection />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { UndoSheet as default } from '../../features/data-transfer/undo-sheet';

@@ -1,0 +1,135 @@
+import { serializeBackup } from '@habit/core';
+import { VERSION_KEY } from '../../apps/mobile/src/store/persistence/entry-keys';
+import { createDemoData } from '../../dev/demo-data';
+import { openApp, test, TODAY } from '../e2e/fixtures';
+import { buildRecord, buildUserData } from '../support/builders';
+import { pickBackupFile } from '../support/restore-steps';
+import { captureScene } from './capture-scene';
+
+const BACKUP_TEXT = serializeBackup(
+  buildUserData([buildRecord({ createdAt: '2027-01-02', days: 'ddddd ddddd d' })]),
+);
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).click();
+}
+
+/** Overwrites the stored keys that end with `keySuffix`, then relaunches the app. */
+async function overwriteStorage(page, keySuffix, value) {
+  await page.evaluate(
+    ([suffix, text]) => {
+      const { dataStorage } = window.previewServices;
+      const keys = dataStorage.getAllKeys().filter((key) => key.endsWith(suffix));
+      keys.forEach((key) => dataStorage.set(key, text));
+    },
+    [keySuffix, value],
+  );
+  await page.reload();
+}
+
+test('settings', async ({ page }) => {
+  await openApp(page, { data: createDemoData(TODAY), path: '/settings' });
+  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await captureScene(page, 'settings');
+
+  await page.getByRole('radio', { name: 'Sun' }).click();
+  await captureScene(page, 'settings-week-start');
+  await clickButton(page, 'Cancel');
+
+  await clickButton(page, /^New day starts at/);
+  await captureScene(page, 'settings-day-start');
+});
+
+test('reminder without permission', async ({ page }) => {
+  await openApp(page, { path: '/settings', reminderPermission: 'denied' });
+  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await captureScene(page, 'settings-notifications-off');
+});
+
+test('reorder', async ({ page }) => {
+  await openApp(page, { data: createDemoData(TODAY), path: '/reorder' });
+  await captureScene(page, 'reorder');
+});
+
+test('reorder without habits', async ({ page }) => {
+  await openApp(page, { path: '/reorder' });
+  await captureScene(page, 'reorder-empty');
+});
+
+test('privacy', async ({ page }) => {
+  await openApp(page, { path: '/privacy' });
+  await captureScene(page, 'privacy');
+});
+
+test('export', async ({ page }) => {
+  await openApp(page, { data: createDemoData(TODAY), path: '/settings' });
+  await clickButton(page, 'Export JSON or CSV');
+  await captureScene(page, 'export');
+});
+
+test('restore and undo', async ({ page }) => {
+  await openApp(page, { data: createDemoData(TODAY), path: '/settings' });
+  await pickBackupFile(page, BACKUP_TEXT.slice(0, 100));
+  await page.getByRole('button', { name: 'What is stored where' }).scrollIntoViewIfNeeded();
+  await captureScene(page, 'restore-refused');
+
+  await pickBackupFile(page, BACKUP_TEXT);
+  await captureScene(page, 'restore-preview');
+
+  await clickButton(page, 'Replace');
+  await page.goto('/settings');
+  await page.getByRole('button', { name: /^Undo restore/ }).scrollIntoViewIfNeeded();
+  await captureScene(page, 'settings-spare-copy');
+
+  await clickButton(page, /^Undo restore/);
+  await captureScene(page, 'undo');
+
+  await clickButton(page, 'Discard spare copy');
+  await captureScene(page, 'undo-discard');
+});
+
+test('bring history', async ({ page }) => {
+  await openApp(page);
+  await clickButton(page, 'Restore or import');
+  await captureScene(page, 'bring-history');
+});
+
+test('recovery with a last good copy', async ({ page }) => {
+  await openApp(page, { data: createDemoData(TODAY), path: '/settings' });
+  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await overwriteStorage(page, 'pointer', '{');
+  await page.getByText('Last good copy').waitFor();
+  await captureScene(page, 'recovery');
+
+  await pickBackupFile(page, BACKUP_TEXT);
+  await captureScene(page, 'recovery-restore');
+});
+
+test('recovery without a copy', async ({ page }) => {
+  await openApp(page, { data: createDemoData(TODAY), path: '/settings' });
+  await overwriteStorage(page, 'pointer', '{');
+  await page.getByRole('button', { name: /^Start afresh/ }).waitFor();
+  await captureScene(page, 'recovery-no-copy');
+
+  await clickButton(page, /^Start afresh/);
+  await captureScene(page, 'recovery-start-afresh');
+});
+
+test('recovery from a newer format', async ({ page }) => {
+  await openApp(page, { data: createDemoData(TODAY), path: '/settings' });
+  await overwriteStorage(page, VERSION_KEY, '999');
+  await page.getByText('Update the app to carry on').waitFor();
+  await captureScene(page, 'recovery-newer-format');
+});
+
+test('crash', async ({ page }) => {
+  await openApp(page, { data: createDemoData(TODAY), path: '/settings' });
+  await page.getByRole('heading', { name: 'Settings' }).waitFor();
+  await page.evaluate(() => {
+    window.previewServices.clock.uses24HourClock = () => {
+      throw new Error('injected rendering failure');
+    };
+  });
+  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await captureScene(page, 'crash');
+});
