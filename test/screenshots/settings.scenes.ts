@@ -16,6 +16,7 @@ function clickButton(page, name) {
 
 /** Overwrites the stored keys that end with `keySuffix`, then relaunches the app. */
 async function overwriteStorage(page, keySuffix, value) {
+  await page.getByRole('heading', { name: 'Settings' }).waitFor();
   await page.evaluate(
     ([suffix, text]) => {
       const { dataStorage } = window.previewServices;
@@ -48,16 +49,19 @@ test('reminder without permission', async ({ page }) => {
 
 test('reorder', async ({ page }) => {
   await openApp(page, { data: createDemoData(TODAY), path: '/reorder' });
+  await page.getByText('Drag a habit').waitFor();
   await captureScene(page, 'reorder');
 });
 
 test('reorder without habits', async ({ page }) => {
   await openApp(page, { path: '/reorder' });
+  await page.getByText('Nothing to reorder yet').waitFor();
   await captureScene(page, 'reorder-empty');
 });
 
 test('privacy', async ({ page }) => {
   await openApp(page, { path: '/privacy' });
+  await page.getByText('On this phone', { exact: true }).waitFor();
   await captureScene(page, 'privacy');
 });
 

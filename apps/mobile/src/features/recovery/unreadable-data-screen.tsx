@@ -49,7 +49,7 @@ export function UnreadableDataScreen() {
         message={
           lastGoodCopy === null
             ? 'It’s still on this phone, but it’s damaged. A backup can bring your habits back.'
-            : 'The good news: this phone kept a second copy. Only changes made since then are missing.'
+            : 'This phone kept a second copy. It may be missing your latest changes.'
         }
       />
       {lastGoodCopy !== null && (

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -5,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
-import { Card, radius, Screen, spacing, Text, useTheme } from '../../ui';
+import { Button, Card, radius, Screen, spacing, Text, useTheme } from '../../ui';
 
 // docs/privacy.md gives the same facts in technical detail. Change both together.
 const TOPICS = [
@@ -61,6 +62,7 @@ const TOPICS = [
 ];
 
 export function PrivacyScreen() {
+  const router = useRouter();
   const { colors } = useTheme();
   return (
     <Screen title="What is stored where">
@@ -88,6 +90,11 @@ export function PrivacyScreen() {
           ))}
         </Card>
       ))}
+      <Button
+        variant="secondary"
+        label="Export a copy of your data"
+        onPress={() => router.navigate('/sheets/export')}
+      />
     </Screen>
   );
 }
