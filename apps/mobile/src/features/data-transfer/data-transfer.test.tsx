@@ -168,17 +168,21 @@ describe('restore', () => {
 
 describe('a bad file', () => {
   test.each([
-    ['truncated', BACKUP_TEXT.slice(0, 80), /^Backup file unreadable.*cut short/],
-    ['foreign', '{"name":"other"}', /^Backup file unreadable.*isn’t a backup from this app/],
-    ['newer', '{"schemaVersion":99}', /^Update the app to open this backup/],
-  ])('that is %s is refused with the cause, and changes nothing', async (_kind, text, message) => {
-    const app = await renderSettings();
+    ['truncated', BACKUP_TEXT.slice(0, 80), 'Backup file unreadable', /cut short/],
+    ['foreign', '{"name":"other"}', 'Backup file unreadable', /isn’t a backup from this app/],
+    ['newer', '{"schemaVersion":99}', 'Update the app to open this backup', /newer version/],
+  ])(
+    'that is %s is refused with the cause, and changes nothing',
+    async (_kind, text, title, cause) => {
+      const app = await renderSettings();
 
-    await pickBackupFile(app.services, text);
+      await pickBackupFile(app.services, text);
 
-    expect(screen.UNSAFE_getByProps({ role: 'alert' })).toHaveTextContent(message);
-    expect(app.readStoredData()).toEqual(PHONE_DATA);
-  });
+      expect(screen.getByText(title)).toBeOnTheScreen();
+      expect(screen.getByText(cause)).toBeOnTheScreen();
+      expect(app.readStoredData()).toEqual(PHONE_DATA);
+    },
+  );
 
   test('that is oversized is refused without being read', async () => {
     const { services } = await renderSettings();

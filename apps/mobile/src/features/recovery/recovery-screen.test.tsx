@@ -70,7 +70,7 @@ describe('unreadable storage', () => {
     await renderModifiedStorage({ hasLastGoodCopy: false });
 
     await press(/^Start afresh,/);
-    await press('Start afresh');
+    await press('Start empty');
 
     expect(screen.getByText('No habits yet')).toBeOnTheScreen();
   });

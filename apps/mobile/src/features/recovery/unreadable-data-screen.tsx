@@ -84,7 +84,7 @@ export function UnreadableDataScreen() {
         <Dialog
           title="Start with an empty board?"
           message="If you’d like someone to try to repair your old data, export the raw data first."
-          confirmButton={{ label: 'Start afresh', variant: 'danger', onPress: startAfresh }}
+          confirmButton={{ label: 'Start empty', variant: 'danger', onPress: startAfresh }}
           onCancel={() => setIsStartingAfresh(false)}
         />
       )}

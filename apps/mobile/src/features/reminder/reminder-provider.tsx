@@ -1,11 +1,11 @@
-import { useNavigationContainerRef, useRouter } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { createRequiredContext, useServices } from '../../services';
 import { useHabitStore, useStoreState } from '../../store';
 import { ReminderScheduler } from './reminder-scheduler';
 
-/** The Board opens this route by itself, on the same foreground that a tap causes. */
-const PROMPTS_ROUTE_NAME = 'sheets/prompts';
+/** The Board opens the prompts sheet by itself, on the same foreground that a tap causes. */
+const BOARD_PATHNAMES = ['/', '/sheets/prompts'];
 
 const [ReminderSchedulerContext, useReminderScheduler] = createRequiredContext<ReminderScheduler>(
   'ReminderSchedulerContext',
@@ -16,15 +16,10 @@ export { useReminderScheduler };
 function useBoardOnReminderTap(): void {
   const { reminders } = useServices();
   const router = useRouter();
-  const navigation = useNavigationContainerRef();
-  useEffect(
-    () =>
-      reminders.subscribeToTaps(() => {
-        if (!router.canDismiss()) return;
-        if (navigation.getCurrentRoute()?.name !== PROMPTS_ROUTE_NAME) router.dismissTo('/');
-      }),
-    [navigation, reminders, router],
-  );
+  const isBoardShown = BOARD_PATHNAMES.includes(usePathname());
+  useEffect(() => {
+    if (!isBoardShown) return reminders.subscribeToTaps(() => router.dismissTo('/'));
+  }, [isBoardShown, reminders, router]);
 }
 
 /** Keeps the reminder in step with the settings, whether a switch, a restore or an undo set them. */
