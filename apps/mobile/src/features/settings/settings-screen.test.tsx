@@ -17,7 +17,7 @@ describe('reminder', () => {
   const buildReminderData = () => buildUserData([], { reminderOn: true, reminderTime: '20:00' });
 
   async function switchReminder(isOn) {
-    fireEvent(screen.getByRole('switch', { name: 'Daily reminder' }), 'valueChange', isOn);
+    fireEvent(screen.getByLabelText('Daily reminder'), 'valueChange', isOn);
     await advanceTime();
   }
 
@@ -118,6 +118,16 @@ describe('reminder', () => {
     await tapReminder(app.services);
 
     expect(app.getPathname()).toBe('/');
+  });
+
+  test('a tap on it leaves the miss prompt open', async () => {
+    const missedWalk = buildRecord({ createdAt: '2027-01-12' });
+    const app = await renderApp({ data: buildUserData([missedWalk]) });
+    await advanceTime(1000);
+
+    await tapReminder(app.services);
+
+    expect(app.getPathname()).toBe('/sheets/prompts');
   });
 });
 
