@@ -1,9 +1,9 @@
-import { readLines, splitList } from '../data/data-file';
+import { readLines, readSections, splitList } from '../data/data-file';
 import { getWordList } from '../data/word-lists';
 import type { Token } from '../text/token';
 import { tokenize } from '../text/tokenize';
 
-/** An activity is identified by its line's index in vocabulary/activities.txt. */
+/** An activity is identified by its index in `BUILD_LINES` followed by `BREAK_LINES`. */
 interface ActivityPhrase {
   /** The activities that the phrase is a synonym of. */
   synonymOf: number[];
@@ -13,10 +13,16 @@ interface ActivityPhrase {
 /** A phrase in a message. An idiom has no activities. */
 export interface ActivityTerm extends ActivityPhrase {
   tokens: Token[];
+  /** The activities that list this very form: "watered" is about plants, "water" about drinking. */
+  exactFormOf: number[];
 }
 
 const DETERMINERS = getWordList('determiners');
 const MAX_TERM_LENGTH = 4;
+
+const SECTIONS = readSections('vocabulary/activities.txt');
+const BUILD_LINES = SECTIONS.get('build') ?? [];
+const BREAK_LINES = SECTIONS.get('break') ?? [];
 
 function isContentToken({ word }: Token): boolean {
   return !DETERMINERS.has(word);
@@ -38,7 +44,7 @@ function loadPhrases(): Map<string, ActivityPhrase> {
     phrases.set(key, entry);
     return entry;
   };
-  readLines('vocabulary/activities.txt').forEach((line, activity) => {
+  [...BUILD_LINES, ...BREAK_LINES].forEach((line, activity) => {
     const [synonyms = '', relatedPhrases = ''] = line.split(':');
     for (const phrase of splitList(synonyms)) getEntry(phrase).synonymOf.push(activity);
     for (const phrase of splitList(relatedPhrases)) getEntry(phrase).relatedTo.push(activity);
@@ -48,17 +54,26 @@ function loadPhrases(): Map<string, ActivityPhrase> {
 }
 
 const PHRASES = loadPhrases();
-const FIRST_STEMS = new Set([...PHRASES.keys()].map((key) => key.split(' ')[0]));
+const EXACT_FORMS = new Map(
+  [...PHRASES].flatMap(([key, entry]) =>
+    key.startsWith('=') ? [[key.slice(1), entry] as const] : [],
+  ),
+);
+/** The stems that begin a phrase of several words. */
+const FIRST_STEMS = new Set(
+  [...PHRASES.keys()].filter((key) => key.includes(' ')).map((key) => key.split(' ')[0]),
+);
 
 function matchSingleWord(token: Token): ActivityTerm | null {
-  const entries = [PHRASES.get(`=${token.word}`), PHRASES.get(token.stem)].filter(
-    (entry) => !!entry,
-  );
-  if (entries.length === 0) return null;
+  const entry = PHRASES.get(token.stem);
+  const exactEntry = EXACT_FORMS.get(token.word);
+  if (exactEntry === undefined)
+    return entry ? { ...entry, tokens: [token], exactFormOf: [] } : null;
   return {
     tokens: [token],
-    synonymOf: entries.flatMap(({ synonymOf }) => synonymOf),
-    relatedTo: entries.flatMap(({ relatedTo }) => relatedTo),
+    synonymOf: [...exactEntry.synonymOf, ...(entry?.synonymOf ?? [])],
+    relatedTo: [...exactEntry.relatedTo, ...(entry?.relatedTo ?? [])],
+    exactFormOf: [...exactEntry.synonymOf, ...exactEntry.relatedTo],
   };
 }
 
@@ -67,10 +82,13 @@ function matchTerm(tokens: readonly Token[], index: number, token: Token): Activ
     const window = tokens.slice(index, index + MAX_TERM_LENGTH + 1);
     const contentTokens = window.filter(isContentToken);
     for (let length = MAX_TERM_LENGTH; length > 1; length -= 1) {
-      for (const candidates of [contentTokens, window]) {
+      for (const candidates of contentTokens.length < window.length
+        ? [contentTokens, window]
+        : [window]) {
+        if (candidates.length < length) continue;
         const termTokens = candidates.slice(0, length);
         const entry = PHRASES.get(termTokens.map(({ stem }) => stem).join(' '));
-        if (entry && termTokens.length === length) return { ...entry, tokens: termTokens };
+        if (entry) return { ...entry, tokens: termTokens, exactFormOf: [] };
       }
     }
   }
@@ -91,4 +109,9 @@ export function findActivityTerms(tokens: readonly Token[]): ActivityTerm[] {
 
 export function isIdiom({ synonymOf, relatedTo }: ActivityTerm): boolean {
   return synonymOf.length === 0 && relatedTo.length === 0;
+}
+
+/** True when `term` names something that people usually give up. */
+export function isUsuallyBroken({ synonymOf }: ActivityTerm): boolean {
+  return synonymOf.some((activity) => activity >= BUILD_LINES.length);
 }

@@ -2,9 +2,9 @@ import type { Token } from '../text/token';
 import { maskDates } from './date-expressions';
 import type { Calendar } from './entity';
 import { annotateHabitMentions } from './habit-mentions';
-import { flagLiteralNames, type HabitProfile } from './habit-profile';
+import { expandCoordinatedNames, flagLiteralNames, type HabitProfile } from './habit-profile';
 import { maskReportTargets } from './report-targets';
-import { maskSchedules } from './schedules';
+import { maskSchedules, restorePossessives } from './schedules';
 
 /** Finds the schedules, dates, report targets and habits in `tokens`. */
 export function annotateTokens(
@@ -12,7 +12,9 @@ export function annotateTokens(
   profiles: readonly HabitProfile[],
   calendar: Calendar,
 ): Token[] {
-  const withSchedules = maskSchedules(flagLiteralNames(tokens, profiles));
+  const withSchedules = maskSchedules(
+    flagLiteralNames(expandCoordinatedNames(restorePossessives(tokens), profiles), profiles),
+  );
   const withEntities = maskReportTargets(maskDates(withSchedules, calendar));
   return annotateHabitMentions(withEntities, profiles);
 }

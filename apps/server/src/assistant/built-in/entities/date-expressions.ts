@@ -1,6 +1,6 @@
 import { getDateParts, getWeekday, listDays, type DayNumber } from '@habit/core';
 import { getWordList } from '../data/word-lists';
-import { matchPhrase } from '../text/phrases';
+import { containsPhrase, matchPhrase } from '../text/phrases';
 import { getWordAt, isPunctuation, type Token } from '../text/token';
 import { matchDateTerm, type DateTerm } from './date-grammar';
 import { maskEntities, type Calendar, type DateValue } from './entity';
@@ -19,6 +19,7 @@ const RANGE_CONNECTORS = getWordList('rangeConnectors');
 const LIST_CONNECTORS = getWordList('listConnectors');
 const EXCLUSION_MARKERS = getWordList('exclusionMarkers');
 const INCLUSION_MARKERS = getWordList('inclusionMarkers');
+const MOVE_VERBS = getWordList('moveVerbs');
 const CLAUSE_STARTS = new Set(['i', 'was', 'is', 'we']);
 const MAX_RANGE_LENGTH = 400;
 
@@ -101,7 +102,10 @@ function matchTerms(
     if (next === null) break;
     const isNewClause =
       connector.endIndex > endIndex && isClauseStart(tokens, startIndex, next.endIndex);
-    if (connector.value !== 'range' && isNewClause) break;
+    // "Move it from Monday to Tuesday" names two days, not a range.
+    const isSeparate =
+      connector.value === 'range' ? containsPhrase(tokens, MOVE_VERBS) : isNewClause;
+    if (isSeparate) break;
     const isBetween = getWordAt(tokens, startIndex - 1) === 'between' && terms.length === 1;
     terms.push({ relation: isBetween ? 'range' : connector.value, term: next.value });
     endIndex = next.endIndex;
@@ -138,7 +142,12 @@ function resolveDependentTerms(terms: readonly RelatedTerm[]): RelatedTerm[] {
     let { days } = term;
     const isRangeStart = terms[index + 1]?.relation === 'range';
     if (term.dayOffset !== undefined && previousDay !== undefined) {
-      days = [previousDay + term.dayOffset];
+      const otherEnd = previousDay + term.dayOffset;
+      const nearEnd = previousDay + Math.sign(term.dayOffset);
+      days = listDays({
+        startDay: Math.min(nearEnd, otherEnd),
+        endDay: Math.max(nearEnd, otherEnd),
+      });
     } else if (term.dayOfMonth !== undefined && anchorDay !== undefined && !isRangeStart) {
       const offset = term.dayOfMonth - getDateParts(anchorDay).dayOfMonth;
       if (Math.abs(offset) < 15) days = [anchorDay + offset];

@@ -7,12 +7,13 @@ import {
   type DayNumber,
   type DayRange,
 } from '@habit/core';
-import { getWordAt, type Token } from '../text/token';
+import type { Token } from '../text/token';
 import type { Calendar, DateValue } from './entity';
 import {
   getLatestDayOfMonth,
   getLatestWeekday,
   getMonthRange,
+  getNamedMonthRange,
   getWeekendRange,
   getWeekRange,
   inferYear,
@@ -23,7 +24,7 @@ import { createGrammar, type GrammarMatch, type GrammarRule } from './token-gram
 export interface DateTerm extends DateValue {
   /** Present for "the 3rd", whose month can come from a neighbouring term. */
   dayOfMonth?: number;
-  /** Present for "the day before", as an offset from the preceding term. */
+  /** Present for "the two days before" (-2), which adjoin the preceding term. */
   dayOffset?: number;
 }
 
@@ -31,7 +32,7 @@ type Rule = GrammarRule<Calendar, DateTerm>;
 
 const FUTURE: DateTerm = { days: [], precision: 'future' };
 const UNSPECIFIED: DateTerm = { days: [], precision: 'period' };
-const TIME_OF_DAY = 'morning|afternoon|evening|night|lunchtime|eve';
+const TIME_OF_DAY = 'morning|afternoon|evening|night|lunch|eve';
 
 /** Two readings of a numeric date are ambiguous when both are at most this old. */
 const MAX_AMBIGUOUS_AGE = 45;
@@ -84,13 +85,19 @@ const RELATIVE_DAY_RULES: Rule[] = [
   ['a fortnight ago today?', (calendar) => resolveDaysAgo(calendar, 14)],
   ['<count> weeks ago today?', (calendar, weekCount) => resolveDaysAgo(calendar, weekCount * 7)],
   ['the? day|night|one before that?', () => ({ ...UNSPECIFIED, dayOffset: -1 })],
+  [
+    'the? <count> days|nights before|prior that?',
+    (_, count) => ({ ...UNSPECIFIED, dayOffset: -count }),
+  ],
+  ['the previous <count> days', (_, count) => ({ ...UNSPECIFIED, dayOffset: -count })],
+  ['the <count> days|nights after that?', (_, count) => ({ ...UNSPECIFIED, dayOffset: count })],
   ['the next|following day|morning|night', () => ({ ...UNSPECIFIED, dayOffset: 1 })],
   ['the day after that?', () => ({ ...UNSPECIFIED, dayOffset: 1 })],
 ];
 
 const WEEKDAY_RULES: Rule[] = [
   [
-    `<weekday> ${TIME_OF_DAY}?`,
+    `the? <weekday> ${TIME_OF_DAY}?`,
     (calendar, weekday) => ({ ...resolveWeekday(calendar, weekday, 0), weekdays: [weekday] }),
   ],
   [
@@ -123,6 +130,17 @@ const CALENDAR_DATE_RULES: Rule[] = [
     (calendar, day, month, year) => createDay(calendar, createValidDayNumber(year, month, day)),
   ],
   ['the <ordinal>', resolveDayOfMonth],
+  [
+    'the? last day of <month>',
+    (calendar, month) => createDay(calendar, getNamedMonthRange(calendar.today, month).endDay),
+  ],
+  [
+    'the? last day of last month',
+    (calendar) => createDay(calendar, getMonthRange(calendar.today, 1).endDay),
+  ],
+  ['the? first day of <month>', (calendar, month) => resolveMonthDay(calendar, month, 1)],
+  ['the? first day of this|the month', (calendar) => resolveDayOfMonth(calendar, 1)],
+  ['the? first day of this|the year', (calendar) => resolveMonthDay(calendar, 1, 1)],
   ['the <ordinal> of this|the month', resolveDayOfMonth],
   [
     'the <ordinal> of last month',
@@ -164,6 +182,10 @@ const PERIOD_RULES: Rule[] = [
     (calendar, count) => ({ ...resolveLastDays(calendar, count), precision: 'exact' }),
   ],
   [
+    '<count> days|mornings|nights straight|running|in a? row? now? ,? including|counting|ending|up to? today',
+    (calendar, count) => ({ ...resolveLastDays(calendar, count), precision: 'exact' }),
+  ],
+  [
     'the|these? last|past <count> nights',
     ({ today, weekStart }, count) => ({
       ...resolveLastDays({ today: today - 1, weekStart }, count),
@@ -178,11 +200,8 @@ const PERIOD_RULES: Rule[] = [
   ['this|my month', (calendar) => createPeriod(calendar, getMonthRange(calendar.today, 0))],
   ['last month', (calendar) => createPeriod(calendar, getMonthRange(calendar.today, 1))],
   [
-    'in|during|of|for <month>',
-    (calendar, month) => {
-      const monthsAgo = (getDateParts(calendar.today).month - month + 12) % 12;
-      return createPeriod(calendar, getMonthRange(calendar.today, monthsAgo));
-    },
+    '<monthName>',
+    (calendar, month) => createPeriod(calendar, getNamedMonthRange(calendar.today, month)),
   ],
   [
     'this year',
@@ -251,9 +270,5 @@ export function matchDateTerm(
   if (token === undefined || token.isLiteral) return null;
   const numericDate = token.partOfSpeech === 'NUM' ? parseNumericDate(token.word, calendar) : null;
   if (numericDate !== null) return { value: numericDate, endIndex: index + 1 };
-  const match = matchDateRule(tokens, index, calendar);
-  // In "for Jan 3", the month belongs to the date and is not a period.
-  const isMonthPeriod = match?.endIndex === index + 2 && /^(in|during|of|for)$/.test(token.word);
-  const isFollowedByDay = tokens[index + 2]?.number || getWordAt(tokens, index + 2) === 'the';
-  return isMonthPeriod && isFollowedByDay ? null : match;
+  return matchDateRule(tokens, index, calendar);
 }

@@ -21,6 +21,7 @@ export interface HabitMention {
 const AMBIGUITY_MARGIN = 0.15;
 
 const HOMOPHONES = readMappings('vocabulary/homophones.txt');
+const SHARED_NAME_WORDS = getWordList('sharedNameWords');
 const CONJUNCTIONS = getWordList('conjunctions');
 const NAME_NEGATORS = getWordList('nameNegators');
 
@@ -74,10 +75,34 @@ function assignTrackedMentions(
   );
 }
 
+/** Reads "my practice" or "the evening one" as any habit with that word in its name, if the phrase names no activity. */
+function assignSharedWordMention(
+  phrase: readonly Token[],
+  profiles: readonly HabitProfile[],
+): void {
+  const token = phrase.find(
+    ({ word }, index) =>
+      SHARED_NAME_WORDS.has(word) || (phrase[index + 1]?.word === 'one' && word !== 'the'),
+  );
+  if (token === undefined || phrase.some(({ mention }) => mention)) return;
+  const candidates = profiles.filter(({ supportingStems }) => supportingStems.has(token.stem));
+  if (candidates.length === 0) return;
+  token.mention = {
+    candidates: candidates.map(({ habit }) => habit),
+    quality: SHARED_NAME_WORDS.has(token.word) ? 'partial' : 'name',
+    isNegated: false,
+  };
+}
+
 function assignUntrackedMentions(terms: readonly ActivityTerm[]): void {
   for (const term of terms) {
     const isAssigned = term.tokens.some(({ mention }) => mention !== undefined);
-    if (isAssigned || term.synonymOf.length === 0 || term.tokens.every(isPerson)) continue;
+    if (
+      isAssigned ||
+      term.synonymOf.length === 0 ||
+      term.tokens.every((token) => isPerson(token) || token.word === 'clean')
+    )
+      continue;
     const mention: HabitMention = { candidates: [], quality: 'name', isNegated: false };
     for (const token of term.tokens) token.mention = mention;
   }
@@ -107,6 +132,7 @@ export function annotateHabitMentions(
     const terms = findActivityTerms(phrase);
     assignTrackedMentions(phrase, terms, profiles);
     assignUntrackedMentions(terms);
+    assignSharedWordMention(phrase, profiles);
   }
   return annotatedTokens;
 }

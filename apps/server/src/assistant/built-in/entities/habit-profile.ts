@@ -27,7 +27,7 @@ const GENERIC_STEMS = new Set(
   [...getWordList('genericNameWords')].map((word) => analyseWord(word).stem),
 );
 
-function isContentWord(token: Token): boolean {
+export function isContentWord(token: Token): boolean {
   return !IGNORED_WORDS.has(token.word) && !/NUM|SYM/.test(token.partOfSpeech);
 }
 
@@ -52,21 +52,30 @@ function findKeyTokens(nameTokens: Token[]): Token[] {
   return preferences.find((tokens) => tokens.length > 0) ?? nameTokens;
 }
 
+/** Prefers the activities of the key words: "Tidy flat" has only that of its generic verb. */
+function findActivities(nameTokens: readonly Token[], keyTokens: readonly Token[]): number[] {
+  const terms = findActivityTerms(nameTokens);
+  const keyTerms = terms.filter(({ tokens }) => tokens.some((token) => keyTokens.includes(token)));
+  const preferences = [
+    keyTerms.flatMap(({ synonymOf }) => synonymOf),
+    keyTerms.flatMap(({ tokens, relatedTo }) => (tokens.length > 1 ? relatedTo : [])),
+    findActivityTerms(getHeadTokens(nameTokens)).flatMap(({ synonymOf }) => synonymOf),
+  ];
+  return preferences.find((activities) => activities.length > 0) ?? [];
+}
+
 export function createHabitProfile(habit: HabitOutline): HabitProfile {
   const nameTokens = tokenize(habit.name).filter((token) => !isPunctuation(token));
   const keyTokens = findKeyTokens(nameTokens);
   const supportingTokens = nameTokens.filter(
     (token) => isContentWord(token) && !keyTokens.includes(token),
   );
-  const keyTerms = findActivityTerms(nameTokens).filter(({ tokens }) =>
-    tokens.some((token) => keyTokens.includes(token)),
-  );
   return {
     habit,
     nameTokens,
     keyStems: new Set(keyTokens.map(({ stem }) => stem)),
     supportingStems: new Set(supportingTokens.map(({ stem }) => stem)),
-    activities: new Set(keyTerms.flatMap(({ synonymOf }) => synonymOf)),
+    activities: new Set(findActivities(nameTokens, keyTokens)),
   };
 }
 
@@ -87,4 +96,23 @@ export function flagLiteralNames(
   return tokens.map((token, index) =>
     literalIndexes.has(index) ? { ...token, isLiteral: true } : token,
   );
+}
+
+/** Rewrites "morning and evening meds" as "morning meds and evening meds". */
+export function expandCoordinatedNames(
+  tokens: readonly Token[],
+  profiles: readonly HabitProfile[],
+): Token[] {
+  return tokens.flatMap((token, index) => {
+    if (tokens[index + 1]?.word !== 'and') return token;
+    const followingTokens = tokens.slice(index + 3, index + 5);
+    const profile = profiles.find(
+      ({ nameTokens, keyStems }) =>
+        nameTokens[0]?.stem === token.stem &&
+        !keyStems.has(token.stem) &&
+        followingTokens.some(({ stem }) => keyStems.has(stem)),
+    );
+    const sharedTokens = followingTokens.filter(({ stem }) => profile?.keyStems.has(stem));
+    return [token, ...sharedTokens.map((sharedToken) => ({ ...sharedToken }))];
+  });
 }

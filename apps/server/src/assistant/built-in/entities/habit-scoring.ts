@@ -3,7 +3,7 @@ import type { Token } from '../text/token';
 import { isPerson } from '../text/word-classes';
 import { isIdiom, type ActivityTerm } from './activities';
 import { unmaskEntities } from './entity';
-import { isGenericWord, type HabitProfile } from './habit-profile';
+import { isContentWord, isGenericWord, type HabitProfile } from './habit-profile';
 
 /**
  * - `name`: the habit's own words or a synonym.
@@ -19,9 +19,17 @@ export interface HabitMatch {
   quality: MatchQuality;
 }
 
-const WEIGHTS = { keyWord: 1, synonym: 0.9, related: 0.7, supportingWord: 0.3, wholeName: 0.5 };
+const WEIGHTS = {
+  keyWord: 1,
+  synonym: 0.8,
+  related: 0.6,
+  supportingWord: 0.3,
+  exactForm: 0.3,
+  wholeName: 0.5,
+};
 
 const DETERMINERS = getWordList('determiners');
+const OPTIONAL_NAME_WORDS = new Set([...DETERMINERS, ...getWordList('nameNegators')]);
 const QUANTIFIERS = getWordList('quantifiers');
 
 export function isObjectPrefix({ word, number }: Token): boolean {
@@ -78,7 +86,10 @@ function weighTokens(
     const term = terms.find(({ tokens }) => tokens.includes(token));
     if (term !== undefined && !token.isLiteral && isOtherMeaning(term, profile)) continue;
     const termWeight = term === undefined ? 0 : getTermWeight(term, profile);
-    const weight = profile.keyStems.has(token.stem) ? WEIGHTS.keyWord : termWeight;
+    const isKeyWord =
+      profile.keyStems.has(token.stem) &&
+      (token.isLiteral || isContentWord(token) || profile.nameTokens.length === 1);
+    const weight = isKeyWord ? WEIGHTS.keyWord : termWeight;
     const isSingleWord = term === undefined || term.tokens.length === 1;
     if (weight === 0 || (isSingleWord && hasOtherObject(phrase, token, terms, profile))) continue;
     weights.set(token, weight);
@@ -119,9 +130,17 @@ export function scoreHabit(
   const termWeight = Math.max(0, ...ownTerms.map((term) => getTermWeight(term, profile)));
   const hasDistinctiveWord = keyTokens.some((token) => !isGenericWord(token));
 
+  const isWholeName = profile.nameTokens.every(
+    ({ word, stem }) => phraseStems.has(stem) || OPTIONAL_NAME_WORDS.has(word),
+  );
+  const hasExactForm = ownTerms.some(({ exactFormOf }) =>
+    exactFormOf.some((activity) => profile.activities.has(activity)),
+  );
+  const isOtherActivity = ownTerms.some(({ synonymOf }) => synonymOf.length > 0);
+
   let quality: MatchQuality = 'partial';
   if (hasAllKeyStems || termWeight === WEIGHTS.synonym) quality = 'name';
-  else if (termWeight > 0 || (hasDistinctiveWord && ownTerms.length === 0)) quality = 'related';
+  else if (termWeight > 0 || (hasDistinctiveWord && !isOtherActivity)) quality = 'related';
 
   return {
     profile,
@@ -129,7 +148,8 @@ export function scoreHabit(
     score:
       [...weightsByStem.values()].reduce((sum, weight) => sum + weight, 0) +
       supportCount * WEIGHTS.supportingWord +
-      (hasAllKeyStems ? WEIGHTS.wholeName : 0),
+      (isWholeName ? WEIGHTS.wholeName : 0) +
+      (hasExactForm ? WEIGHTS.exactForm : 0),
     quality,
   };
 }

@@ -47,6 +47,11 @@ export function getMonthRange(today: DayNumber, monthsAgo: number): DayRange {
   };
 }
 
+/** Returns the latest `month` (1 to 12) that has begun by `today`. */
+export function getNamedMonthRange(today: DayNumber, month: number): DayRange {
+  return getMonthRange(today, (getDateParts(today).month - month + 12) % 12);
+}
+
 /** Returns the latest weekend that has begun by `latestDay`. */
 export function getWeekendRange(latestDay: DayNumber): DayRange {
   const saturday = getLatestWeekday(latestDay, 6);

@@ -2,6 +2,7 @@ import { DAYS_PER_WEEK } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { matchPhrase } from '../text/phrases';
 import { getWordAt, type Token } from '../text/token';
+import { createToken } from '../text/tokenize';
 import { maskEntities, type Schedule } from './entity';
 import { createGrammar, type GrammarMatch } from './token-grammar';
 
@@ -40,6 +41,7 @@ const matchFrequency = createGrammar<null, { schedule: Schedule | null }>([
     '<count> days|times? out? of|in 7|seven days? a|each|per|every? week?',
     (_, count) => createWeeklySchedule(count),
   ],
+  ['<count> days|times out? of a|each|every|the week', (_, count) => createWeeklySchedule(count)],
   ['any <count> days of? a|per|each|the? week?', (_, count) => createWeeklySchedule(count)],
   [`once ${PER_WEEK}`, () => createWeeklySchedule(1)],
   [`twice ${PER_WEEK}`, () => createWeeklySchedule(2)],
@@ -132,6 +134,21 @@ function matchWeekdays(
 /** True for "two Sundays ago", "a day off" and "a day ago", which only resemble schedules. */
 function isLookalike(tokens: readonly Token[], endIndex: number): boolean {
   return /^(ago|off|of)$/.test(getWordAt(tokens, endIndex));
+}
+
+/** Reads the plural in "remove tuesdays walk" as "Tuesday's", which is a date. */
+export function restorePossessives(tokens: readonly Token[]): Token[] {
+  return tokens.map((token, index) => {
+    const next = tokens[index + 1];
+    const isBeforeNoun =
+      next !== undefined && /NOUN|UNKNOWN|VERB|ADJ|PROPN/.test(next.partOfSpeech);
+    if (!isBeforeNoun || !/^(sun|mon|tues|wednes|thurs|fri|satur)days$/.test(token.word))
+      return token;
+    const isInSchedule =
+      /^(on|and|every|,)$|days$/.test(getWordAt(tokens, index - 1)) ||
+      /days?$|^(starting|please|add|track)$/.test(next.word);
+    return isInSchedule ? token : createToken({ ...token, word: token.word.slice(0, -1) });
+  });
 }
 
 /** Replaces each schedule with a `SCHEDULE` token. */

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { containsPhrase, matchPhrase } from '../text/phrases';
 import { isPunctuation, type Token } from '../text/token';
@@ -5,6 +6,7 @@ import { createToken } from '../text/tokenize';
 
 const STRONG_MARKERS = getWordList('strongCorrectionMarkers');
 const WEAK_MARKERS = getWordList('weakCorrectionMarkers');
+const REPLACEMENT_ONLY_MARKERS = getWordList('replacementOnlyMarkers');
 const FILLERS = getWordList('correctionFillers');
 const ADDITION_MARKERS = getWordList('additionMarkers');
 
@@ -34,15 +36,26 @@ function getReplaceableType({ entity, mention }: Token): string | undefined {
   return mention === undefined ? entity?.type : 'habit';
 }
 
+/** Returns the index after the entity or mention at `index` and any punctuation. */
+function skipReferent(tokens: readonly Token[], index: number): number {
+  const mention = tokens.slice(index, index + 2).find((token) => token.mention)?.mention;
+  const endIndex = mention
+    ? tokens.findLastIndex((token) => token.mention === mention) + 1
+    : index + 1;
+  return tokens[endIndex]?.word === ',' ? endIndex + 1 : endIndex;
+}
+
 /** Returns the tokens of the entity or mention that follows `marker`, and the index after them. */
 function findReplacement(tokens: readonly Token[], marker: Marker) {
-  let startIndex = marker.endIndex;
+  // The speaker can repeat the mistake first: "no wait, not Monday, Sunday".
+  const isRepeated = tokens[marker.endIndex]?.word === 'not';
+  let startIndex = isRepeated ? skipReferent(tokens, marker.endIndex + 1) : marker.endIndex;
   while (FILLERS.has(tokens[startIndex]?.word ?? '') && !tokens[startIndex]?.mention)
     startIndex += 1;
   const first = tokens[startIndex];
   const type = first && getReplaceableType(first);
   if (first === undefined || type === undefined) return null;
-  if (type === 'habit' && !marker.isStrong) return null;
+  if (type === 'habit' && !marker.isStrong && !isRepeated) return null;
   const endIndex = first.mention
     ? tokens.findLastIndex(({ mention }) => mention === first.mention) + 1
     : startIndex + 1;
@@ -61,6 +74,29 @@ function replaceLast(tokens: readonly Token[], type: string, replacement: Token[
   return [...tokens.slice(0, startIndex), ...replacement, ...tokens.slice(endIndex + 1)];
 }
 
+/** Returns the weekly count in "twice a week, no, three", or null if `tokens[index]` is not one. */
+function findCorrectedCount(
+  tokens: readonly Token[],
+  index: number,
+  earlierTokens: readonly Token[],
+): Token | null {
+  const timesPerWeek = tokens[index]?.number?.value ?? 0;
+  const next = tokens[index + 1];
+  const isAlone =
+    next === undefined || isPunctuation(next) || /^(times|days|actually|instead)$/.test(next.word);
+  const token = earlierTokens.findLast(({ entity }) => entity?.type === 'schedule');
+  if (token?.entity?.type !== 'schedule' || token.entity.schedule?.scheduleType !== 'weeklyCount')
+    return null;
+  const isPronoun =
+    tokens[index]?.word === 'one' || /^(at|by)$/.test(tokens[index - 1]?.word ?? '');
+  if (!isAlone || isPronoun || timesPerWeek < 1 || timesPerWeek > DAYS_PER_WEEK) return null;
+  if (earlierTokens.slice(earlierTokens.indexOf(token)).some(({ mention }) => mention)) return null;
+  return {
+    ...token,
+    entity: { ...token.entity, schedule: { scheduleType: 'weeklyCount', timesPerWeek } },
+  };
+}
+
 /**
  * Applies "Monday, no wait, Sunday" and "swim, I mean gym". Any other strong marker in the middle
  * of a message becomes a `CORRECTION` token, which starts a clause that overrides the previous one.
@@ -74,14 +110,26 @@ export function applySelfCorrections(tokens: readonly Token[]): Token[] {
     const replacement = marker && findReplacement(tokens, marker);
     const corrected = replacement && replaceLast(results, replacement.type, replacement.tokens);
     const hasReferent = results.some(({ entity, mention }) => entity ?? mention);
-    if (replacement && corrected) {
+    if (replacement?.type === 'schedule' && !corrected && results.at(-1)?.number) {
+      // "Two, no, three times a week" has no complete schedule to replace.
+      results = [...results.slice(0, -1), ...replacement.tokens];
+      nextIndex = replacement.endIndex;
+    } else if (replacement && corrected) {
       results = corrected;
       nextIndex = replacement.endIndex;
-    } else if (marker?.isStrong && hasReferent && tokens[marker.endIndex]?.word !== 'to') {
+    } else if (
+      marker?.isStrong &&
+      hasReferent &&
+      !containsPhrase(tokens.slice(index, marker.endIndex), REPLACEMENT_ONLY_MARKERS)
+    ) {
       results.push({ ...createToken({ ...token, word: ',' }), word: 'CORRECTION' });
       nextIndex = marker.endIndex;
     } else {
-      results.push(token);
+      const correctedCount = findCorrectedCount(tokens, index, results);
+      results = (correctedCount && replaceLast(results, 'schedule', [correctedCount])) ?? [
+        ...results,
+        token,
+      ];
     }
   }
   return results;

@@ -58,6 +58,12 @@ function readPluralWeekday(tokens: readonly Token[], index: number): number | un
   return word.endsWith('days') ? WEEKDAYS.get(word.slice(0, -1)) : undefined;
 }
 
+/** A month without a day needs a word such as "in" before it: "may" and "march" are verbs too. */
+function readStandaloneMonth(tokens: readonly Token[], index: number): number | undefined {
+  const isIntroduced = /^(in|during|of|for|was|my|about|all)$/.test(getWordAt(tokens, index - 1));
+  return isIntroduced ? MONTHS.get(getWordAt(tokens, index)) : undefined;
+}
+
 function readNumber(token: Token | undefined, min: number, max: number): number | undefined {
   const value = token?.number?.value;
   return value !== undefined && value >= min && value <= max ? value : undefined;
@@ -67,6 +73,7 @@ const SLOT_READERS = new Map<string, SlotReader>([
   ['<weekday>', readWeekday],
   ['<weekdays>', readPluralWeekday],
   ['<month>', (tokens, index) => MONTHS.get(getWordAt(tokens, index))],
+  ['<monthName>', readStandaloneMonth],
   ['<year>', (tokens, index) => readNumber(tokens[index], 2000, 2199)],
   ['<day>', (tokens, index) => readNumber(tokens[index], 1, 31)],
   [
@@ -108,22 +115,35 @@ function matchPattern(
   return { value: slotValues, endIndex: index };
 }
 
+function canFillSlot({ word, number }: Token): boolean {
+  return number !== undefined || WEEKDAYS.has(word) || MONTHS.has(word) || word.endsWith('days');
+}
+
+/** Returns the elements that can match a pattern's first token. */
+function listFirstElements(elements: readonly PatternElement[]): PatternElement[] {
+  return elements.slice(0, elements.findIndex(({ isOptional }) => !isOptional) + 1);
+}
+
 /** Compiles `rules` into a function that returns the longest match at `index`. */
 export function createGrammar<Context, Value>(rules: readonly GrammarRule<Context, Value>[]) {
   const parsedRules = rules.map(([pattern, resolve]) => ({
     elements: parsePattern(pattern),
     resolve,
   }));
-  const allElements = parsedRules.flatMap(({ elements }) => elements);
-  const grammarWords = new Set(allElements.flatMap(({ words }) => [...words]));
-  const isGrammarWord = ({ word, number }: Token) =>
-    number !== undefined || grammarWords.has(word) || isCalendarName(word);
+  const rulesByFirstWord = new Map<string, typeof parsedRules>();
+  for (const rule of parsedRules) {
+    for (const word of listFirstElements(rule.elements).flatMap(({ words }) => [...words])) {
+      rulesByFirstWord.set(word, [...(rulesByFirstWord.get(word) ?? []), rule]);
+    }
+  }
 
   return (tokens: readonly Token[], index: number, context: Context) => {
     const token = tokens[index];
-    if (token === undefined || !isGrammarWord(token)) return null;
+    if (token === undefined) return null;
+    const candidateRules = canFillSlot(token) ? parsedRules : rulesByFirstWord.get(token.word);
+    if (candidateRules === undefined) return null;
     let longest: GrammarMatch<Value> | null = null;
-    for (const { elements, resolve } of parsedRules) {
+    for (const { elements, resolve } of candidateRules) {
       const match = matchPattern(elements, tokens, index);
       if (match === null || match.endIndex <= (longest?.endIndex ?? index)) continue;
       const value = resolve(context, ...match.value);
@@ -131,8 +151,4 @@ export function createGrammar<Context, Value>(rules: readonly GrammarRule<Contex
     }
     return longest;
   };
-}
-
-function isCalendarName(word: string): boolean {
-  return WEEKDAYS.has(word) || MONTHS.has(word) || word.endsWith('days');
 }

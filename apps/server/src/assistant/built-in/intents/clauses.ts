@@ -2,6 +2,7 @@ import { getWordList } from '../data/word-lists';
 import { isTracked } from '../entities/habit-mentions';
 import { matchPhrase } from '../text/phrases';
 import { getWordAt, isPunctuation, isSentenceEnd, type Token } from '../text/token';
+import { getWordClass } from '../text/word-classes';
 
 export interface Clause {
   /** Without the separator before it. A question keeps its question mark. */
@@ -27,7 +28,9 @@ function isSeparator(tokens: readonly Token[], index: number, token: Token): boo
   if (isPunctuation(token)) return true;
   if (!CONJUNCTIONS.has(token.word)) return false;
   if (/^(and|but|because)$/.test(token.word)) return true;
-  const isIntensifier = /^(far|much|many|long|good|bad)$/.test(getWordAt(tokens, index + 1));
+  const isIntensifier = /^(far|much|many|long|good|bad|kind|proud|tired)$/.test(
+    getWordAt(tokens, index + 1),
+  );
   const isAdverb = token.word === 'yet' || INCOMPLETE_ENDINGS.has(getWordAt(tokens, index - 1));
   return !isIntensifier && !isAdverb;
 }
@@ -59,7 +62,12 @@ function isUnmarkedBoundary(tokens: readonly Token[], index: number, clause: Cla
   const previousWord = getWordAt(tokens, index - 1);
   if (tokens[index]?.isLiteral || isFrontedAdverbial(clause.tokens)) return false;
   if (getWordAt(tokens, index) === 'i') {
-    return !SUBORDINATORS.has(previousWord) && !isRelativeClauseStart(clause.tokens);
+    const isInQuestion = clause.tokens
+      .slice(0, 3)
+      .some((token) => getWordClass(token) === 'interrogative');
+    return (
+      !SUBORDINATORS.has(previousWord) && !isInQuestion && !isRelativeClauseStart(clause.tokens)
+    );
   }
   return !INCOMPLETE_ENDINGS.has(previousWord) && matchPhrase(tokens, index, CLAUSE_OPENERS) > 0;
 }

@@ -40,6 +40,8 @@ export const REMARK_INTENTS = [
 export const INTENTS = [
   ...MARK_INTENTS,
   ...REMARK_INTENTS,
+  /** A mark belongs to another day or habit. */
+  'move',
   'add',
   /** A wish to begin or quit something, with no request to track it. */
   'resolution',

@@ -2,16 +2,17 @@ import { readLines } from '../data/data-file';
 import { createSpellingCorrector, type SpellingCorrector } from '../text/spelling';
 import { preloadAnalyses } from '../text/word-analysis';
 import { loadCorpus } from './corpus';
-import type { Intent } from './intent';
+import { INTENTS, type Intent } from './intent';
 import { trainClassifier, type Classifier } from './logistic-regression';
+import { trainNameTagger, type NameTagger } from './name-tagger';
 import { createRandom } from './random';
-import { annotateSentence, createIntentExample, createNameExamples } from './training-data';
+import { annotateSentence, generateIntentExamples, listTaggedSentences } from './training-data';
 
 /** Everything that is learnt from the data files. Messages never change it. */
 export interface LanguageModel {
   correctSpelling: SpellingCorrector;
   classifyIntent: Classifier<Intent>;
-  classifyNameToken: Classifier<boolean>;
+  findName: NameTagger;
 }
 
 const VOCABULARY_FILES = [
@@ -44,7 +45,7 @@ export function trainLanguageModel(): LanguageModel {
   const sentences = corpus.map((sentence) => annotateSentence(sentence, random));
   return {
     correctSpelling: createSpellingCorrector(vocabulary),
-    classifyIntent: trainClassifier(sentences.map(createIntentExample)),
-    classifyNameToken: trainClassifier(sentences.flatMap(createNameExamples)),
+    classifyIntent: trainClassifier(INTENTS, generateIntentExamples(sentences)),
+    findName: trainNameTagger(listTaggedSentences(sentences)),
   };
 }

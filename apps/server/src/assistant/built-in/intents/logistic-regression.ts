@@ -8,12 +8,18 @@ export interface Example<Label> {
 /** Returns each label's probability. Features that training never saw are ignored. */
 export type Classifier<Label> = (features: readonly string[]) => Map<Label, number>;
 
-const EPOCH_COUNT = 6;
-const INITIAL_LEARNING_RATE = 0.2;
+const EPOCH_COUNT = 5;
+const LEARNING_RATE = 0.35;
+const SMOOTHING = 1;
 /** The share of features hidden at each step, so that no decision rests on one of them. */
-const DROPOUT_RATE = 0.25;
+const DROPOUT_RATE = 0.2;
 /** Smaller gradients are skipped, which saves most updates after the first epoch. */
-const MIN_GRADIENT = 0.002;
+const MIN_GRADIENT = 0.01;
+
+/** Scales each example to the same length, so that a short clause counts as much as a long one. */
+function getFeatureValue(offsets: readonly number[]): number {
+  return Math.sqrt(16 / Math.max(offsets.length, 1));
+}
 
 /**
  * Writes the softmax of the features' summed weights into `probabilities`.
@@ -23,9 +29,9 @@ const MIN_GRADIENT = 0.002;
 function computeProbabilities(
   weights: Float32Array,
   offsets: readonly number[],
-  scale: number,
   probabilities: Float64Array,
 ): void {
+  const scale = getFeatureValue(offsets);
   let total = 0;
   for (let label = 0; label < probabilities.length; label += 1) {
     let score = 0;
@@ -39,25 +45,33 @@ function computeProbabilities(
   }
 }
 
+/** One AdaGrad step, in which a weight's step shrinks with its past gradients. */
 function updateWeights(
   weights: Float32Array,
+  squaredGradients: Float32Array,
   offsets: readonly number[],
   probabilities: Float64Array,
   correctLabel: number,
-  learningRate: number,
 ): void {
   for (let label = 0; label < probabilities.length; label += 1) {
-    const gradient = (probabilities[label] ?? 0) - Number(label === correctLabel);
-    if (Math.abs(gradient) < MIN_GRADIENT) continue;
+    const error = (probabilities[label] ?? 0) - Number(label === correctLabel);
+    if (Math.abs(error) < MIN_GRADIENT) continue;
+    const gradient = error * getFeatureValue(offsets);
     for (const offset of offsets) {
-      weights[offset + label] = (weights[offset + label] ?? 0) - learningRate * gradient;
+      const index = offset + label;
+      const squaredSum = (squaredGradients[index] ?? 0) + gradient * gradient;
+      squaredGradients[index] = squaredSum;
+      weights[index] =
+        (weights[index] ?? 0) - (LEARNING_RATE * gradient) / Math.sqrt(squaredSum + SMOOTHING);
     }
   }
 }
 
 /** Trains multinomial logistic regression on binary features by stochastic gradient descent. */
-export function trainClassifier<Label>(examples: readonly Example<Label>[]): Classifier<Label> {
-  const labels = [...new Set(examples.map(({ label }) => label))];
+export function trainClassifier<Label>(
+  labels: readonly Label[],
+  examples: Iterable<Example<Label>>,
+): Classifier<Label> {
   const offsetsByFeature = new Map<string, number>();
   const getOrAddOffset = (feature: string) => {
     const knownOffset = offsetsByFeature.get(feature);
@@ -66,27 +80,28 @@ export function trainClassifier<Label>(examples: readonly Example<Label>[]): Cla
     offsetsByFeature.set(feature, offset);
     return offset;
   };
-  const rows = examples.map(({ features, label }) => ({
+  const rows = Array.from(examples, ({ features, label }) => ({
     offsets: features.map(getOrAddOffset),
     labelIndex: labels.indexOf(label),
   }));
   const weights = new Float32Array(offsetsByFeature.size * labels.length);
+  const squaredGradients = new Float32Array(weights.length);
   const probabilities = new Float64Array(labels.length);
   const random = createRandom(1);
   const shuffledRows = shuffle(rows, random);
 
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
-    const learningRate = INITIAL_LEARNING_RATE / (1 + epoch / 2);
     for (const row of shuffledRows) {
-      const offsets = row.offsets.filter(() => random() >= DROPOUT_RATE);
-      computeProbabilities(weights, offsets, 1, probabilities);
-      updateWeights(weights, offsets, probabilities, row.labelIndex, learningRate);
+      const offsets = [];
+      for (const offset of row.offsets) if (random() >= DROPOUT_RATE) offsets.push(offset);
+      computeProbabilities(weights, offsets, probabilities);
+      updateWeights(weights, squaredGradients, offsets, probabilities, row.labelIndex);
     }
   }
 
   return (features) => {
     const offsets = features.flatMap((feature) => offsetsByFeature.get(feature) ?? []);
-    computeProbabilities(weights, offsets, 1 - DROPOUT_RATE, probabilities);
+    computeProbabilities(weights, offsets, probabilities);
     return new Map(labels.map((label, index) => [label, probabilities[index] ?? 0]));
   };
 }

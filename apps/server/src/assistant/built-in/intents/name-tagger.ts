@@ -1,72 +1,143 @@
-import type { Token } from '../text/token';
+import { getWordList } from '../data/word-lists';
+import { joinWords } from '../text/phrases';
+import { isPunctuation, type Token } from '../text/token';
 import { getCategory } from './clause-features';
-import type { Classifier } from './logistic-regression';
+import { trainClassifier, type Example } from './logistic-regression';
 
 export interface NameSpan {
   tokens: Token[];
-  /** The probability of the least certain decision at the two ends of the span. */
+  /** The probability of the span's likeliest token. */
   confidence: number;
 }
 
+export type NameTagger = (tokens: readonly Token[]) => NameSpan | null;
+
+export interface TaggedSentence {
+  tokens: Token[];
+  /** Whether each token is part of the name. */
+  labels: boolean[];
+}
+
+interface IndexRange {
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+}
+
+const CONTENT_PATTERN = /NOUN|PROPN|VERB|ADJ|UNKNOWN/;
+const NAME_LINK_PATTERN = /^(on|in|at|before|after|with|of)( the| my| a)?$/;
+const TIME_OF_DAY_PATTERN = /^(morning|afternoon|evening)s?$/;
+const NAME_BARRIERS = getWordList('nameBarriers');
+const FRAME_WORD_RATIO = 2;
 const MAX_NAME_TOKEN_COUNT = 8;
-const CONTEXT_LENGTH = 4;
+const CONTEXT_LENGTH = 3;
 
 /** Returns the features that decide whether the token at `index` is part of a new habit's name. */
-export function extractNameFeatures(tokens: readonly Token[], index: number): string[] {
-  const getWord = (offset: number) => tokens[index + offset]?.word ?? '|';
-  const getClass = (offset: number) => {
-    const token = tokens[index + offset];
-    return token === undefined ? '|' : getCategory(token);
-  };
-  const wordsBefore = tokens.slice(Math.max(index - CONTEXT_LENGTH, 0), index);
-  const wordsAfter = tokens.slice(index + 1, index + 1 + CONTEXT_LENGTH);
+function extractFeatures(
+  words: readonly string[],
+  categories: readonly string[],
+  index: number,
+): string[] {
+  const [secondPrevious, previous, word, next, secondNext] = [-2, -1, 0, 1, 2].map(
+    (offset) => words[index + offset],
+  );
+  const [previousCategory, category, nextCategory] = [-1, 0, 1].map(
+    (offset) => categories[index + offset],
+  );
   return [
-    'bias',
-    ...[-2, -1, 0, 1, 2].map((offset) => `word${offset} ${getWord(offset)}`),
-    ...[-1, 0, 1].map((offset) => `class${offset} ${getClass(offset)}`),
-    `previousPair ${getWord(-2)} ${getWord(-1)}`,
-    `leftPair ${getWord(-1)} ${getWord(0)}`,
-    `rightPair ${getWord(0)} ${getWord(1)}`,
-    `nextPair ${getWord(1)} ${getWord(2)}`,
-    `wordClass ${getWord(-1)} ${getClass(0)}`,
-    `classWord ${getClass(0)} ${getWord(1)}`,
-    `betweenClasses ${getClass(-1)} ${getWord(0)} ${getClass(1)}`,
-    `beforeClass ${getWord(0)} ${getClass(1)}`,
-    `afterClass ${getClass(-1)} ${getWord(0)}`,
-    ...wordsBefore.map(({ word }) => `before ${word}`),
-    ...wordsAfter.map(({ word }) => `after ${word}`),
+    `word ${word}`,
+    `previous ${previous}`,
+    `next ${next}`,
+    `previousPair ${secondPrevious} ${previous}`,
+    `nextPair ${next} ${secondNext}`,
+    `category ${category}`,
+    `afterWord ${previous} ${category}`,
+    `beforeWord ${category} ${next}`,
+    `beforeCategory ${word} ${nextCategory}`,
+    `afterCategory ${previousCategory} ${word}`,
+    ...words.slice(Math.max(index - CONTEXT_LENGTH, 0), index).map((other) => `left ${other}`),
+    ...words.slice(index + 1, index + 1 + CONTEXT_LENGTH).map((other) => `right ${other}`),
   ];
 }
 
-/** Returns the run of tokens that is most likely the name, or null if no token is likely. */
-export function findNameSpan(
-  tokens: readonly Token[],
-  classify: Classifier<boolean>,
-): NameSpan | null {
-  const probabilities = tokens.map((token, index) =>
-    token.partOfSpeech === 'PUNCT'
-      ? 0
-      : (classify(extractNameFeatures(tokens, index)).get(true) ?? 0),
-  );
-  let best = { startIndex: 0, endIndex: 0, score: 0 };
+function extractAllFeatures(tokens: readonly Token[]): string[][] {
+  const words = tokens.map(({ word }) => word);
+  const categories = tokens.map(getCategory);
+  return words.map((_, index) => extractFeatures(words, categories, index));
+}
+
+/** Returns the run of tokens with the highest summed log-odds, or null if no token is likely. */
+function findLikeliestRange(probabilities: readonly number[]): IndexRange | null {
+  let best: IndexRange | null = null;
+  let bestScore = 0;
   for (const startIndex of probabilities.keys()) {
     let score = 0;
-    probabilities
+    for (const [offset, probability] of probabilities
       .slice(startIndex, startIndex + MAX_NAME_TOKEN_COUNT)
-      .forEach((probability, offset) => {
-        score += Math.log(probability / (1 - probability));
-        if (score > best.score) best = { startIndex, endIndex: startIndex + offset + 1, score };
-      });
+      .entries()) {
+      score += Math.log(probability / (1 - probability));
+      if (score <= bestScore) continue;
+      best = { startIndex, endIndex: startIndex + offset + 1 };
+      bestScore = score;
+    }
   }
-  if (best.score === 0) return null;
-  const { startIndex, endIndex } = best;
-  const outside = [probabilities[startIndex - 1] ?? 0, probabilities[endIndex] ?? 0];
-  return {
-    tokens: tokens.slice(startIndex, endIndex),
-    confidence: Math.min(
-      probabilities[startIndex] ?? 0,
-      probabilities[endIndex - 1] ?? 0,
-      1 - Math.max(...outside),
-    ),
+  return best;
+}
+
+/** Returns the words that the examples have mostly outside names: "add", "habit". */
+function listFrameWords(sentences: readonly TaggedSentence[]): Set<string> {
+  const balances = new Map<string, number>();
+  for (const { tokens, labels } of sentences) {
+    tokens.forEach(({ word }, index) =>
+      balances.set(word, (balances.get(word) ?? 0) + (labels[index] ? -FRAME_WORD_RATIO : 1)),
+    );
+  }
+  return new Set([...balances].filter(([, balance]) => balance > 0).map(([word]) => word));
+}
+
+function* generateExamples(sentences: readonly TaggedSentence[]): Iterable<Example<boolean>> {
+  for (const { tokens, labels } of sentences) {
+    yield* extractAllFeatures(tokens).map((features, index) => ({
+      features,
+      label: labels[index] === true,
+    }));
+  }
+}
+
+function isBarrier(token: Token | undefined): boolean {
+  return token === undefined || isPunctuation(token) || NAME_BARRIERS.has(token.word);
+}
+
+/** Trains a function that finds the name of a new habit in a request. */
+export function trainNameTagger(sentences: readonly TaggedSentence[]): NameTagger {
+  const classify = trainClassifier([false, true], generateExamples(sentences));
+  const frameWords = listFrameWords(sentences);
+  const isContentWord = (token: Token | undefined) =>
+    token !== undefined &&
+    !isBarrier(token) &&
+    !frameWords.has(token.word) &&
+    CONTENT_PATTERN.test(token.partOfSpeech) &&
+    token.form !== 'past';
+
+  return (tokens) => {
+    const probabilities = extractAllFeatures(tokens).map((features, index) =>
+      isBarrier(tokens[index]) ? 0 : (classify(features).get(true) ?? 0),
+    );
+    const range = findLikeliestRange(probabilities);
+    if (range === null) return null;
+    // The tagger favours familiar words, but an adjoining content word is part of the name too.
+    let { startIndex, endIndex } = range;
+    while (isContentWord(tokens[startIndex - 1])) startIndex -= 1;
+    for (;;) {
+      const offset = tokens.slice(endIndex, endIndex + 3).findIndex(isContentWord);
+      const linkWords = joinWords(tokens.slice(endIndex, endIndex + offset));
+      if (offset === -1 || (offset > 0 && !NAME_LINK_PATTERN.test(linkWords))) break;
+      if (offset > 0 && TIME_OF_DAY_PATTERN.test(tokens[endIndex + offset]?.word ?? '')) break;
+      endIndex += offset + 1;
+    }
+    return {
+      tokens: tokens.slice(startIndex, endIndex),
+      confidence: Math.max(...probabilities.slice(startIndex, endIndex)),
+    };
   };
 }

@@ -2,7 +2,6 @@ import type { HabitOutline } from '@habit/core';
 import { findActivityTerms, isIdiom } from '../entities/activities';
 import { annotateTokens } from '../entities/annotate';
 import { createHabitProfile, type HabitProfile } from '../entities/habit-profile';
-import { applySelfCorrections } from '../entities/self-corrections';
 import { joinWords } from '../text/phrases';
 import type { Token } from '../text/token';
 import { tokenize } from '../text/tokenize';
@@ -12,7 +11,7 @@ import { splitClauses, type Clause } from './clauses';
 import type { CorpusSentence } from './corpus';
 import type { Intent } from './intent';
 import type { Example } from './logistic-regression';
-import { extractNameFeatures } from './name-tagger';
+import type { TaggedSentence } from './name-tagger';
 import type { Random } from './random';
 
 /** Any date serves, because the features contain only placeholders. */
@@ -36,9 +35,10 @@ function isNewHabitIntent(intent: Intent): boolean {
 
 /** Imagines a user who tracks the first activity in `tokens`. */
 function createProfiles(tokens: readonly Token[], random: Random): HabitProfile[] {
-  const term = findActivityTerms(tokens).find(
-    (candidate) => !isIdiom(candidate) && !candidate.tokens.every(isPerson),
+  const terms = findActivityTerms(tokens).filter(
+    (term) => !isIdiom(term) && !term.tokens.every(isPerson),
   );
+  const term = terms.find(({ synonymOf }) => synonymOf.length > 0) ?? terms[0];
   if (term === undefined) return [];
   const verb = random() < 0.4 && tokens.find(({ stem }) => NAME_VERB_STEMS.has(stem));
   const name = joinWords(
@@ -49,11 +49,11 @@ function createProfiles(tokens: readonly Token[], random: Random): HabitProfile[
 }
 
 export function annotateSentence(
-  { intent, text }: CorpusSentence,
+  { intent, text, canNameHabit }: CorpusSentence,
   random: Random,
 ): AnnotatedSentence {
   const tokens = tokenize(text);
-  const isTracked = random() < (isNewHabitIntent(intent) ? 0.2 : 0.85);
+  const isTracked = canNameHabit && random() < (isNewHabitIntent(intent) ? 0.2 : 0.85);
   const profiles = isTracked ? createProfiles(tokens, random) : [];
   return {
     intent,
@@ -65,25 +65,24 @@ export function annotateSentence(
 /** In a request of several clauses, only the one that asks for the habit has the intent `add`. */
 function selectRequestClause(clauses: readonly Clause[]): Clause | undefined {
   return clauses.find(({ tokens }) =>
-    tokens.some(({ word }) => /^(add|track|tracking|habit|board|create)$/.test(word)),
+    tokens.some(({ word }) => /^(add|track|tracking|habit|board|create|set)$/.test(word)),
   );
 }
 
-export function createIntentExample({ intent, tokens }: AnnotatedSentence): Example<Intent> {
-  const clause =
-    intent === 'add' && selectRequestClause(splitClauses(applySelfCorrections(tokens)));
-  return { features: extractClauseFeatures(clause ? clause.tokens : tokens), label: intent };
+export function* generateIntentExamples(
+  sentences: readonly AnnotatedSentence[],
+): Iterable<Example<Intent>> {
+  for (const { intent, tokens } of sentences) {
+    const clause = intent === 'add' && selectRequestClause(splitClauses(tokens));
+    yield { features: extractClauseFeatures(clause ? clause.tokens : tokens), label: intent };
+  }
 }
 
-/** Returns one example per token of a request for a new habit: whether it is part of the name. */
-export function createNameExamples({
-  intent,
-  tokens,
-  nameRange,
-}: AnnotatedSentence): Example<boolean>[] {
-  if (!isNewHabitIntent(intent)) return [];
-  return tokens.map(({ start }, index) => ({
-    features: extractNameFeatures(tokens, index),
-    label: start > nameRange.start && start < nameRange.end,
-  }));
+export function listTaggedSentences(sentences: readonly AnnotatedSentence[]): TaggedSentence[] {
+  return sentences
+    .filter(({ intent }) => isNewHabitIntent(intent))
+    .map(({ tokens, nameRange }) => ({
+      tokens,
+      labels: tokens.map(({ start }) => start > nameRange.start && start < nameRange.end),
+    }));
 }

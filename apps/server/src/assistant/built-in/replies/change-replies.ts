@@ -53,19 +53,22 @@ function describeMarks(marks: readonly MarkSet[], context: ReplyContext): string
   });
 }
 
-function describeStreak(mark: MarkSet): string {
-  const { currentStreak, bestRun, streakUnit, state, kind } = mark;
-  if (!mark.isDue && state !== 'clear') return "It wasn't due then, so your streak stays as it is.";
+function describeStreak(mark: MarkSet, { channel }: ReplyContext): string {
+  const { habitName, currentStreak, bestRun, streakUnit, state, kind } = mark;
+  if (!mark.isDue && state !== 'clear')
+    return `${habitName} wasn't due then, so your streak stays as it is.`;
   if (state === 'slip' && currentStreak === 0) {
     return bestRun > 1
       ? `You've managed ${formatCount(bestRun, 'clean day')} before, and you can again.`
       : 'Tomorrow is a fresh start.';
   }
-  if (currentStreak === 0 || (state === 'clear' && kind === 'build')) return '';
+  if (currentStreak === 0) return '';
   const length = formatCount(currentStreak, kind === 'break' ? 'clean day' : streakUnit);
-  if (state !== 'done') return `Your streak is at ${length}.`;
-  if (currentStreak === 1) return `Your streak is at ${length}.`;
-  return `That makes ${length} in a row${currentStreak === bestRun ? ', your best run so far' : ''}.`;
+  const isRunExtended = state === 'done' && mark.previousState !== 'done' && currentStreak > 1;
+  const praise = isRunExtended && currentStreak === bestRun ? ', your best run so far' : '';
+  return channel === 'call' && isRunExtended
+    ? `That makes ${length} in a row${praise}.`
+    : `${habitName} is at ${length}${praise}.`;
 }
 
 function describeOutcome(outcome: ToolOutcome, context: ReplyContext): string {
@@ -94,10 +97,15 @@ export function describeChanges(outcomes: readonly ToolOutcome[], context: Reply
   const marks = listMarkOutcomes(outcomes);
   const lastMark = marks.at(-1);
   const isOneHabit = marks.every(({ habitName }) => habitName === lastMark?.habitName);
+  const streakText = lastMark !== undefined && isOneHabit ? describeStreak(lastMark, context) : '';
+  // In typed chat, a chip above the reply already shows each change.
+  const describedMarks = marks.filter(
+    ({ state, previousState }) => context.channel === 'call' || state === previousState,
+  );
   const otherSentences = new Set(outcomes.map((outcome) => describeOutcome(outcome, context)));
   return joinSentences([
-    ...describeMarks(marks, context),
-    lastMark !== undefined && isOneHabit && describeStreak(lastMark),
+    ...describeMarks(describedMarks, context),
+    streakText === '' && describedMarks.length < marks.length ? 'Done.' : streakText,
     ...[...otherSentences].slice(0, MAX_OUTCOME_SENTENCE_COUNT),
   ]);
 }

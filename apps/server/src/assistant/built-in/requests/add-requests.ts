@@ -1,19 +1,25 @@
 import { habitNameSchema, type HabitKind } from '@habit/core';
 import { getWordList } from '../data/word-lists';
+import { findActivityTerms, isUsuallyBroken } from '../entities/activities';
 import { listDates, listSchedules, type Schedule } from '../entities/entity';
 import { createWeekdaySchedule, DAILY } from '../entities/schedules';
 import type { LanguageModel } from '../intents/language-model';
-import { findNameSpan, type NameSpan } from '../intents/name-tagger';
+import type { NameSpan } from '../intents/name-tagger';
 import { containsPhrase, matchPhrase } from '../text/phrases';
 import type { Token } from '../text/token';
-import { createToken } from '../text/tokenize';
+import { createToken, tokenize } from '../text/tokenize';
 import type { ParsedClause, ParsedMessage } from './parse-message';
 import type { AddRequest } from './user-request';
 
 const MIN_ADD_PROBABILITY = 0.7;
-const MIN_NAME_CONFIDENCE = 0.6;
+const MIN_NAME_CONFIDENCE = 0.55;
 
 const BREAK_MARKERS = getWordList('breakMarkers');
+const HABIT_MARKERS = getWordList('habitMarkers');
+const OTHER_APP_MARKERS = getWordList('otherAppMarkers');
+const NON_INITIAL_WORDS = getWordList('nonInitialNameWords');
+const NON_FINAL_WORDS = getWordList('nonFinalNameWords');
+const ADD_VERBS = getWordList('addVerbs');
 const BUILD_MARKERS = getWordList('buildMarkers');
 const BREAK_NAME_PREFIXES = getWordList('breakNamePrefixes');
 const QUOTED_TEXT_PATTERN = /["“]([^"”]+)["”]|(?<![\p{L}])['‘]([^'’]+)['’](?![\p{L}])/u;
@@ -30,22 +36,49 @@ function findQuotedSpan(tokens: readonly Token[], text: string): NameSpan | null
   return quotedTokens.length === 0 ? null : { tokens: quotedTokens, confidence: 1 };
 }
 
+/** Removes words that cannot begin or end a name. */
+function trimName(tokens: readonly Token[]): Token[] {
+  const startIndex = tokens.findIndex(
+    (token) => token !== ADD_TOKEN && !NON_INITIAL_WORDS.has(token.word),
+  );
+  const endIndex = tokens.findLastIndex(({ word }) => !NON_FINAL_WORDS.has(word));
+  return startIndex === -1 ? [] : tokens.slice(startIndex, endIndex + 1);
+}
+
 /** Returns the user's own spelling of `nameTokens`, with a capital letter, if it is a valid name. */
 function formatName(nameTokens: readonly Token[], text: string): string | null {
-  const source = text
-    .slice(nameTokens[0]?.start, nameTokens.at(-1)?.end)
-    .replace(/\b(um|uh|erm?)\b/gi, '')
-    .replace(/\s+/g, ' ');
+  const source = nameTokens
+    .map(({ start, end }, index) => {
+      const previous = nameTokens[index - 1];
+      if (previous === undefined) return text.slice(start, end);
+      // A contraction gives two tokens with the same offsets.
+      if (previous.start === start) return '';
+      const gap = previous.end <= start ? text.slice(previous.end, start) : ' ';
+      return (gap.length <= 1 ? gap : ' ') + text.slice(start, end);
+    })
+    .join('');
   const name = text === text.toUpperCase() ? source.toLowerCase() : source;
   return habitNameSchema.safeParse(name.charAt(0).toUpperCase() + name.slice(1)).data ?? null;
 }
 
-function findKind(tokens: readonly Token[], nameTokens: readonly Token[]): HabitKind {
+/** Returns the kind that the user states, if any. */
+function findStatedKind(
+  tokens: readonly Token[],
+  nameTokens: readonly Token[],
+): HabitKind | undefined {
   const otherTokens = tokens.filter((token) => !nameTokens.includes(token));
-  if (matchPhrase(nameTokens, 0, BREAK_NAME_PREFIXES) > 0) return 'break';
-  const isBreak =
-    containsPhrase(otherTokens, BREAK_MARKERS) && !containsPhrase(otherTokens, BUILD_MARKERS);
-  return isBreak ? 'break' : 'build';
+  if (containsPhrase(otherTokens, BREAK_MARKERS) && !containsPhrase(otherTokens, BUILD_MARKERS))
+    return 'break';
+  if (containsPhrase(otherTokens, BUILD_MARKERS)) return 'build';
+  const isNegated =
+    matchPhrase(nameTokens, 0, BREAK_NAME_PREFIXES) > 0 || nameTokens.at(-1)?.word === 'free';
+  return isNegated ? 'break' : undefined;
+}
+
+/** True for "Vaping", and false for "Phone a friend". */
+function isBreakName(nameTokens: readonly Token[]): boolean {
+  const terms = findActivityTerms(nameTokens);
+  return terms.length > 0 && terms.every(isUsuallyBroken);
 }
 
 /** Returns the last and most specific schedule, null if it is unsupported, or undefined if none. */
@@ -67,10 +100,13 @@ export function parseNewHabit(
   text: string,
   model: LanguageModel,
 ): AddRequest {
-  const span = findQuotedSpan(tokens, text) ?? findNameSpan(tokens, model.classifyNameToken);
-  const nameTokens = span?.tokens.filter((token) => token !== ADD_TOKEN) ?? [];
-  const kind = findKind(tokens, nameTokens);
+  const span = findQuotedSpan(tokens, text) ?? model.findName(tokens);
+  const nameTokens = trimName(span?.tokens ?? []);
   const schedule = findSchedule(tokens);
+  const statedKind = findStatedKind(tokens, nameTokens);
+  const isKindInferred =
+    statedKind === undefined && isBreakName(nameTokens) && (schedule ?? DAILY) === DAILY;
+  const kind = statedKind ?? (isKindInferred ? 'break' : 'build');
   const isUnsupported =
     schedule === null || (kind === 'break' && schedule?.scheduleType === 'weeklyCount');
   return {
@@ -78,7 +114,8 @@ export function parseNewHabit(
     name: nameTokens.length === 0 ? null : formatName(nameTokens, text),
     kind,
     schedule: isUnsupported ? null : (schedule ?? DAILY),
-    isCertain: span !== null && span.confidence >= MIN_NAME_CONFIDENCE,
+    isCertain:
+      span !== null && span.confidence >= MIN_NAME_CONFIDENCE && !(isKindInferred && schedule),
   };
 }
 
@@ -111,6 +148,26 @@ function parseHabitList(clauses: readonly ParsedClause[], text: string, model: L
   });
 }
 
+/** False for "add milk to the list" and "start a game of chess", which may be meant for another app. */
+function isAboutHabits(tokens: readonly Token[], { name }: AddRequest): boolean {
+  const nameTokens = tokenize(name ?? '');
+  const otherTokens = tokens.filter(({ word }) => !nameTokens.some((token) => token.word === word));
+  if (containsPhrase(otherTokens, HABIT_MARKERS)) return true;
+  if (containsPhrase(otherTokens, OTHER_APP_MARKERS)) return false;
+  const isNamedByVerb = containsPhrase(otherTokens, ADD_VERBS) || tokens[0]?.word === 'new';
+  if (!isNamedByVerb) return false;
+  if (findSchedule(tokens) !== undefined || findStatedKind(tokens, nameTokens) === 'break')
+    return true;
+  if (containsPhrase(nameTokens, OTHER_APP_MARKERS)) return false;
+  const isActivity =
+    nameTokens[0]?.form === 'gerund' ||
+    findActivityTerms(nameTokens).some(
+      (term) => term.synonymOf.length > 0 && !isUsuallyBroken(term),
+    );
+  const isTracking = otherTokens.some(({ stem }) => stem === 'track');
+  return isTracking || (isActivity && otherTokens.some(({ word }) => word === 'add'));
+}
+
 /** Returns the habits that `message` asks to add. */
 export function listAddRequests(message: ParsedMessage, model: LanguageModel): AddRequest[] {
   const { text, clauses } = message;
@@ -121,16 +178,14 @@ export function listAddRequests(message: ParsedMessage, model: LanguageModel): A
     .flatMap(({ tokens }) => tokens);
   const tokens = message.tokens.filter((token) => !markTokens.includes(token));
   const request = parseNewHabit(tokens, text, model);
-  // A self-correction has replaced the schedule in the clauses, but not in the message's tokens.
-  const correctedTokens = clauses
-    .flatMap((clause) => clause.tokens)
-    .filter((token) => !markTokens.includes(token));
-  const schedule = request.schedule && (findSchedule(correctedTokens) ?? DAILY);
+  const hasResolution = clauses.some(({ intent }) => intent === 'resolution');
+  const minProbability =
+    hasResolution && clauses.length > 1 ? MIN_ADD_PROBABILITY / 2 : MIN_ADD_PROBABILITY;
   const isRequested = clauses.some(
-    ({ probabilities }) => (probabilities.get('add') ?? 0) >= MIN_ADD_PROBABILITY,
+    ({ probabilities }) => (probabilities.get('add') ?? 0) >= minProbability,
   );
-  return (parseHabitList(clauses, text, model) ?? [{ ...request, schedule }]).map((newHabit) => ({
+  return (parseHabitList(clauses, text, model) ?? [request]).map((newHabit) => ({
     ...newHabit,
-    isCertain: newHabit.isCertain && isRequested,
+    isCertain: newHabit.isCertain && isRequested && isAboutHabits(tokens, newHabit),
   }));
 }

@@ -8,6 +8,13 @@ import type { UserRequest } from './user-request';
 
 const MIN_REPORT_PROBABILITY = 0.6;
 
+/** Beside a mark, a question needs this probability. */
+const MIN_SUMMARY_PROBABILITY = 0.75;
+
+function isNotDoubtfulQuestion({ intent, probabilities }: ParsedClause): boolean {
+  return intent !== 'summary' || (probabilities.get(intent) ?? 0) >= MIN_SUMMARY_PROBABILITY;
+}
+
 function listReportRequests(clauses: readonly ParsedClause[]): UserRequest[] {
   const reportIndex = clauses.findIndex(
     ({ probabilities }) => (probabilities.get('report') ?? 0) >= MIN_REPORT_PROBABILITY,
@@ -41,12 +48,19 @@ export function listRequests(
   const marks = listMarkRequests(clauses, context);
   const reports = listReportRequests(clauses);
   // "Sum up my month and send it to GitHub" is one request.
-  const summaries = reports.length > 0 ? [] : listSummaryRequests(clauses);
+  const summaries =
+    reports.length > 0
+      ? []
+      : listSummaryRequests(marks.length > 0 ? clauses.filter(isNotDoubtfulQuestion) : clauses);
   // In "I swam, add it", there is no new habit.
   const additions = listAddRequests(message, model).filter(
     ({ name }) => name !== null || marks.length === 0,
   );
-  const requests = [...additions, ...marks, ...summaries, ...reports];
+  // "Add French, apart from the Spanish one" only compares with a habit.
+  const statedMarks = marks.filter(
+    ({ intent, isCertain }) => additions.length === 0 || (isCertain && intent !== 'fragment'),
+  );
+  const requests = [...additions, ...statedMarks, ...summaries, ...reports];
   if (requests.length > 0 || clauses.some(({ mentions }) => mentions.length > 0)) return requests;
   const unnamedMark = findUnnamedMarkRequest(clauses, context);
   return unnamedMark === null ? [] : [unnamedMark];

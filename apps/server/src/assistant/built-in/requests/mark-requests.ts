@@ -4,13 +4,21 @@ import type { HabitMention } from '../entities/habit-mentions';
 import { isMarkIntent, MARK_INTENTS, type MarkIntent } from '../intents/intent';
 import { containsPhrase } from '../text/phrases';
 import { findDateSource, resolveMarkDays } from './mark-dates';
-import { listStatements, type Statement } from './mark-statements';
+import { hasDate, listStatements, type Statement } from './mark-statements';
 import { getMarkOutcome } from './mark-states';
 import type { ParsedClause, UserContext } from './parse-message';
 import { MAX_CANDIDATE_COUNT, type MarkRequest } from './user-request';
 
 /** Below this probability, the assistant asks before it writes. */
 const MIN_WRITE_PROBABILITY = 0.6;
+
+/** When clauses disagree about a day, an instruction (2) outranks a narrative. */
+const INTENT_PRIORITIES: Partial<Record<MarkIntent, number>> = {
+  omitted: 0,
+  fragment: 0,
+  performed: 1,
+  record: 1,
+};
 
 const ALL_HABITS = getWordList('allHabits');
 
@@ -26,10 +34,13 @@ function getOutcomeProbability(
   isNegated: boolean,
 ): number {
   const outcome = getMarkOutcome(intent, kind, isNegated);
-  return MARK_INTENTS.filter((other) => getMarkOutcome(other, kind, isNegated) === outcome).reduce(
-    (sum, other) => sum + (clause.probabilities.get(other) ?? 0),
-    0,
+  // A habit's name without a date does not say that anything happened.
+  const intents = MARK_INTENTS.filter(
+    (other) => other !== 'fragment' || intent === 'fragment' || hasDate(clause),
   );
+  return intents
+    .filter((other) => getMarkOutcome(other, kind, isNegated) === outcome)
+    .reduce((sum, other) => sum + (clause.probabilities.get(other) ?? 0), 0);
 }
 
 /** Narrows "reading" to the candidate that another clause names, or that alone can slip. */
@@ -59,28 +70,43 @@ function createRequests(
   const dateSource = findDateSource(statement, clauses);
   const markDays = resolveMarkDays(dateSource ? [dateSource, clause] : [clause], intent, today);
   if (markDays === null) return [];
-  const isBareName = intent === 'fragment' && dateSource === undefined;
+  const isBareName =
+    intent === 'fragment' &&
+    dateSource === undefined &&
+    statements.length === 1 &&
+    statement.mentions.length === 1;
+  const isVague =
+    isBareName || (intent === 'record' && clause.tokens.some(({ word }) => word === 'something'));
   return statement.mentions.map((mention) => {
     const candidates = narrowCandidates(mention, statement, statements);
     const { isNegated, quality } = mention;
     const kind = candidates[0]?.kind ?? 'build';
     const isLikely =
       getOutcomeProbability(intentClause, intent, kind, isNegated) >= MIN_WRITE_PROBABILITY;
+    const isCorroborated = statements.some(
+      (other) =>
+        other.intentClause.probabilities !== intentClause.probabilities &&
+        other.intent === intent &&
+        other.mentions[0]?.candidates[0] === candidates[0],
+    );
     return {
       type: 'mark',
       habitNames: listHabitNames(candidates),
       intent,
       isNegated,
       ...markDays,
-      isCertain: quality !== 'partial' && !isBareName && (isLikely || statement.isConfirmed),
+      isCertain:
+        (quality !== 'partial' || candidates !== mention.candidates) &&
+        !isVague &&
+        (isLikely || isCorroborated || statement.isConfirmed),
     };
   });
 }
 
-/** Keeps the last word on each habit and day, except that "I didn't go" only explains a mark. */
+/** Keeps one request per habit and day: by priority, then certainty, then the later one. */
 function removeSupersededDays(requests: readonly MarkRequest[]): MarkRequest[] {
   const getRank = (request: MarkRequest) =>
-    (request.intent === 'omitted' ? 0 : 2 * requests.length) +
+    (INTENT_PRIORITIES[request.intent] ?? 2) * 2 * requests.length +
     (request.isCertain ? requests.length : 0) +
     requests.indexOf(request);
   return requests.flatMap((request) => {

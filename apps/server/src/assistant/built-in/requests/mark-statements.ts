@@ -50,7 +50,9 @@ function amendStatement(statement: Statement, clause: ParsedClause): Statement {
   if (intent === 'hold' || containsPhrase(clause.tokens, RETRACTIONS)) {
     return statement.intent === 'rest' ? statement : { ...overridden, intent: 'hold' };
   }
-  if (!isConfident(clause) || statement.intent === 'otherPerson') return statement;
+  const isInstruction = intent === 'rest' || intent === 'clear';
+  if (!isConfident(clause) || (statement.intent === 'otherPerson' && !isInstruction))
+    return statement;
   const isBuildHabit = statement.mentions[0]?.candidates[0]?.kind === 'build';
   if (OVERRIDING_INTENTS.has(intent)) {
     const isAside = isBuildHabit
@@ -66,7 +68,10 @@ function amendStatement(statement: Statement, clause: ParsedClause): Statement {
     (intent === 'add' && statement.intent === 'performed')
   ) {
     const isAfterAll =
-      intent === 'completed' && (statement.intent === 'plan' || clause.link === 'CORRECTION');
+      intent === 'completed' &&
+      (statement.intent === 'plan' ||
+        (statement.intent === 'omitted' && clause.tokens.some(({ word }) => word === 'done')) ||
+        clause.link === 'CORRECTION');
     if (NEUTRAL_INTENTS.has(statement.intent) || isAfterAll)
       return { ...overridden, isConfirmed: true };
     return { ...statement, isConfirmed: true };
@@ -100,11 +105,17 @@ function applyLeadingClause(
 /** Returns how many statements at the end of `statements` a following "it" or "them" covers. */
 function countReferents(statements: readonly Statement[], clause: ParsedClause): number {
   const last = statements.at(-1);
+  if (last?.intent === 'otherPerson') return 1;
   const isPlural = clause.tokens.some(({ word }) => /^(both|them|those|all)$/.test(word));
   const startIndex = statements.findLastIndex(
     (statement) => !isPlural && statement.intent !== last?.intent,
   );
   return statements.length - startIndex - 1;
+}
+
+/** True for "I ticked the wrong one" after one mark has been cleared and another set. */
+function isExplanation(statements: readonly Statement[], clause: ParsedClause): boolean {
+  return clause.intent === 'clear' && statements.some(({ intent }) => intent === 'clear');
 }
 
 /** Returns one statement per clause that names a habit, amended by the clauses around it. */
@@ -126,7 +137,7 @@ export function listStatements(clauses: readonly ParsedClause[]): Statement[] {
           intent: intentClause.intent,
           intentClause,
         });
-      } else {
+      } else if (!isExplanation(statements, clause)) {
         const referents = statements.splice(-countReferents(statements, clause));
         statements.push(...referents.map((statement) => amendStatement(statement, clause)));
       }

@@ -8,10 +8,13 @@ import { isObjectPrefix } from '../entities/habit-scoring';
 import { applySelfCorrections } from '../entities/self-corrections';
 import { extractClauseFeatures } from '../intents/clause-features';
 import { splitClauses, type Clause } from '../intents/clauses';
+import { requireCues } from '../intents/cues';
 import type { Intent } from '../intents/intent';
 import type { LanguageModel } from '../intents/language-model';
+import { joinWords } from '../text/phrases';
 import type { Token } from '../text/token';
 import { tokenize } from '../text/tokenize';
+import { expandMove } from './moves';
 import { shareIntents } from './shared-intents';
 
 export interface UserContext extends Calendar {
@@ -27,11 +30,14 @@ export interface ParsedClause extends Clause {
 
 export interface ParsedMessage {
   text: string;
-  /** All tokens, with separators and before self-corrections are applied. */
+  /** All tokens, with separators and after self-corrections. */
   tokens: Token[];
   clauses: ParsedClause[];
 }
 
+const MIN_QUESTION_PROBABILITY = 0.25;
+
+const DETERMINERS = getWordList('determiners');
 const SETTING_PREPOSITIONS = getWordList('settingPrepositions');
 
 function isSetting(tokens: readonly Token[], mention: HabitMention): boolean {
@@ -40,19 +46,43 @@ function isSetting(tokens: readonly Token[], mention: HabitMention): boolean {
   return SETTING_PREPOSITIONS.has(previous?.word ?? '');
 }
 
+/** True for "not the gym" and "instead of running", but not for "did not run". */
+function isExcluded(tokens: readonly Token[], mention: HabitMention): boolean {
+  const startIndex = tokens.findIndex((token) => token.mention === mention);
+  const leadingWords = joinWords(
+    tokens.slice(0, startIndex).filter(({ word }) => !DETERMINERS.has(word)),
+  );
+  const isAfterOther = tokens.slice(0, startIndex).some((token) => token.mention);
+  return (
+    (leadingWords === 'not' && tokens.length <= startIndex + 2) ||
+    /(instead of|rather than)$/.test(leadingWords) ||
+    (isAfterOther && leadingWords.endsWith(' not'))
+  );
+}
+
 /** Drops the gym in "swam at the gym", and a loosely related habit beside one that is named. */
 function selectMentions(tokens: readonly Token[]): HabitMention[] {
   const mentions = listTrackedMentions(tokens).filter(
-    (mention, index) => index === 0 || !isSetting(tokens, mention),
+    (mention, index) =>
+      !isExcluded(tokens, mention) && (index === 0 || !isSetting(tokens, mention)),
   );
   const namedMentions = mentions.filter(({ quality }) => quality === 'name');
   return namedMentions.length > 0 ? namedMentions : mentions;
 }
 
 function classifyClause(clause: Clause, model: LanguageModel): ParsedClause {
-  const probabilities = model.classifyIntent(extractClauseFeatures(clause.tokens));
+  const probabilities = requireCues(
+    model.classifyIntent(extractClauseFeatures(clause.tokens)),
+    clause.tokens,
+  );
   const [intent] = [...probabilities].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
-  return { ...clause, intent, probabilities, mentions: selectMentions(clause.tokens) };
+  const mentions = selectMentions(clause.tokens);
+  // A clause that could well be a report leads to a question, not to "I haven't changed anything".
+  const isPossibleReport =
+    intent === 'other' &&
+    mentions.length > 0 &&
+    (probabilities.get('performed') ?? 0) >= MIN_QUESTION_PROBABILITY;
+  return { ...clause, intent: isPossibleReport ? 'performed' : intent, probabilities, mentions };
 }
 
 /** Runs the pipeline from text to classified clauses. */
@@ -63,15 +93,14 @@ export function parseMessage(
 ): ParsedMessage {
   const profiles = context.habits.map(createHabitProfile);
   const habitWords = profiles.flatMap(({ nameTokens }) => nameTokens.map(({ word }) => word));
-  const tokens = annotateTokens(
-    model.correctSpelling(tokenize(text), habitWords),
-    profiles,
-    context,
-  );
-  const clauses = splitClauses(applySelfCorrections(tokens));
+  const words = model.correctSpelling(tokenize(text), habitWords);
+  const tokens = applySelfCorrections(annotateTokens(words, profiles, context));
+  const clauses = splitClauses(tokens);
   return {
     text,
     tokens,
-    clauses: shareIntents(clauses.map((clause) => classifyClause(clause, model))),
+    clauses: shareIntents(
+      clauses.map((clause) => classifyClause(clause, model)).flatMap(expandMove),
+    ),
   };
 }

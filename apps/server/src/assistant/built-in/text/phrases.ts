@@ -1,28 +1,37 @@
 import type { Token } from './token';
 
-const MAX_PHRASE_LENGTH = 5;
+type Word = Pick<Token, 'word'>;
+type Phrases = ReadonlySet<string> | ReadonlyMap<string, unknown>;
 
-/** Returns the word count of the longest of `phrases` that starts at `index`, or 0. */
-export function matchPhrase(
-  tokens: readonly Pick<Token, 'word'>[],
-  index: number,
-  phrases: Pick<ReadonlySet<string>, 'has'>,
-): number {
-  let phrase = '';
-  let matchLength = 0;
-  for (let length = 1; length <= MAX_PHRASE_LENGTH; length += 1) {
-    const token = tokens[index + length - 1];
-    if (token === undefined) break;
-    phrase = length === 1 ? token.word : `${phrase} ${token.word}`;
-    if (phrases.has(phrase)) matchLength = length;
+const indexesByPhrases = new WeakMap<Phrases, Map<string, string[][]>>();
+
+/** Returns the words of each phrase by its first word, longest phrase first. */
+function getIndex(phrases: Phrases): Map<string, string[][]> {
+  const knownIndex = indexesByPhrases.get(phrases);
+  if (knownIndex !== undefined) return knownIndex;
+  const index = new Map<string, string[][]>();
+  const wordLists = [...phrases.keys()].map((phrase) => phrase.split(' '));
+  for (const words of wordLists.sort((left, right) => right.length - left.length)) {
+    const [firstWord = ''] = words;
+    index.set(firstWord, [...(index.get(firstWord) ?? []), words]);
   }
-  return matchLength;
+  indexesByPhrases.set(phrases, index);
+  return index;
 }
 
-export function containsPhrase(tokens: readonly Token[], phrases: ReadonlySet<string>): boolean {
+/** Returns the word count of the longest of `phrases` (a constant) that starts at `index`, or 0. */
+export function matchPhrase(tokens: readonly Word[], index: number, phrases: Phrases): number {
+  const candidates = getIndex(phrases).get(tokens[index]?.word ?? '');
+  const match = candidates?.find((words) =>
+    words.every((word, offset) => tokens[index + offset]?.word === word),
+  );
+  return match?.length ?? 0;
+}
+
+export function containsPhrase(tokens: readonly Word[], phrases: Phrases): boolean {
   return tokens.some((_, index) => matchPhrase(tokens, index, phrases) > 0);
 }
 
-export function joinWords(tokens: readonly Pick<Token, 'word'>[]): string {
+export function joinWords(tokens: readonly Word[]): string {
   return tokens.map(({ word }) => word).join(' ');
 }

@@ -31,6 +31,16 @@ function getTypoCost(word: string, candidate: string): number {
   return word.length > 3 && editCount === 1 ? editCount : Infinity;
 }
 
+/** True for a real word that a recogniser or autocorrect could give for `candidate`: "desert". */
+function isNearHomophone(word: string, candidate: string): boolean {
+  const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  return (
+    word.length > MIN_WORD_LENGTH &&
+    doubleMetaphone(word)[0] === doubleMetaphone(candidate)[0] &&
+    getEditDistance(word, candidate).steps <= maxEditCount
+  );
+}
+
 function listInflections(word: string): string[] {
   const root = word.replace(/e$/, '');
   return [word, `${root}ed`, `${root}ing`];
@@ -43,7 +53,10 @@ function listInflections(word: string): string[] {
 export function createSpellingCorrector(vocabulary: readonly string[]): SpellingCorrector {
   const knownStems = new Set(vocabulary.map((word) => analyseWord(word).stem));
 
-  function findCorrection(word: string, habitWords: readonly string[]): string {
+  function findCorrection({ word, partOfSpeech }: Token, habitWords: readonly string[]): string {
+    if (partOfSpeech !== 'UNKNOWN') {
+      return habitWords.find((candidate) => isNearHomophone(word, candidate)) ?? word;
+    }
     let best = { word, cost: Infinity };
     for (const candidate of [...habitWords, ...vocabulary]) {
       const cost = getTypoCost(word, candidate);
@@ -55,14 +68,14 @@ export function createSpellingCorrector(vocabulary: readonly string[]): Spelling
   return (tokens, habitWords) => {
     const habitStems = new Set(habitWords.map((word) => analyseWord(word).stem));
     const inflectedHabitWords = habitWords.flatMap(listInflections);
-    const misspeltTokens = tokens
-      .filter(({ partOfSpeech }) => partOfSpeech === 'UNKNOWN')
+    const unfamiliarTokens = tokens
+      .filter(({ partOfSpeech }) => /UNKNOWN|NOUN|VERB|ADJ|PROPN/.test(partOfSpeech))
       .filter(({ word }) => word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH)
       .filter(({ stem }) => !knownStems.has(stem) && !habitStems.has(stem))
       .slice(0, MAX_CORRECTION_COUNT);
     return tokens.map((token) =>
-      misspeltTokens.includes(token)
-        ? createToken({ ...token, word: findCorrection(token.word, inflectedHabitWords) })
+      unfamiliarTokens.includes(token)
+        ? createToken({ ...token, word: findCorrection(token, inflectedHabitWords) })
         : token,
     );
   };

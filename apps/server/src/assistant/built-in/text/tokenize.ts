@@ -91,7 +91,10 @@ function parseNumber(word: string): Token['number'] {
 
 export function createToken({ word, start, end }: Word): Token {
   const { stem, form, partOfSpeech } = analyseWord(word);
-  return { word, start, end, stem, form, partOfSpeech, number: parseNumber(word) };
+  const number = parseNumber(word);
+  // "Five" and "5" share a stem, so that either matches a habit's name.
+  const numberStem = number && !number.isOrdinal ? String(number.value) : undefined;
+  return { word, start, end, stem: numberStem ?? stem, form, partOfSpeech, number };
 }
 
 /** Appends `token`, merging "twenty first" into one number and dropping a stammered repeat. */

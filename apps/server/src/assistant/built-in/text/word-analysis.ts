@@ -14,15 +14,24 @@ const UNINFLECTED_WORDS = new Set(['news', 'evening', 'morning', 'abs', 'meds', 
 /** Analyses of the vocabulary's and the corpus's words. A user's words are never added. */
 const preloadedAnalyses = new Map<string, WordAnalysis>();
 
+/** One syllable that ends in consonant, vowel, consonant. Its final "e" matters: "note", "not". */
+const SHORT_STEM_PATTERN = /^(qu|[^aeiou]*)[aeiouy][^aeiouwxy]$/;
+
+function stripVerbSuffix(word: string): string {
+  const root = word.replace(/(?<=[aeiouy].*)(?<=...)(ing|(?<!e)ed)$/, '');
+  if (root === word) return word;
+  return SHORT_STEM_PATTERN.test(root)
+    ? `${root}e`
+    : root.replace(/(?<=..)([^aeiouflsz])\1$/, '$1');
+}
+
 /** Reduces related forms to one key, also for words that the lexicon cannot lemmatise. */
 function stripSuffixes(lemma: string): string {
   if (UNINFLECTED_WORDS.has(lemma)) return lemma;
-  return lemma
-    .replace(/(?<=..)ie[sd]$/, 'y')
-    .replace(/(?<=..[^su])s$/, '')
-    .replace(/(?<=[aeiouy].*)(?<=...)(ing|(?<!e)ed)$|(?<=...at)ion$/, '')
-    .replace(/(?<=...)e$/, '')
-    .replace(/(?<=..)([^aeiou])\1$/, '$1');
+  const singular = lemma.replace(/(?<=..)(ie[sd]|ie)$/, 'y').replace(/(?<=..[^su])s$/, '');
+  const root = stripVerbSuffix(singular).replace(/(?<=...at)ion$/, '');
+  const withoutE = root.replace(/(?<=...)e$/, '');
+  return SHORT_STEM_PATTERN.test(withoutE) ? root : withoutE;
 }
 
 function lookUpWord(word: string): { lemma: string; partOfSpeech: string } {
