@@ -217,6 +217,7 @@ const PERIOD_RULES: Rule[] = [
   ['earlier this|in the? week|month', () => UNSPECIFIED],
   ['recently|lately', () => UNSPECIFIED],
   ['last year|summer|winter|spring|autumn', () => UNSPECIFIED],
+  ['in|since <year>', () => UNSPECIFIED],
   ['on my birthday', () => UNSPECIFIED],
   ['a? few|couple|several|some of? days|nights', () => UNSPECIFIED],
 ];

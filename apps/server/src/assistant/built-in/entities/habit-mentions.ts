@@ -5,7 +5,7 @@ import { isPunctuation, type Token } from '../text/token';
 import { createToken } from '../text/tokenize';
 import { isPerson } from '../text/word-classes';
 import { findActivityTerms, type ActivityTerm } from './activities';
-import type { HabitProfile } from './habit-profile';
+import { isContentWord, type HabitProfile } from './habit-profile';
 import { scoreHabit, type HabitMatch, type MatchQuality } from './habit-scoring';
 
 /** A reference to an activity. All of its tokens share one object. */
@@ -22,6 +22,7 @@ const AMBIGUITY_MARGIN = 0.15;
 
 const HOMOPHONES = readMappings('vocabulary/homophones.txt');
 const SHARED_NAME_WORDS = getWordList('sharedNameWords');
+const TIME_OF_DAY_PATTERN = /^(morning|afternoon|evening|night)$/;
 const CONJUNCTIONS = getWordList('conjunctions');
 const NAME_NEGATORS = getWordList('nameNegators');
 
@@ -81,15 +82,14 @@ function assignSharedWordMention(
   profiles: readonly HabitProfile[],
 ): void {
   const token = phrase.find(
-    ({ word }, index) =>
-      SHARED_NAME_WORDS.has(word) || (phrase[index + 1]?.word === 'one' && word !== 'the'),
+    ({ word }, index) => SHARED_NAME_WORDS.has(word) || /^(one|streak|habit|done|tracker)$/.test(phrase[index + 1]?.word ?? '') || phrase.length === 1,
   );
-  if (token === undefined || phrase.some(({ mention }) => mention)) return;
-  const candidates = profiles.filter(({ supportingStems }) => supportingStems.has(token.stem));
+  if (token === undefined || !isContentWord(token) || TIME_OF_DAY_PATTERN.test(token.word) && phrase.length === 1 || phrase.some(({ mention }) => mention)) return;
+  const candidates = profiles.filter(({ supportingStems, keyStems }) => supportingStems.has(token.stem) || keyStems.has(token.stem));
   if (candidates.length === 0) return;
   token.mention = {
     candidates: candidates.map(({ habit }) => habit),
-    quality: SHARED_NAME_WORDS.has(token.word) ? 'partial' : 'name',
+    quality: SHARED_NAME_WORDS.has(token.word) ? 'partial' : 'related',
     isNegated: false,
   };
 }

@@ -47,7 +47,8 @@ function findKeyTokens(nameTokens: Token[]): Token[] {
   const preferences = [
     headTokens.filter((token) => !isGenericWord(token)),
     contentTokens.filter((token) => !isGenericWord(token)),
-    contentTokens,
+    // In "Track spending", the verb only supports the object.
+    contentTokens.slice(-1),
   ];
   return preferences.find((tokens) => tokens.length > 0) ?? nameTokens;
 }

@@ -1,3 +1,4 @@
+import { MAX_YEAR, MIN_YEAR } from '@habit/core';
 import { readSections, splitList } from '../data/data-file';
 import { getWordList } from '../data/word-lists';
 import { getWordAt, type Token } from '../text/token';
@@ -74,7 +75,7 @@ const SLOT_READERS = new Map<string, SlotReader>([
   ['<weekdays>', readPluralWeekday],
   ['<month>', (tokens, index) => MONTHS.get(getWordAt(tokens, index))],
   ['<monthName>', readStandaloneMonth],
-  ['<year>', (tokens, index) => readNumber(tokens[index], 2000, 2199)],
+  ['<year>', (tokens, index) => readNumber(tokens[index], MIN_YEAR, MAX_YEAR)],
   ['<day>', (tokens, index) => readNumber(tokens[index], 1, 31)],
   [
     '<count>',

@@ -7,7 +7,7 @@ const AUXILIARY_PATTERN =
 
 /** Classes of verbs that say that an activity was not simply performed. */
 const MARKED_CLASS_PATTERN =
-  /^(modal|intention|commerce|opinion|recording|removal|lapse|abstention|omission)$/;
+  /^(modal|intention|commerce|handling|opinion|recording|removal|lapse|abstention|omission)$/;
 
 /** Verbs of these classes, such as "clear" and "mark", are tagged as other words out of context. */
 const COMMAND_CLASS_PATTERN = /^(recording|removal|creation|display|publishing|commerce)$/;
@@ -36,7 +36,8 @@ function getSubject(tokens: readonly Token[]): string {
 
 function getPredicate(tokens: readonly Token[]): string {
   const verbs = tokens.filter(isVerb);
-  const verb = verbs[0]?.word === 'have' && verbs[1]?.form === 'past' ? verbs[1] : verbs[0];
+  const afterHave = tokens.slice(tokens.findIndex(isVerb) + 1).find(({ partOfSpeech }) => !/ADV|PART/.test(partOfSpeech));
+  const verb = verbs[0]?.word === 'have' && afterHave?.form === 'past' ? afterHave : verbs[0];
   if (verb === undefined) return 'none';
   const wordClass = verb.mention ? '' : (getWordClass(verb) ?? '');
   if (MARKED_CLASS_PATTERN.test(wordClass)) return `${wordClass}:${verb.form}`;
@@ -63,4 +64,10 @@ export function getClauseShape(tokens: readonly Token[]): string {
         .find((name) => /negation|omission|abstention|lapse|recording/.test(name ?? ''))
     : undefined;
   return [getSubject(mainTokens), getPredicate(mainTokens), ...modifiers, negatedClass].join(' ');
+}
+
+/** True for a plain first-person statement in the past tense, such as "(I) finished my run". */
+export function isPastReport(tokens: readonly Token[]): boolean {
+  const isQuestion = tokens.at(-1)?.word === '?';
+  return !isQuestion && /^(speaker|none) past $/.test(getClauseShape(tokens));
 }

@@ -7,18 +7,25 @@ import type { Intent } from './intent';
 /** Intents that always show in a word. Each has a `…Cues` list in word-lists.txt. */
 const CUED_INTENTS = ['rest', 'clear', 'omitted', 'kept', 'move', 'report'] as const;
 
-const CUES = CUED_INTENTS.map((intent) => {
-  const phrases = [...getWordList(`${intent}Cues`)].map((phrase) =>
-    phrase
-      .split(' ')
-      .map((word) => analyseWord(word).stem)
-      .join(' '),
-  );
-  return [intent, new Set(phrases)] as const;
-});
+/** The other intents share the freed probability, but each at most doubles. */
+const MIN_TOTAL = 0.5;
+
+function getStemmedList(name: string): Set<string> {
+  const phrases = [...getWordList(name)].map((phrase) => phrase.split(' '));
+  return new Set(phrases.map((words) => words.map((word) => analyseWord(word).stem).join(' ')));
+}
+
+const CUES = CUED_INTENTS.map((intent) => [intent, getStemmedList(`${intent}Cues`)] as const);
+const REPORT_VETOES = getStemmedList('performedVetoes');
+
+/** True for "update walk for Monday", whose first word can be a verb that the corpus lacks. */
+function startsWithOtherWord([first, ...others]: readonly Token[]): boolean {
+  const isOpenClass = first !== undefined && !first.mention && /NOUN|VERB|UNKNOWN/.test(first.partOfSpeech);
+  return isOpenClass && others.some(({ mention }) => mention) && others[0]?.partOfSpeech !== 'ADP' && !others[0]?.mention;
+}
 
 /**
- * Rules out each intent that has no cue in `tokens`. A linear model can
+ * Rules out each intent that has no cue in `tokens`, or a veto. A linear model can
  * be confident about a sentence unlike any that it has seen, and these intents overwrite marks.
  */
 export function requireCues(
@@ -30,5 +37,8 @@ export function requireCues(
   for (const [intent, cues] of CUES) {
     if (!containsPhrase(stems, cues)) results.set(intent, 0);
   }
-  return results;
+  if (containsPhrase(stems, REPORT_VETOES)) results.set('performed', 0);
+  if (startsWithOtherWord(tokens)) results.set('fragment', 0);
+  const total = Math.max([...results.values()].reduce((sum, value) => sum + value, 0), MIN_TOTAL);
+  return new Map([...results].map(([intent, probability]) => [intent, probability / total]));
 }

@@ -6,7 +6,7 @@ import { trainClassifier, type Example } from './logistic-regression';
 
 export interface NameSpan {
   tokens: Token[];
-  /** The probability of the span's likeliest token. */
+  /** The probability of the span's likeliest token, or 1 if no other word could be a name. */
   confidence: number;
 }
 
@@ -84,6 +84,11 @@ function findLikeliestRange(probabilities: readonly number[]): IndexRange | null
   return best;
 }
 
+function findOnlyRange(flags: readonly boolean[]): IndexRange | null {
+  const [startIndex, endIndex] = [flags.indexOf(true), flags.lastIndexOf(true) + 1];
+  return startIndex !== -1 && flags.slice(startIndex, endIndex).every(Boolean) ? { startIndex, endIndex } : null;
+}
+
 /** Returns the words that the examples have mostly outside names: "add", "habit". */
 function listFrameWords(sentences: readonly TaggedSentence[]): Set<string> {
   const balances = new Map<string, number>();
@@ -108,6 +113,14 @@ function isBarrier(token: Token | undefined): boolean {
   return token === undefined || isPunctuation(token) || NAME_BARRIERS.has(token.word);
 }
 
+function getConfidence(tokens: readonly Token[], { startIndex, endIndex }: IndexRange, probabilities: readonly number[], isContentWord: (token: Token) => boolean): number {
+  const [before, after] = [tokens.slice(0, startIndex), tokens.slice(endIndex)];
+  if (![...before, ...after].some(isContentWord)) return 1;
+  // An activity that is outside the span but in its phrase is probably part of the name.
+  const hasActivityBefore = before.slice(before.findLastIndex(isBarrier) + 1).some(({ mention }) => mention);
+  return hasActivityBefore ? 0 : Math.max(...probabilities.slice(startIndex, endIndex));
+}
+
 /** Trains a function that finds the name of a new habit in a request. */
 export function trainNameTagger(sentences: readonly TaggedSentence[]): NameTagger {
   const classify = trainClassifier([false, true], generateExamples(sentences));
@@ -115,15 +128,15 @@ export function trainNameTagger(sentences: readonly TaggedSentence[]): NameTagge
   const isContentWord = (token: Token | undefined) =>
     token !== undefined &&
     !isBarrier(token) &&
-    !frameWords.has(token.word) &&
+    (!frameWords.has(token.word) || token.mention !== undefined) &&
     CONTENT_PATTERN.test(token.partOfSpeech) &&
-    token.form !== 'past';
+    (token.form !== 'past' || token.partOfSpeech === 'UNKNOWN');
 
   return (tokens) => {
     const probabilities = extractAllFeatures(tokens).map((features, index) =>
       isBarrier(tokens[index]) ? 0 : (classify(features).get(true) ?? 0),
     );
-    const range = findLikeliestRange(probabilities);
+    const range = findLikeliestRange(probabilities) ?? findOnlyRange(tokens.map(isContentWord));
     if (range === null) return null;
     // The tagger favours familiar words, but an adjoining content word is part of the name too.
     let { startIndex, endIndex } = range;
@@ -137,7 +150,7 @@ export function trainNameTagger(sentences: readonly TaggedSentence[]): NameTagge
     }
     return {
       tokens: tokens.slice(startIndex, endIndex),
-      confidence: Math.max(...probabilities.slice(startIndex, endIndex)),
+      confidence: getConfidence(tokens, { startIndex, endIndex }, probabilities, isContentWord),
     };
   };
 }

@@ -20,6 +20,7 @@ const OTHER_APP_MARKERS = getWordList('otherAppMarkers');
 const NON_INITIAL_WORDS = getWordList('nonInitialNameWords');
 const NON_FINAL_WORDS = getWordList('nonFinalNameWords');
 const ADD_VERBS = getWordList('addVerbs');
+const BREAK_NAME_WORDS = new Set(['less', 'fewer', 'free']);
 const BUILD_MARKERS = getWordList('buildMarkers');
 const BREAK_NAME_PREFIXES = getWordList('breakNamePrefixes');
 const QUOTED_TEXT_PATTERN = /["“]([^"”]+)["”]|(?<![\p{L}])['‘]([^'’]+)['’](?![\p{L}])/u;
@@ -71,7 +72,7 @@ function findStatedKind(
     return 'break';
   if (containsPhrase(otherTokens, BUILD_MARKERS)) return 'build';
   const isNegated =
-    matchPhrase(nameTokens, 0, BREAK_NAME_PREFIXES) > 0 || nameTokens.at(-1)?.word === 'free';
+    matchPhrase(nameTokens, 0, BREAK_NAME_PREFIXES) > 0 || containsPhrase(nameTokens, BREAK_NAME_WORDS) || /^(no|not)$/.test(tokens[tokens.indexOf(nameTokens[0] ?? ADD_TOKEN) - 1]?.word ?? '');
   return isNegated ? 'break' : undefined;
 }
 
@@ -135,7 +136,7 @@ function parseHabitList(clauses: readonly ParsedClause[], text: string, model: L
   if (first === undefined || members.at(-1)?.link !== 'and') return null;
   const firstRequest = parseNewHabit(first.tokens, text, model);
   if (firstRequest.name === null) return null;
-  const lastTokens = members.at(-1)?.tokens ?? [];
+  const laterTokens = clauses.slice(clauses.indexOf(first) + 1).flatMap(({ tokens }) => tokens);
   return [first, ...members].map(({ tokens }) => {
     const hasVerb = tokens === first.tokens || tokens[0]?.word === 'add';
     const request = (hasVerb ? parseNewHabit : parseBareNewHabit)(tokens, text, model);
@@ -143,7 +144,7 @@ function parseHabitList(clauses: readonly ParsedClause[], text: string, model: L
     return {
       ...request,
       kind: hasVerb || hasSchedule ? request.kind : firstRequest.kind,
-      schedule: hasSchedule ? request.schedule : (findSchedule(lastTokens) ?? DAILY),
+      schedule: hasSchedule ? request.schedule : (findSchedule(laterTokens) ?? DAILY),
     };
   });
 }

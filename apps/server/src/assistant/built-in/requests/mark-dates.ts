@@ -43,7 +43,9 @@ function findLaterDateSource(clause: ParsedClause, laterClauses: readonly Parsed
   for (const next of laterClauses) {
     const isAside = next.mentions.length === 0;
     if (!isAside && !isCoordinated(previous, next)) return undefined;
-    if (hasDate(next)) return !isAside || isDatingClause(next) ? next : undefined;
+    // An untracked list member can carry the date: "squats and lunges yesterday".
+    const isListEnd = clause.intent === 'fragment' && next.link === 'and';
+    if (hasDate(next)) return !isAside || isListEnd || isDatingClause(next) ? next : undefined;
     if (!isAside) previous = next;
   }
   return undefined;

@@ -1,6 +1,8 @@
 import type { HabitKind, HabitOutline } from '@habit/core';
 import { getWordList } from '../data/word-lists';
+import { unmaskEntities } from '../entities/entity';
 import type { HabitMention } from '../entities/habit-mentions';
+import { isPastReport } from '../intents/clause-shape';
 import { isMarkIntent, MARK_INTENTS, type MarkIntent } from '../intents/intent';
 import { containsPhrase } from '../text/phrases';
 import { findDateSource, resolveMarkDays } from './mark-dates';
@@ -11,6 +13,8 @@ import { MAX_CANDIDATE_COUNT, type MarkRequest } from './user-request';
 
 /** Below this probability, the assistant asks before it writes. */
 const MIN_WRITE_PROBABILITY = 0.6;
+/** The limit for a clause whose grammar alone suggests a report. */
+const MIN_PAST_REPORT_PROBABILITY = 0.35;
 
 /** When clauses disagree about a day, an instruction (2) outranks a narrative. */
 const INTENT_PRIORITIES: Partial<Record<MarkIntent, number>> = {
@@ -59,6 +63,28 @@ function narrowCandidates(
   return preferences.find((candidates) => candidates.length === 1) ?? mention.candidates;
 }
 
+/** Reads "both walks" as each habit that "walk" can mean. */
+function splitPluralMention(mention: HabitMention, { tokens }: ParsedClause): HabitMention[] {
+  const startIndex = tokens.findIndex((token) => token.mention === mention);
+  const isEveryCandidate = tokens.slice(Math.max(startIndex - 3, 0), startIndex).some(({ word }) => word === 'both');
+  if (!isEveryCandidate || mention.candidates.length !== 2) return [mention];
+  return mention.candidates.map((habit) => ({ ...mention, candidates: [habit] }));
+}
+
+/** True when the words leave open whether anything happened. */
+function isVague({ intent, clause, mentions }: Statement, mention: HabitMention, statements: readonly Statement[], isDated: boolean): boolean {
+  const words = unmaskEntities(clause.tokens).map(({ word }) => word);
+  if (intent === 'fragment') {
+    // A bare name says nothing, and "gym tonight" can be a plan.
+    return (!isDated && statements.length === 1 && mentions.length === 1) || words.includes('tonight');
+  }
+  if (intent !== 'record') return false;
+  // "Log a beer" is a slip, but "mark alcohol" can mean a clean day.
+  const isBreakName = mention.candidates[0]?.kind === 'break' && mention.quality === 'name';
+  const isCounted = clause.tokens.some(({ word, number }) => number ?? /^(a|an|another|some)$/.test(word));
+  return words.includes('something') || (isBreakName && !isCounted && !words.includes('log'));
+}
+
 function createRequests(
   statement: Statement,
   statements: readonly Statement[],
@@ -70,19 +96,14 @@ function createRequests(
   const dateSource = findDateSource(statement, clauses);
   const markDays = resolveMarkDays(dateSource ? [dateSource, clause] : [clause], intent, today);
   if (markDays === null) return [];
-  const isBareName =
-    intent === 'fragment' &&
-    dateSource === undefined &&
-    statements.length === 1 &&
-    statement.mentions.length === 1;
-  const isVague =
-    isBareName || (intent === 'record' && clause.tokens.some(({ word }) => word === 'something'));
-  return statement.mentions.map((mention) => {
+  const isPlainReport = intent === 'performed' && isPastReport(intentClause.tokens);
+  const minProbability = isPlainReport ? MIN_PAST_REPORT_PROBABILITY : MIN_WRITE_PROBABILITY;
+  return statement.mentions.flatMap((mention) => splitPluralMention(mention, clause)).map((mention) => {
     const candidates = narrowCandidates(mention, statement, statements);
     const { isNegated, quality } = mention;
     const kind = candidates[0]?.kind ?? 'build';
     const isLikely =
-      getOutcomeProbability(intentClause, intent, kind, isNegated) >= MIN_WRITE_PROBABILITY;
+      getOutcomeProbability(intentClause, intent, kind, isNegated) >= minProbability;
     const isCorroborated = statements.some(
       (other) =>
         other.intentClause.probabilities !== intentClause.probabilities &&
@@ -96,8 +117,7 @@ function createRequests(
       isNegated,
       ...markDays,
       isCertain:
-        (quality !== 'partial' || candidates !== mention.candidates) &&
-        !isVague &&
+        (quality !== 'partial' || candidates !== mention.candidates) && !isVague(statement, mention, statements, dateSource !== undefined) &&
         (isLikely || isCorroborated || statement.isConfirmed),
     };
   });

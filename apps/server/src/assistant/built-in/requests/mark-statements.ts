@@ -2,7 +2,7 @@ import { getWordList } from '../data/word-lists';
 import { listDates } from '../entities/entity';
 import type { HabitMention } from '../entities/habit-mentions';
 import { isMarkIntent, type Intent } from '../intents/intent';
-import { containsPhrase } from '../text/phrases';
+import { containsPhrase, joinWords } from '../text/phrases';
 import type { ParsedClause } from './parse-message';
 
 /** What a message says about some habits, after the clauses that refer back to them are applied. */
@@ -19,6 +19,8 @@ export interface Statement {
 
 const PRONOUNS = getWordList('pronouns');
 const RETRACTIONS = getWordList('retractions');
+const AFTER_ALL_MARKERS = getWordList('afterAllMarkers');
+const AFFIRMATIONS = new Set(['yes', 'yep', 'yup', 'yeah']);
 const OVERRIDING_INTENTS = new Set<Intent>(['rest', 'clear', 'slip', 'kept']);
 const NEUTRAL_INTENTS = new Set<Intent>([
   'fragment',
@@ -47,6 +49,7 @@ function isConfident({ intent, probabilities }: ParsedClause): boolean {
 function amendStatement(statement: Statement, clause: ParsedClause): Statement {
   const { intent } = clause;
   const overridden = { ...statement, intent, intentClause: clause };
+  if (statement.intent === 'fragment' && AFFIRMATIONS.has(joinWords(clause.tokens))) return { ...statement, intent: 'completed', isConfirmed: true };
   if (intent === 'hold' || containsPhrase(clause.tokens, RETRACTIONS)) {
     return statement.intent === 'rest' ? statement : { ...overridden, intent: 'hold' };
   }
@@ -60,6 +63,7 @@ function amendStatement(statement: Statement, clause: ParsedClause): Statement {
       : intent === 'kept' && statement.intent === 'performed';
     return isAside ? statement : overridden;
   }
+  if (intent === 'performed' && statement.intent === 'plan' && containsPhrase(clause.tokens, AFTER_ALL_MARKERS)) return overridden;
   const isRetraction = statement.intent === 'alreadyMarked' || clause.link === 'CORRECTION';
   if (intent === 'omitted' && isRetraction) return { ...overridden, intent: 'clear' };
   if (
@@ -74,7 +78,8 @@ function amendStatement(statement: Statement, clause: ParsedClause): Statement {
         clause.link === 'CORRECTION');
     if (NEUTRAL_INTENTS.has(statement.intent) || isAfterAll)
       return { ...overridden, isConfirmed: true };
-    return { ...statement, isConfirmed: true };
+    // "Log it" does not make a doubtful rest day or removal any likelier.
+    return { ...statement, isConfirmed: !/^(rest|clear)$/.test(statement.intent) };
   }
   return statement;
 }

@@ -14,7 +14,7 @@ const OUTCOMES: Record<MarkIntent, Record<HabitKind | 'negatedBreak', MarkOutcom
   slip: { build: 'miss', break: 'slip', negatedBreak: 'slip' },
   rest: { build: 'rest', break: 'rest', negatedBreak: 'rest' },
   clear: { build: 'clear', break: 'clear', negatedBreak: 'clear' },
-  fragment: { build: 'done', break: 'unclear', negatedBreak: 'clear' },
+  fragment: { build: 'done', break: 'slip', negatedBreak: 'clear' },
 };
 
 export function getMarkOutcome(
