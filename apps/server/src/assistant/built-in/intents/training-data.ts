@@ -1,4 +1,4 @@
-import type { HabitOutline } from '@habit/core';
+import { createDayNumber, type HabitOutline } from '@habit/core';
 import { findActivityTerms, isIdiom } from '../entities/activities';
 import { annotateTokens } from '../entities/annotate';
 import { createHabitProfile, type HabitProfile } from '../entities/habit-profile';
@@ -15,7 +15,7 @@ import type { TaggedSentence } from './name-tagger';
 import type { Random } from './random';
 
 /** Any date serves, because the features contain only placeholders. */
-const CALENDAR = { today: 20_000, weekStart: 1 } as const;
+const CALENDAR = { today: createDayNumber(2027, 1, 31), weekStart: 1 } as const;
 
 /** Verbs that are often part of a habit's name, as in "Take vitamins". */
 const NAME_VERB_STEMS = new Set(
