@@ -82,10 +82,21 @@ function assignSharedWordMention(
   profiles: readonly HabitProfile[],
 ): void {
   const token = phrase.find(
-    ({ word }, index) => SHARED_NAME_WORDS.has(word) || /^(one|streak|habit|done|tracker)$/.test(phrase[index + 1]?.word ?? '') || phrase.length === 1,
+    ({ word }, index) =>
+      SHARED_NAME_WORDS.has(word) ||
+      /^(one|streak|habit|done|tracker)$/.test(phrase[index + 1]?.word ?? '') ||
+      phrase.length === 1,
   );
-  if (token === undefined || !isContentWord(token) || TIME_OF_DAY_PATTERN.test(token.word) && phrase.length === 1 || phrase.some(({ mention }) => mention)) return;
-  const candidates = profiles.filter(({ supportingStems, keyStems }) => supportingStems.has(token.stem) || keyStems.has(token.stem));
+  if (
+    token === undefined ||
+    !isContentWord(token) ||
+    (TIME_OF_DAY_PATTERN.test(token.word) && phrase.length === 1) ||
+    phrase.some(({ mention }) => mention)
+  )
+    return;
+  const candidates = profiles.filter(
+    ({ supportingStems, keyStems }) => supportingStems.has(token.stem) || keyStems.has(token.stem),
+  );
   if (candidates.length === 0) return;
   token.mention = {
     candidates: candidates.map(({ habit }) => habit),

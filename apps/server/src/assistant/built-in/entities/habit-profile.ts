@@ -35,6 +35,11 @@ export function isGenericWord(token: Token): boolean {
   return GENERIC_STEMS.has(token.stem);
 }
 
+/** True for "study" in "Study biology": it needs an object, but can stand for the habit. */
+function isActivityVerb(token: Token): boolean {
+  return findActivityTerms([token]).some(({ synonymOf }) => synonymOf.length > 0);
+}
+
 /** Returns the tokens before the name's first qualifier: "phone" in "No phone in bed". */
 function getHeadTokens(nameTokens: readonly Token[]): Token[] {
   const qualifierIndex = nameTokens.findIndex(({ word }) => NAME_PREPOSITIONS.has(word));
@@ -45,7 +50,9 @@ function findKeyTokens(nameTokens: Token[]): Token[] {
   const headTokens = getHeadTokens(nameTokens).filter(isContentWord);
   const contentTokens = nameTokens.filter(isContentWord);
   const preferences = [
-    headTokens.filter((token) => !isGenericWord(token)),
+    headTokens.some((token) => !isGenericWord(token))
+      ? headTokens.filter((token) => !isGenericWord(token) || isActivityVerb(token))
+      : [],
     contentTokens.filter((token) => !isGenericWord(token)),
     // In "Track spending", the verb only supports the object.
     contentTokens.slice(-1),
@@ -53,16 +60,15 @@ function findKeyTokens(nameTokens: Token[]): Token[] {
   return preferences.find((tokens) => tokens.length > 0) ?? nameTokens;
 }
 
-/** Prefers the activities of the key words: "Tidy flat" has only that of its generic verb. */
+/** Returns the activities that the key words name, or failing that, are closely related to. */
 function findActivities(nameTokens: readonly Token[], keyTokens: readonly Token[]): number[] {
-  const terms = findActivityTerms(nameTokens);
-  const keyTerms = terms.filter(({ tokens }) => tokens.some((token) => keyTokens.includes(token)));
-  const preferences = [
-    keyTerms.flatMap(({ synonymOf }) => synonymOf),
-    keyTerms.flatMap(({ tokens, relatedTo }) => (tokens.length > 1 ? relatedTo : [])),
-    findActivityTerms(getHeadTokens(nameTokens)).flatMap(({ synonymOf }) => synonymOf),
-  ];
-  return preferences.find((activities) => activities.length > 0) ?? [];
+  const terms = findActivityTerms(nameTokens).filter(({ tokens }) =>
+    tokens.some((token) => keyTokens.includes(token)),
+  );
+  const activities = terms.flatMap(({ synonymOf }) => synonymOf);
+  return activities.length > 0
+    ? activities
+    : terms.flatMap(({ tokens, relatedTo }) => (tokens.length > 1 ? relatedTo : []));
 }
 
 export function createHabitProfile(habit: HabitOutline): HabitProfile {

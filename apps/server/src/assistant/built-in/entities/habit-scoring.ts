@@ -30,6 +30,7 @@ const WEIGHTS = {
 
 const DETERMINERS = getWordList('determiners');
 const OPTIONAL_NAME_WORDS = new Set([...DETERMINERS, ...getWordList('nameNegators')]);
+const TRACKING_NOUNS = getWordList('trackingNouns');
 const QUANTIFIERS = getWordList('quantifiers');
 
 export function isObjectPrefix({ word, number }: Token): boolean {
@@ -63,6 +64,7 @@ function hasOtherObject(
   const object = findObject(phrase, token);
   if (object === undefined || !isGenericWord(token)) return false;
   if (profile.nameTokens.some(({ stem }) => stem === object.stem)) return false;
+  if (TRACKING_NOUNS.has(object.word)) return false;
   const objectTerm = terms.find(({ tokens }) => tokens.includes(object));
   if (objectTerm !== undefined) return getTermWeight(objectTerm, profile) === 0;
   return /NOUN|UNKNOWN/.test(object.partOfSpeech);
@@ -89,7 +91,7 @@ function weighTokens(
     const isKeyWord =
       profile.keyStems.has(token.stem) &&
       (token.isLiteral || isContentWord(token) || profile.nameTokens.length === 1);
-    const weight = isKeyWord ? WEIGHTS.keyWord : termWeight;
+    const weight = isKeyWord ? WEIGHTS.keyWord : termWeight / Math.sqrt(term?.tokens.length ?? 1);
     const isSingleWord = term === undefined || term.tokens.length === 1;
     if (weight === 0 || (isSingleWord && hasOtherObject(phrase, token, terms, profile))) continue;
     weights.set(token, weight);
@@ -138,8 +140,14 @@ export function scoreHabit(
   );
   const isOtherActivity = ownTerms.some(({ synonymOf }) => synonymOf.length > 0);
 
+  const hasForeignTerm = terms.some(
+    (term) => term.synonymOf.length > 0 && getTermWeight(term, profile) === 0,
+  );
+
   let quality: MatchQuality = 'partial';
-  if (hasAllKeyStems || termWeight === WEIGHTS.synonym) quality = 'name';
+  // "Wrote in my diary" has only the verb of "Write thesis".
+  if (!hasDistinctiveWord && !hasAllKeyStems && hasForeignTerm) quality = 'partial';
+  else if (hasAllKeyStems || termWeight === WEIGHTS.synonym) quality = 'name';
   else if (termWeight > 0 || (hasDistinctiveWord && !isOtherActivity)) quality = 'related';
 
   return {

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from '@habit/core';
+import { createValidDayNumber, DAYS_PER_WEEK, getDateParts } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { containsPhrase, matchPhrase } from '../text/phrases';
 import { isPunctuation, type Token } from '../text/token';
@@ -46,13 +46,17 @@ function skipReferent(tokens: readonly Token[], index: number): number {
 }
 
 /** Returns the tokens of the entity or mention that follows `marker`, and the index after them. */
-function findReplacement(tokens: readonly Token[], marker: Marker) {
+function findReplacement(
+  tokens: readonly Token[],
+  marker: Marker,
+  earlierTokens: readonly Token[],
+) {
   // The speaker can repeat the mistake first: "no wait, not Monday, Sunday".
   const isRepeated = tokens[marker.endIndex]?.word === 'not';
   let startIndex = isRepeated ? skipReferent(tokens, marker.endIndex + 1) : marker.endIndex;
   while (FILLERS.has(tokens[startIndex]?.word ?? '') && !tokens[startIndex]?.mention)
     startIndex += 1;
-  const first = tokens[startIndex];
+  const first = findCorrectedDate(tokens[startIndex], earlierTokens) ?? tokens[startIndex];
   const type = first && getReplaceableType(first);
   if (first === undefined || type === undefined) return null;
   if (type === 'habit' && !marker.isStrong && !isRepeated) return null;
@@ -60,7 +64,7 @@ function findReplacement(tokens: readonly Token[], marker: Marker) {
     ? tokens.findLastIndex(({ mention }) => mention === first.mention) + 1
     : startIndex + 1;
   if (containsPhrase(tokens.slice(endIndex, endIndex + 3), ADDITION_MARKERS)) return null;
-  return { type, tokens: tokens.slice(startIndex, endIndex), endIndex };
+  return { type, tokens: [first, ...tokens.slice(startIndex + 1, endIndex)], endIndex };
 }
 
 /** Replaces the last entity or mention of `type` in `tokens`, or returns null if there is none. */
@@ -72,6 +76,21 @@ function replaceLast(tokens: readonly Token[], type: string, replacement: Token[
     ? tokens.findIndex(({ mention }) => mention === last.mention)
     : endIndex;
   return [...tokens.slice(0, startIndex), ...replacement, ...tokens.slice(endIndex + 1)];
+}
+
+/** Returns the date in "on the 5th, no wait, sixth", whose ordinal alone is not a date. */
+function findCorrectedDate(
+  ordinal: Token | undefined,
+  earlierTokens: readonly Token[],
+): Token | null {
+  const token = earlierTokens.findLast(({ entity }) => entity?.type === 'date');
+  if (token?.entity?.type !== 'date' || !ordinal?.number?.isOrdinal) return null;
+  const [day, otherDay] = token.entity.date.days;
+  if (day === undefined || otherDay !== undefined) return null;
+  const { year, month } = getDateParts(day);
+  const correctedDay = createValidDayNumber(year, month, ordinal.number.value);
+  const days = correctedDay === null ? [] : [correctedDay];
+  return { ...token, entity: { ...token.entity, date: { days, precision: 'exact' } } };
 }
 
 /** Returns the weekly count in "twice a week, no, three", or null if `tokens[index]` is not one. */
@@ -107,7 +126,7 @@ export function applySelfCorrections(tokens: readonly Token[]): Token[] {
   for (const [index, token] of tokens.entries()) {
     if (index < nextIndex) continue;
     const marker = results.length > 0 ? matchMarker(tokens, index) : null;
-    const replacement = marker && findReplacement(tokens, marker);
+    const replacement = marker && findReplacement(tokens, marker, results);
     const corrected = replacement && replaceLast(results, replacement.type, replacement.tokens);
     const hasReferent = results.some(({ entity, mention }) => entity ?? mention);
     if (replacement?.type === 'schedule' && !corrected && results.at(-1)?.number) {

@@ -17,6 +17,7 @@ const MAX_WHOLE_CLAUSE_LENGTH = 4;
 /** Returns the word, with habits and numbers masked. */
 function getSymbol(token: Token): string {
   if (token.mention !== undefined) return 'HABIT';
+  if (token.number?.value === 0) return 'no';
   return token.partOfSpeech === 'NUM' && token.word !== 'one' ? 'NUMBER' : token.word;
 }
 

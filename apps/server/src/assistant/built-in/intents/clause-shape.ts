@@ -12,6 +12,10 @@ const MARKED_CLASS_PATTERN =
 /** Verbs of these classes, such as "clear" and "mark", are tagged as other words out of context. */
 const COMMAND_CLASS_PATTERN = /^(recording|removal|creation|display|publishing|commerce)$/;
 
+/** Nouns and word classes that can be the subject of a report: "dinner was a takeaway". */
+const REPORT_SUBJECT_PATTERN =
+  /^(unit|meal|session|practice|class|lesson|day|night|goal|target|routine|entry|load|loads)$/;
+
 function isVerb(token: Token, index: number): boolean {
   if (token.form !== 'base' || token.partOfSpeech === 'VERB' || token.partOfSpeech === 'AUX')
     return true;
@@ -24,6 +28,7 @@ function getSubject(tokens: readonly Token[]): string {
   if (getWordClass(first) === 'interrogative') return 'question';
   if (AUXILIARY_PATTERN.test(first.word) && /^(i|we|you|there)$/.test(second?.word ?? ''))
     return 'inverted';
+  if (/^(is|are|has|does)$/.test(first.word)) return 'inverted';
   const verbIndex = tokens.findIndex(isVerb);
   const subjectTokens = tokens.slice(0, verbIndex === -1 ? undefined : verbIndex);
   if (subjectTokens.some(({ word }) => FIRST_PERSON_PATTERN.test(word))) return 'speaker';
@@ -36,7 +41,9 @@ function getSubject(tokens: readonly Token[]): string {
 
 function getPredicate(tokens: readonly Token[]): string {
   const verbs = tokens.filter(isVerb);
-  const afterHave = tokens.slice(tokens.findIndex(isVerb) + 1).find(({ partOfSpeech }) => !/ADV|PART/.test(partOfSpeech));
+  const afterHave = tokens
+    .slice(tokens.findIndex(isVerb) + 1)
+    .find(({ partOfSpeech }) => !/ADV|PART/.test(partOfSpeech));
   const verb = verbs[0]?.word === 'have' && afterHave?.form === 'past' ? afterHave : verbs[0];
   if (verb === undefined) return 'none';
   const wordClass = verb.mention ? '' : (getWordClass(verb) ?? '');
@@ -66,8 +73,35 @@ export function getClauseShape(tokens: readonly Token[]): string {
   return [getSubject(mainTokens), getPredicate(mainTokens), ...modifiers, negatedClass].join(' ');
 }
 
+export function isQuestion(tokens: readonly Token[]): boolean {
+  return tokens.at(-1)?.word === '?' || /^(question|inverted)$/.test(getSubject(tokens));
+}
+
 /** True for a plain first-person statement in the past tense, such as "(I) finished my run". */
 export function isPastReport(tokens: readonly Token[]): boolean {
-  const isQuestion = tokens.at(-1)?.word === '?';
-  return !isQuestion && /^(speaker|none) past $/.test(getClauseShape(tokens));
+  return !isQuestion(tokens) && /^(speaker|none) past $/.test(getClauseShape(tokens));
+}
+
+/**
+ * True when the grammar argues against a report of the user's own deed: a command such as "play
+ * guitar music", or another subject, as in "next door were shouting".
+ */
+export function isUnlikeReport(tokens: readonly Token[]): boolean {
+  const verbIndex = tokens.findIndex(
+    (token, index) => isVerb(token, index) && token.form !== 'gerund',
+  );
+  if (verbIndex === -1 || tokens.some(({ word }) => /^(i|me|we|myself|read)$/.test(word)))
+    return false;
+  const hasPastContext = tokens.some(
+    ({ form, word }) => form === 'past' || /^(was|DATE)$/.test(word),
+  );
+  if (verbIndex === 0) return !hasPastContext;
+  const isFinite = tokens[verbIndex]?.form === 'past' || tokens[verbIndex]?.partOfSpeech === 'AUX';
+  const head = tokens[verbIndex - 1];
+  const isOtherSubject =
+    head !== undefined &&
+    !head.mention &&
+    /NOUN|PROPN|UNKNOWN/.test(head.partOfSpeech) &&
+    !REPORT_SUBJECT_PATTERN.test(getWordClass(head) ?? head.word);
+  return isFinite && isOtherSubject;
 }

@@ -18,9 +18,7 @@ const STATE_WORDS = getWordList('stateWords');
 
 /** After these words, a conjunction is an adverb and a clause opener continues its clause. */
 const INCOMPLETE_ENDINGS = new Set(
-  'i you to not is was am are were have had please just can could would will us me do did'.split(
-    ' ',
-  ),
+  'i you to is was am are were have had please just can could would will us me do did'.split(' '),
 );
 
 function isSeparator(tokens: readonly Token[], index: number, token: Token): boolean {
@@ -97,6 +95,16 @@ function splitRunOnClause(clause: Clause): Clause[] {
   ];
 }
 
+/** Appends `clause`, or joins a lone schedule to the clause before it: "add yoga, every day". */
+function appendClause(clauses: Clause[], clause: Clause): Clause[] {
+  const previous = clauses.at(-1);
+  const isLoneSchedule =
+    clause.tokens.every(({ word }) => /^(SCHEDULE|on|for|please|\?)$/.test(word)) &&
+    clause.tokens.some(({ entity }) => entity);
+  if (previous === undefined || !isLoneSchedule) return [...clauses, clause];
+  return clauses.with(-1, { ...previous, tokens: [...previous.tokens, ...clause.tokens] });
+}
+
 function getLink(token: Token): string {
   if (isSentenceEnd(token)) return '.';
   return isPunctuation(token) && token.word !== 'CORRECTION' ? ',' : token.word;
@@ -122,5 +130,5 @@ export function splitClauses(tokens: readonly Token[]): Clause[] {
     }
   }
   startClause('.');
-  return clauses.flatMap(splitRunOnClause);
+  return clauses.reduce(appendClause, []).flatMap(splitRunOnClause);
 }

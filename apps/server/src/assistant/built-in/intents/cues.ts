@@ -5,7 +5,17 @@ import { analyseWord } from '../text/word-analysis';
 import type { Intent } from './intent';
 
 /** Intents that always show in a word. Each has a `…Cues` list in word-lists.txt. */
-const CUED_INTENTS = ['rest', 'clear', 'omitted', 'kept', 'move', 'report'] as const;
+const CUED_INTENTS = [
+  'completed',
+  'record',
+  'rest',
+  'clear',
+  'omitted',
+  'kept',
+  'move',
+  'report',
+  'hold',
+] as const;
 
 /** The other intents share the freed probability, but each at most doubles. */
 const MIN_TOTAL = 0.5;
@@ -20,8 +30,14 @@ const REPORT_VETOES = getStemmedList('performedVetoes');
 
 /** True for "update walk for Monday", whose first word can be a verb that the corpus lacks. */
 function startsWithOtherWord([first, ...others]: readonly Token[]): boolean {
-  const isOpenClass = first !== undefined && !first.mention && /NOUN|VERB|UNKNOWN/.test(first.partOfSpeech);
-  return isOpenClass && others.some(({ mention }) => mention) && others[0]?.partOfSpeech !== 'ADP' && !others[0]?.mention;
+  const isOpenClass =
+    first !== undefined && !first.mention && /NOUN|VERB|UNKNOWN/.test(first.partOfSpeech);
+  return (
+    isOpenClass &&
+    others.some(({ mention }) => mention) &&
+    others[0]?.partOfSpeech !== 'ADP' &&
+    (!others[0]?.mention || /^(update|change|fix|edit)$/.test(first.word))
+  );
 }
 
 /**
@@ -39,6 +55,9 @@ export function requireCues(
   }
   if (containsPhrase(stems, REPORT_VETOES)) results.set('performed', 0);
   if (startsWithOtherWord(tokens)) results.set('fragment', 0);
-  const total = Math.max([...results.values()].reduce((sum, value) => sum + value, 0), MIN_TOTAL);
+  const total = Math.max(
+    [...results.values()].reduce((sum, value) => sum + value, 0),
+    MIN_TOTAL,
+  );
   return new Map([...results].map(([intent, probability]) => [intent, probability / total]));
 }

@@ -8,11 +8,11 @@ export interface Example<Label> {
 /** Returns each label's probability. Features that training never saw are ignored. */
 export type Classifier<Label> = (features: readonly string[]) => Map<Label, number>;
 
-const EPOCH_COUNT = 5;
+const EPOCH_COUNT = 10;
 const LEARNING_RATE = 0.35;
 const SMOOTHING = 1;
 /** The share of features hidden at each step, so that no decision rests on one of them. */
-const DROPOUT_RATE = 0.2;
+const DROPOUT_RATE = 0.55;
 /** Smaller gradients are skipped, which saves most updates after the first epoch. */
 const MIN_GRADIENT = 0.01;
 

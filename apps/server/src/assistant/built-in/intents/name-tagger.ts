@@ -86,7 +86,9 @@ function findLikeliestRange(probabilities: readonly number[]): IndexRange | null
 
 function findOnlyRange(flags: readonly boolean[]): IndexRange | null {
   const [startIndex, endIndex] = [flags.indexOf(true), flags.lastIndexOf(true) + 1];
-  return startIndex !== -1 && flags.slice(startIndex, endIndex).every(Boolean) ? { startIndex, endIndex } : null;
+  return startIndex !== -1 && flags.slice(startIndex, endIndex).every(Boolean)
+    ? { startIndex, endIndex }
+    : null;
 }
 
 /** Returns the words that the examples have mostly outside names: "add", "habit". */
@@ -109,15 +111,26 @@ function* generateExamples(sentences: readonly TaggedSentence[]): Iterable<Examp
   }
 }
 
+function isSameMention(left: Token | undefined, right: Token | undefined): boolean {
+  return left?.mention !== undefined && left.mention === right?.mention;
+}
+
 function isBarrier(token: Token | undefined): boolean {
   return token === undefined || isPunctuation(token) || NAME_BARRIERS.has(token.word);
 }
 
-function getConfidence(tokens: readonly Token[], { startIndex, endIndex }: IndexRange, probabilities: readonly number[], isContentWord: (token: Token) => boolean): number {
+function getConfidence(
+  tokens: readonly Token[],
+  { startIndex, endIndex }: IndexRange,
+  probabilities: readonly number[],
+  isContentWord: (token: Token) => boolean,
+): number {
   const [before, after] = [tokens.slice(0, startIndex), tokens.slice(endIndex)];
   if (![...before, ...after].some(isContentWord)) return 1;
   // An activity that is outside the span but in its phrase is probably part of the name.
-  const hasActivityBefore = before.slice(before.findLastIndex(isBarrier) + 1).some(({ mention }) => mention);
+  const hasActivityBefore = before
+    .slice(before.findLastIndex(isBarrier) + 1)
+    .some(({ mention }) => mention);
   return hasActivityBefore ? 0 : Math.max(...probabilities.slice(startIndex, endIndex));
 }
 
@@ -140,7 +153,11 @@ export function trainNameTagger(sentences: readonly TaggedSentence[]): NameTagge
     if (range === null) return null;
     // The tagger favours familiar words, but an adjoining content word is part of the name too.
     let { startIndex, endIndex } = range;
-    while (isContentWord(tokens[startIndex - 1])) startIndex -= 1;
+    while (
+      isContentWord(tokens[startIndex - 1]) ||
+      isSameMention(tokens[startIndex - 1], tokens[startIndex])
+    )
+      startIndex -= 1;
     for (;;) {
       const offset = tokens.slice(endIndex, endIndex + 3).findIndex(isContentWord);
       const linkWords = joinWords(tokens.slice(endIndex, endIndex + offset));

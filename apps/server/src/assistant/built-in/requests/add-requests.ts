@@ -12,6 +12,8 @@ import type { ParsedClause, ParsedMessage } from './parse-message';
 import type { AddRequest } from './user-request';
 
 const MIN_ADD_PROBABILITY = 0.7;
+/** The limit when the message also has a schedule, or states a wish to start or quit. */
+const MIN_SUPPORTED_ADD_PROBABILITY = 0.35;
 const MIN_NAME_CONFIDENCE = 0.55;
 
 const BREAK_MARKERS = getWordList('breakMarkers');
@@ -42,7 +44,10 @@ function trimName(tokens: readonly Token[]): Token[] {
   const startIndex = tokens.findIndex(
     (token) => token !== ADD_TOKEN && !NON_INITIAL_WORDS.has(token.word),
   );
-  const endIndex = tokens.findLastIndex(({ word }) => !NON_FINAL_WORDS.has(word));
+  const endIndex = tokens.findLastIndex(
+    ({ word }, index) =>
+      !NON_FINAL_WORDS.has(word) && !(word === 'down' && tokens[index - 1]?.word !== 'wind'),
+  );
   return startIndex === -1 ? [] : tokens.slice(startIndex, endIndex + 1);
 }
 
@@ -72,7 +77,9 @@ function findStatedKind(
     return 'break';
   if (containsPhrase(otherTokens, BUILD_MARKERS)) return 'build';
   const isNegated =
-    matchPhrase(nameTokens, 0, BREAK_NAME_PREFIXES) > 0 || containsPhrase(nameTokens, BREAK_NAME_WORDS) || /^(no|not)$/.test(tokens[tokens.indexOf(nameTokens[0] ?? ADD_TOKEN) - 1]?.word ?? '');
+    matchPhrase(nameTokens, 0, BREAK_NAME_PREFIXES) > 0 ||
+    containsPhrase(nameTokens, BREAK_NAME_WORDS) ||
+    /^(no|not)$/.test(tokens[tokens.indexOf(nameTokens[0] ?? ADD_TOKEN) - 1]?.word ?? '');
   return isNegated ? 'break' : undefined;
 }
 
@@ -165,7 +172,9 @@ function isAboutHabits(tokens: readonly Token[], { name }: AddRequest): boolean 
     findActivityTerms(nameTokens).some(
       (term) => term.synonymOf.length > 0 && !isUsuallyBroken(term),
     );
-  const isTracking = otherTokens.some(({ stem }) => stem === 'track');
+  const isTracking =
+    otherTokens.slice(0, -1).some(({ stem }) => stem === 'track') ||
+    otherTokens.at(-1)?.word === 'tracking';
   return isTracking || (isActivity && otherTokens.some(({ word }) => word === 'add'));
 }
 
@@ -180,8 +189,11 @@ export function listAddRequests(message: ParsedMessage, model: LanguageModel): A
   const tokens = message.tokens.filter((token) => !markTokens.includes(token));
   const request = parseNewHabit(tokens, text, model);
   const hasResolution = clauses.some(({ intent }) => intent === 'resolution');
-  const minProbability =
-    hasResolution && clauses.length > 1 ? MIN_ADD_PROBABILITY / 2 : MIN_ADD_PROBABILITY;
+  const isSupported =
+    (hasResolution && clauses.length > 1) ||
+    listSchedules(tokens).length > 0 ||
+    request.kind === 'break';
+  const minProbability = isSupported ? MIN_SUPPORTED_ADD_PROBABILITY : MIN_ADD_PROBABILITY;
   const isRequested = clauses.some(
     ({ probabilities }) => (probabilities.get('add') ?? 0) >= minProbability,
   );

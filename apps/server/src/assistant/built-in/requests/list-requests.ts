@@ -8,16 +8,22 @@ import type { UserRequest } from './user-request';
 
 const MIN_REPORT_PROBABILITY = 0.6;
 
-/** Beside a mark, a question needs this probability. */
+/** Beside a change, a question needs this probability. */
 const MIN_SUMMARY_PROBABILITY = 0.75;
 
-function isNotDoubtfulQuestion({ intent, probabilities }: ParsedClause): boolean {
-  return intent !== 'summary' || (probabilities.get(intent) ?? 0) >= MIN_SUMMARY_PROBABILITY;
+function isNotDoubtfulQuestion({ intent, probabilities, tokens }: ParsedClause): boolean {
+  const isHeading = tokens.length < 3 && tokens.at(-1)?.word !== '?';
+  return (
+    intent !== 'summary' ||
+    (!isHeading && (probabilities.get(intent) ?? 0) >= MIN_SUMMARY_PROBABILITY)
+  );
 }
 
 function listReportRequests(clauses: readonly ParsedClause[]): UserRequest[] {
   const reportIndex = clauses.findIndex(
-    ({ probabilities }) => (probabilities.get('report') ?? 0) >= MIN_REPORT_PROBABILITY,
+    ({ intent, probabilities, tokens }) =>
+      (probabilities.get('report') ?? 0) >= MIN_REPORT_PROBABILITY ||
+      (intent === 'report' && tokens.some(({ word }) => word === 'report' || word === 'summary')),
   );
   if (reportIndex === -1) return [];
   const targetClauses = clauses.filter(
@@ -47,11 +53,6 @@ export function listRequests(
   const { clauses } = message;
   const marks = listMarkRequests(clauses, context);
   const reports = listReportRequests(clauses);
-  // "Sum up my month and send it to GitHub" is one request.
-  const summaries =
-    reports.length > 0
-      ? []
-      : listSummaryRequests(marks.length > 0 ? clauses.filter(isNotDoubtfulQuestion) : clauses);
   // In "I swam, add it", there is no new habit.
   const additions = listAddRequests(message, model).filter(
     ({ name }) => name !== null || marks.length === 0,
@@ -60,6 +61,12 @@ export function listRequests(
   const statedMarks = marks.filter(
     ({ intent, isCertain }) => additions.length === 0 || (isCertain && intent !== 'fragment'),
   );
+  const hasChanges = additions.length + statedMarks.length > 0;
+  // "Sum up my month and send it to GitHub" is one request.
+  const summaries =
+    reports.length > 0
+      ? []
+      : listSummaryRequests(hasChanges ? clauses.filter(isNotDoubtfulQuestion) : clauses);
   const requests = [...additions, ...statedMarks, ...summaries, ...reports];
   if (requests.length > 0 || clauses.some(({ mentions }) => mentions.length > 0)) return requests;
   const unnamedMark = findUnnamedMarkRequest(clauses, context);

@@ -2,7 +2,7 @@ import type { HabitKind, HabitOutline } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { unmaskEntities } from '../entities/entity';
 import type { HabitMention } from '../entities/habit-mentions';
-import { isPastReport } from '../intents/clause-shape';
+import { isPastReport, isUnlikeReport } from '../intents/clause-shape';
 import { isMarkIntent, MARK_INTENTS, type MarkIntent } from '../intents/intent';
 import { containsPhrase } from '../text/phrases';
 import { findDateSource, resolveMarkDays } from './mark-dates';
@@ -23,6 +23,8 @@ const INTENT_PRIORITIES: Partial<Record<MarkIntent, number>> = {
   performed: 1,
   record: 1,
 };
+
+const MAX_NEGATION_DISTANCE = 4;
 
 const ALL_HABITS = getWordList('allHabits');
 
@@ -66,23 +68,47 @@ function narrowCandidates(
 /** Reads "both walks" as each habit that "walk" can mean. */
 function splitPluralMention(mention: HabitMention, { tokens }: ParsedClause): HabitMention[] {
   const startIndex = tokens.findIndex((token) => token.mention === mention);
-  const isEveryCandidate = tokens.slice(Math.max(startIndex - 3, 0), startIndex).some(({ word }) => word === 'both');
+  const isEveryCandidate = tokens
+    .slice(Math.max(startIndex - 3, 0), startIndex)
+    .some(({ word }) => word === 'both');
   if (!isEveryCandidate || mention.candidates.length !== 2) return [mention];
   return mention.candidates.map((habit) => ({ ...mention, candidates: [habit] }));
 }
 
 /** True when the words leave open whether anything happened. */
-function isVague({ intent, clause, mentions }: Statement, mention: HabitMention, statements: readonly Statement[], isDated: boolean): boolean {
+function isVague(
+  { intent, clause, mentions, isConfirmed }: Statement,
+  mention: HabitMention,
+  statements: readonly Statement[],
+  isDated: boolean,
+): boolean {
   const words = unmaskEntities(clause.tokens).map(({ word }) => word);
   if (intent === 'fragment') {
     // A bare name says nothing, and "gym tonight" can be a plan.
-    return (!isDated && statements.length === 1 && mentions.length === 1) || words.includes('tonight');
+    return (
+      (!isDated && statements.length === 1 && mentions.length === 1) || words.includes('tonight')
+    );
+  }
+  if (intent === 'performed') return !isConfirmed && isUnlikeReport(clause.tokens);
+  if (intent === 'omitted') {
+    // A negation far from the habit is probably about something else.
+    const leadingTokens = clause.tokens.slice(
+      0,
+      clause.tokens.findIndex((token) => token.mention === mention),
+    );
+    const negationIndex = leadingTokens.findLastIndex(({ word }) => word === 'not');
+    return negationIndex !== -1 && leadingTokens.length - negationIndex > MAX_NEGATION_DISTANCE;
   }
   if (intent !== 'record') return false;
   // "Log a beer" is a slip, but "mark alcohol" can mean a clean day.
   const isBreakName = mention.candidates[0]?.kind === 'break' && mention.quality === 'name';
-  const isCounted = clause.tokens.some(({ word, number }) => number ?? /^(a|an|another|some)$/.test(word));
-  return words.includes('something') || (isBreakName && !isCounted && !words.includes('log'));
+  const isCounted = clause.tokens.some(
+    ({ word, number }) => number ?? /^(a|an|another|some)$/.test(word),
+  );
+  return (
+    words.includes('something') ||
+    (isBreakName && !isCounted && words.some((word) => /^(mark|update|check|tick)$/.test(word)))
+  );
 }
 
 function createRequests(
@@ -98,29 +124,32 @@ function createRequests(
   if (markDays === null) return [];
   const isPlainReport = intent === 'performed' && isPastReport(intentClause.tokens);
   const minProbability = isPlainReport ? MIN_PAST_REPORT_PROBABILITY : MIN_WRITE_PROBABILITY;
-  return statement.mentions.flatMap((mention) => splitPluralMention(mention, clause)).map((mention) => {
-    const candidates = narrowCandidates(mention, statement, statements);
-    const { isNegated, quality } = mention;
-    const kind = candidates[0]?.kind ?? 'build';
-    const isLikely =
-      getOutcomeProbability(intentClause, intent, kind, isNegated) >= minProbability;
-    const isCorroborated = statements.some(
-      (other) =>
-        other.intentClause.probabilities !== intentClause.probabilities &&
-        other.intent === intent &&
-        other.mentions[0]?.candidates[0] === candidates[0],
-    );
-    return {
-      type: 'mark',
-      habitNames: listHabitNames(candidates),
-      intent,
-      isNegated,
-      ...markDays,
-      isCertain:
-        (quality !== 'partial' || candidates !== mention.candidates) && !isVague(statement, mention, statements, dateSource !== undefined) &&
-        (isLikely || isCorroborated || statement.isConfirmed),
-    };
-  });
+  return statement.mentions
+    .flatMap((mention) => splitPluralMention(mention, clause))
+    .map((mention) => {
+      const candidates = narrowCandidates(mention, statement, statements);
+      const { isNegated, quality } = mention;
+      const kind = candidates[0]?.kind ?? 'build';
+      const isLikely =
+        getOutcomeProbability(intentClause, intent, kind, isNegated) >= minProbability;
+      const isCorroborated = statements.some(
+        (other) =>
+          other.intentClause.probabilities !== intentClause.probabilities &&
+          other.intent === intent &&
+          other.mentions[0]?.candidates[0] === candidates[0],
+      );
+      return {
+        type: 'mark',
+        habitNames: listHabitNames(candidates),
+        intent,
+        isNegated,
+        ...markDays,
+        isCertain:
+          (quality !== 'partial' || candidates !== mention.candidates) &&
+          !isVague(statement, mention, statements, dateSource !== undefined) &&
+          (isLikely || isCorroborated || statement.isConfirmed),
+      };
+    });
 }
 
 /** Keeps one request per habit and day: by priority, then certainty, then the later one. */

@@ -49,7 +49,8 @@ function isConfident({ intent, probabilities }: ParsedClause): boolean {
 function amendStatement(statement: Statement, clause: ParsedClause): Statement {
   const { intent } = clause;
   const overridden = { ...statement, intent, intentClause: clause };
-  if (statement.intent === 'fragment' && AFFIRMATIONS.has(joinWords(clause.tokens))) return { ...statement, intent: 'completed', isConfirmed: true };
+  if (statement.intent === 'fragment' && AFFIRMATIONS.has(joinWords(clause.tokens)))
+    return { ...statement, intent: 'completed', isConfirmed: true };
   if (intent === 'hold' || containsPhrase(clause.tokens, RETRACTIONS)) {
     return statement.intent === 'rest' ? statement : { ...overridden, intent: 'hold' };
   }
@@ -63,7 +64,12 @@ function amendStatement(statement: Statement, clause: ParsedClause): Statement {
       : intent === 'kept' && statement.intent === 'performed';
     return isAside ? statement : overridden;
   }
-  if (intent === 'performed' && statement.intent === 'plan' && containsPhrase(clause.tokens, AFTER_ALL_MARKERS)) return overridden;
+  if (
+    intent === 'performed' &&
+    statement.intent === 'plan' &&
+    containsPhrase(clause.tokens, AFTER_ALL_MARKERS)
+  )
+    return overridden;
   const isRetraction = statement.intent === 'alreadyMarked' || clause.link === 'CORRECTION';
   if (intent === 'omitted' && isRetraction) return { ...overridden, intent: 'clear' };
   if (

@@ -1,12 +1,14 @@
 import type { HabitOutline } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { annotateTokens } from '../entities/annotate';
+import { applyDateExclusions } from '../entities/date-exclusions';
 import type { Calendar } from '../entities/entity';
 import { listTrackedMentions, type HabitMention } from '../entities/habit-mentions';
 import { createHabitProfile } from '../entities/habit-profile';
 import { isObjectPrefix } from '../entities/habit-scoring';
 import { applySelfCorrections } from '../entities/self-corrections';
 import { extractClauseFeatures } from '../intents/clause-features';
+import { isQuestion } from '../intents/clause-shape';
 import { splitClauses, type Clause } from '../intents/clauses';
 import { requireCues } from '../intents/cues';
 import type { Intent } from '../intents/intent';
@@ -35,7 +37,7 @@ export interface ParsedMessage {
   clauses: ParsedClause[];
 }
 
-const MIN_QUESTION_PROBABILITY = 0.25;
+const MIN_ALTERNATIVE_PROBABILITY = 0.15;
 
 const DETERMINERS = getWordList('determiners');
 const SETTING_PREPOSITIONS = getWordList('settingPrepositions');
@@ -70,19 +72,33 @@ function selectMentions(tokens: readonly Token[]): HabitMention[] {
   return namedMentions.length > 0 ? namedMentions : mentions;
 }
 
-function classifyClause(clause: Clause, model: LanguageModel): ParsedClause {
-  const probabilities = requireCues(
-    model.classifyIntent(extractClauseFeatures(clause.tokens)),
-    clause.tokens,
-  );
+/**
+ * Returns the likeliest intent. For a clause that names a habit, a plausible question or report is
+ * preferred to `other`: an answer changes nothing, and a doubtful report leads to a question.
+ */
+function chooseIntent(
+  probabilities: ReadonlyMap<Intent, number>,
+  tokens: readonly Token[],
+  hasHabit: boolean,
+): Intent {
   const [intent] = [...probabilities].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
-  const mentions = selectMentions(clause.tokens);
-  // A clause that could well be a report leads to a question, not to "I haven't changed anything".
-  const isPossibleReport =
-    intent === 'other' &&
-    mentions.length > 0 &&
-    (probabilities.get('performed') ?? 0) >= MIN_QUESTION_PROBABILITY;
-  return { ...clause, intent: isPossibleReport ? 'performed' : intent, probabilities, mentions };
+  if (intent !== 'other' || !hasHabit) return intent;
+  const alternative = isQuestion(tokens) ? 'summary' : 'performed';
+  return (probabilities.get(alternative) ?? 0) >= MIN_ALTERNATIVE_PROBABILITY
+    ? alternative
+    : intent;
+}
+
+function classifyClause(clause: Clause, model: LanguageModel): ParsedClause {
+  const { tokens } = clause;
+  const probabilities = requireCues(model.classifyIntent(extractClauseFeatures(tokens)), tokens);
+  const mentions = selectMentions(tokens);
+  return {
+    ...clause,
+    intent: chooseIntent(probabilities, tokens, mentions.length > 0),
+    probabilities,
+    mentions,
+  };
 }
 
 /** Runs the pipeline from text to classified clauses. */
@@ -94,7 +110,9 @@ export function parseMessage(
   const profiles = context.habits.map(createHabitProfile);
   const habitWords = profiles.flatMap(({ nameTokens }) => nameTokens.map(({ word }) => word));
   const words = model.correctSpelling(tokenize(text), habitWords);
-  const tokens = applySelfCorrections(annotateTokens(words, profiles, context));
+  const tokens = applyDateExclusions(
+    applySelfCorrections(annotateTokens(words, profiles, context)),
+  );
   const clauses = splitClauses(tokens);
   return {
     text,

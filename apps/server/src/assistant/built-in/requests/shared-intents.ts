@@ -31,8 +31,21 @@ function findListEnd(clauses: readonly ParsedClause[], index: number): ParsedCla
 
 function isWithinScope(clause: ParsedClause, previous: ParsedClause): boolean {
   if (clause.link !== 'and' || !SCOPING_INTENTS.has(previous.intent)) return false;
-  if (clause.intent !== 'performed' || clause.tokens.some(({ word }) => word === 'i')) return false;
+  if (
+    clause.intent !== 'performed' ||
+    clause.tokens.some(({ word }) => word === 'i' || word === 'we')
+  )
+    return false;
   return previous.intent === 'otherPerson' || clause.tokens[0]?.form !== 'past';
+}
+
+/** True for "New habit:", after which any words are the habit's name. */
+function isHeading({ intent, tokens }: ParsedClause): boolean {
+  return (
+    intent === 'add' &&
+    !tokens.some(({ mention }) => mention) &&
+    /^(habit|one|new|break|quit)$/.test(tokens.at(-1)?.word ?? '')
+  );
 }
 
 function resolveClause(
@@ -45,6 +58,8 @@ function resolveClause(
     // "Mark walk and gym as rest", but not "Log my walk on Monday, and gym was a rest day".
     return listDates(clause.tokens).length === 0 ? copyIntent(clause, listEnd) : clause;
   }
+  if (previous !== undefined && isHeading(previous) && clause.link === ',')
+    return copyIntent(clause, previous);
   if (previous !== undefined && isWithinScope(clause, previous))
     return copyIntent(clause, previous);
   if (clause.intent !== 'fragment' || !clause.tokens.some(({ mention }) => mention)) return clause;

@@ -22,7 +22,8 @@ function sortLetters(word: string): string {
 function getTypoCost(word: string, candidate: string): number {
   const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   if (Math.abs(word.length - candidate.length) > maxEditCount) return Infinity;
-  if (word[0] !== candidate[0] && (word[0] !== candidate[1] || word.length === MIN_WORD_LENGTH)) return Infinity;
+  if (word[0] !== candidate[0] && (word[0] !== candidate[1] || word.length === MIN_WORD_LENGTH))
+    return Infinity;
   const editCount = getEditDistance(word, candidate).steps;
   if (editCount > maxEditCount) return Infinity;
   if (sortLetters(word) === sortLetters(candidate)) return editCount - 0.5;
@@ -54,7 +55,9 @@ function listInflections(word: string): string[] {
 export function createSpellingCorrector(vocabulary: readonly string[]): SpellingCorrector {
   const knownStems = new Set(vocabulary.map((word) => analyseWord(word).stem));
   // Most three-letter strings are one edit away from a rare word or an abbreviation.
-  const candidates = vocabulary.filter((word, rank) => word.length > MIN_WORD_LENGTH || rank < MAX_SHORT_WORD_RANK);
+  const candidates = vocabulary.filter(
+    (word, rank) => word.length > MIN_WORD_LENGTH || rank < MAX_SHORT_WORD_RANK,
+  );
 
   function findCorrection({ word, partOfSpeech }: Token, habitWords: readonly string[]): string {
     if (partOfSpeech !== 'UNKNOWN') {

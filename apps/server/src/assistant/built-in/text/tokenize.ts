@@ -43,9 +43,17 @@ const NUMBER_WORDS = new Map<string, Token['number']>([
   ['thirtieth', { value: 30, isOrdinal: true }],
 ]);
 
+/** Lower-cases `word`, straightens its apostrophe and shortens a drawn-out letter: "yesss". */
+function normalizeSpelling(word: string): string {
+  return word
+    .toLowerCase()
+    .replaceAll('’', "'")
+    .replace(/([a-z])\1{2,}/g, '$1');
+}
+
 function splitWords(text: string): Word[] {
   return [...text.matchAll(WORD_PATTERN)].map(({ 0: match, index }) => ({
-    word: PUNCTUATION_ALIASES.get(match) ?? match.toLowerCase().replaceAll('’', "'"),
+    word: PUNCTUATION_ALIASES.get(match) ?? normalizeSpelling(match),
     start: index,
     end: index + match.length,
   }));
