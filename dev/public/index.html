@@ -26,6 +26,24 @@
       textarea:focus {
         outline: none;
       }
+      /* react-native-web draws an old Material switch. These rules give it a phone's shape. */
+      div:has(> [role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+      }
+      div:has(> [role='switch']) > div:first-child {
+        height: 100% !important;
+        border-radius: 16px !important;
+      }
+      div:has(> [role='switch']) > div:nth-child(2) {
+        width: 27px !important;
+        height: 27px !important;
+        margin: 2px !important;
+        background: #fff !important;
+      }
+      div:has(> [role='switch']:checked) > div:nth-child(2) {
+        margin-left: -29px !important;
+      }
     </style>
   </head>
   <body>
