@@ -7,11 +7,14 @@ import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
 import { createPlainSecureStorage } from '../../dev/stand-ins/plain-secure-storage';
 import { startTestServer, type TestServer, type TestServerOptions } from '../support/test-server';
 
+/** Saves the seconds that the built-in model takes to train. */
+const UNUSED_MODEL = { createTurn: async () => ({ text: '', toolCalls: [] }) };
+
 /** Runs one server for the enclosing file or `describe`. Returns its getter. */
 export function setUpServer(options?: TestServerOptions): () => TestServer {
   let server: TestServer;
   beforeAll(async () => {
-    server = await startTestServer(options);
+    server = await startTestServer({ assistantModel: UNUSED_MODEL, ...options });
   });
   afterAll(() => server.close());
   return () => server;

@@ -60,22 +60,27 @@ async function linkAndBackUp(page: Page, server, remote, data = WALK_DATA) {
 
 for (const provider of BACKUP_PROVIDERS) {
   for (const [description, createData] of Object.entries(DATA_SETS)) {
-    test(`${provider}: a wiped phone restores ${description}`, async ({ page, server }) => {
+    test(`${provider}: a wiped phone restores ${description}`, async ({
+      page,
+      browser,
+      server,
+    }) => {
       const remote = createRemote(server, provider);
       await linkAndBackUp(page, server, remote, createData());
       const expectedBackup = serializeBackup(await readStoredData(page));
 
-      await page.evaluate(() => localStorage.clear());
-      const wipedPage = await page.context().newPage();
-      await page.close();
+      // A new browser context has empty storage.
+      const wipedPage = await browser.newPage();
       await openApp(wipedPage, { serverUrl: server.url, path: '/backups' });
       await linkLocation(wipedPage, remote.location);
       await getButton(wipedPage, /^Restore it/).click();
       await getButton(wipedPage, 'Replace').click();
       await expect(wipedPage.getByText('Backed up just now')).toBeVisible();
 
+      const restoredBackup = serializeBackup(await readStoredData(wipedPage));
+      await wipedPage.close();
       // A boolean, since a diff of several megabytes would stall the reporter.
-      expect(serializeBackup(await readStoredData(wipedPage)) === expectedBackup).toBe(true);
+      expect(restoredBackup === expectedBackup).toBe(true);
     });
   }
 

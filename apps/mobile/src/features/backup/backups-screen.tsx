@@ -6,7 +6,8 @@ import { LinkedBackups } from './status/linked-backups';
 export function BackupsScreen() {
   const location = useBackupState((state) => state.location);
   return (
-    <Screen title="Backups">
+    // The key resets the scroll position after linking and unlinking.
+    <Screen key={location?.provider} title="Backups">
       {location === null ? <ProviderChoice /> : <LinkedBackups location={location} />}
     </Screen>
   );

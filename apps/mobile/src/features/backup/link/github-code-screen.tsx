@@ -44,7 +44,7 @@ function CodeScreen({ code }: { code: DeviceCode }) {
         <EmptyState
           icon={PROVIDER_ICONS.github}
           title="Enter this code on GitHub"
-          message="Approve the request there, then come back to choose a repository."
+          message="Approve the request there, then come back."
         />
       </View>
       <Card style={styles.card}>

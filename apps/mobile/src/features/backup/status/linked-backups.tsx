@@ -87,13 +87,12 @@ export function LinkedBackups({ location }: { location: BackupLocation }) {
   return (
     <>
       <StatusCard />
-      {failure && <FailureNotice failure={failure} action={remedy && actionsByRemedy[remedy]} />}
       {conflict && <ConflictNotice conflict={conflict} />}
       <ListSection>
         <ListRow
           label={providerName}
           icon={PROVIDER_ICONS[location.provider]}
-          value={repository ? formatRepository(repository) : undefined}
+          value={repository && formatRepository(repository)}
           isDisabled={isBusy}
           onPress={repository && chooseRepository}
         />
@@ -105,7 +104,7 @@ export function LinkedBackups({ location }: { location: BackupLocation }) {
           onPress={chooseDirectory}
         />
         <SwitchRow
-          label="Back up automatically"
+          label="Automatic backup"
           description="Once a day, after a change"
           icon={RefreshCw}
           isOn={isAutomatic}
@@ -113,6 +112,8 @@ export function LinkedBackups({ location }: { location: BackupLocation }) {
         />
       </ListSection>
       <Button label="Back up now" isDisabled={isBusy} onPress={() => void backUpNow()} />
+      {/* Between the two actions that can fail, so that it is in view at any text size. */}
+      {failure && <FailureNotice failure={failure} action={remedy && actionsByRemedy[remedy]} />}
       <ListSection>
         <ListRow
           label="Restore"
