@@ -68,7 +68,7 @@ test('a day nine years ago is corrected from the history calendar', async ({ pag
   await openApp(page, { path: '/habits/walk', data: buildUserData([buildTenYearRecord(TODAY)]) });
 
   await getButton(page, 'All history').click();
-  await page.getByRole('checkbox', { name: '2018' }).click();
+  await page.getByRole('radio', { name: '2018' }).click();
   await getButton(page, 'March 2018').click();
   await getButton(page, 'Walk, Thursday 15 March, done').click();
 

@@ -69,7 +69,7 @@ test('break offer', async ({ page }) => {
 
 test('Take a break', async ({ page }) => {
   await openApp(page, { path: '/take-break', data: createDemoData(TODAY) });
-  await expect(page.getByText('Ill, away or just busy?')).toBeVisible();
+  await expect(page.getByText('Away, unwell or just busy?')).toBeVisible();
   await captureScene(page, 'take-break');
 });
 
@@ -124,7 +124,7 @@ test('ten years of history', async ({ page }) => {
   await captureScene(page, 'habit-detail-300-runs');
 
   await pressButton(page, 'All history');
-  await page.getByRole('checkbox', { name: '2024' }).click();
+  await page.getByRole('radio', { name: '2024' }).click();
   await captureScene(page, 'history-year');
 
   await pressButton(page, 'March 2024');

@@ -64,3 +64,9 @@ test.each([
 ])('the trend of runs %j is explained as "%s"', (lengths, expected) => {
   expect(formatTrendExplanation(buildStatistics(lengths))).toBe(expected);
 });
+
+test('a shorter trend is provisional while a run is in progress', () => {
+  expect(formatTrendExplanation(buildStatistics([5], 1))).toBe(
+    'Your latest run is 1 day so far, down from 5.',
+  );
+});

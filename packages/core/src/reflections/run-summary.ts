@@ -46,7 +46,8 @@ function roundMean(lengths: readonly number[]): number {
 }
 
 /** Returns the figures behind the trend: "Your last three runs average 6 days, up from 2.3." */
-export function formatTrendExplanation({ runLengths, trend, unit }: HabitStatistics): string {
+export function formatTrendExplanation(statistics: HabitStatistics): string {
+  const { currentStreak, runLengths, trend, unit } = statistics;
   const windows = getTrendWindows(runLengths);
   if (windows === null) return 'If you ever restart, you’ll see here how your runs compare.';
   const subject = [
@@ -58,5 +59,6 @@ export function formatTrendExplanation({ runLengths, trend, unit }: HabitStatist
   const earlierMean = roundMean(windows.earlierLengths);
   const recentText = `${subject} ${formatCount(recentMean, unit)}`;
   if (trend === 'steady') return `${recentText}, about the same as before.`;
-  return `${recentText}, ${trend === 'longer' ? 'up' : 'down'} from ${earlierMean}.`;
+  if (trend === 'longer') return `${recentText}, up from ${earlierMean}.`;
+  return `${recentText}${currentStreak > 0 ? ' so far' : ''}, down from ${earlierMean}.`;
 }

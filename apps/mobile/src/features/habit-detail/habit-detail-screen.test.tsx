@@ -64,7 +64,7 @@ describe('the history calendar', () => {
     const app = await renderApp({ url: '/habits/walk', data });
 
     await press('All history');
-    await press('2018', 'checkbox');
+    await press('2018', 'radio');
     await press(/^March 2018/);
     await press('Walk, Thursday 15 March, done');
 

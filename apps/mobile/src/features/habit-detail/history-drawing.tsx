@@ -36,6 +36,7 @@ export function HistoryDrawing({
         fill="none"
         strokeLinecap="round"
       >
+        <Path d={paths.untracked} fill={applyOpacity(colors.fill, 0.6)} />
         <Path d={paths.done} fill={color} />
         <Path d={paths.rest} stroke={color} strokeWidth={1.8} />
         <Path d={paths.slip} stroke={color} strokeWidth={4.5} />

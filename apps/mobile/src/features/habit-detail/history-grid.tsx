@@ -16,7 +16,7 @@ import { formatMonthSummary } from './format-history';
 import { HistoryDrawing } from './history-drawing';
 import { useOpenHistory } from './use-open-history';
 
-export const GRID_WEEK_COUNT = 22;
+const GRID_WEEK_COUNT = 22;
 /** A narrower month has no room for its name. */
 const MIN_LABELLED_WEEK_COUNT = 2;
 const LABEL_HEIGHT = 22;
@@ -62,7 +62,7 @@ export function HistoryGrid({
     <View style={styles.grid}>
       <HistoryDrawing
         record={record}
-        range={{ startDay: originDay, endDay: history.endDay }}
+        range={{ startDay: originDay, endDay: originDay + GRID_WEEK_COUNT * DAYS_PER_WEEK - 1 }}
         originDay={originDay}
         weekDirection="column"
         weekCount={GRID_WEEK_COUNT}

@@ -1,6 +1,7 @@
 import {
   DAYS_PER_WEEK,
   getCellState,
+  getHistoryRange,
   type CalendarContext,
   type DayNumber,
   type DayRange,
@@ -10,7 +11,8 @@ import {
 /** The side of one day's square, in the units of the paths. */
 export const CELL_UNITS = 20;
 
-export type GlyphKind = 'done' | 'rest' | 'slip' | 'miss' | 'clear' | 'clean';
+/** `clean` is a past clear day of a break habit, and `untracked` a day outside the history. */
+type GlyphKind = 'done' | 'rest' | 'slip' | 'miss' | 'clear' | 'clean' | 'untracked';
 
 export interface GridLayout {
   /** The day in the first cell, which starts a week. */
@@ -31,7 +33,23 @@ const GLYPH_COMMANDS: Record<GlyphKind, string> = {
   miss: createCircle(3),
   clear: createCircle(7),
   clean: createCircle(7),
+  untracked: createCircle(8),
 };
+
+/** Returns null for a day of the history that was not due. */
+function getGlyphKind(
+  record: HabitRecord,
+  day: DayNumber,
+  history: DayRange,
+  context: CalendarContext,
+): GlyphKind | null {
+  if (day < history.startDay || day > history.endDay) return 'untracked';
+  const state = getCellState(record, day, context);
+  if (state === 'notDue') return null;
+  return state === 'clear' && record.habit.kind === 'break' && day < context.today
+    ? 'clean'
+    : state;
+}
 
 /** Returns one SVG path per kind of glyph, so that a grid is a few views however many days it has. */
 export function createHistoryPaths(
@@ -40,12 +58,11 @@ export function createHistoryPaths(
   { originDay, weekDirection }: GridLayout,
   context: CalendarContext,
 ): Record<GlyphKind, string> {
-  const paths = { done: '', rest: '', slip: '', miss: '', clear: '', clean: '' };
+  const paths = { done: '', rest: '', slip: '', miss: '', clear: '', clean: '', untracked: '' };
+  const history = getHistoryRange(record, context.today);
   for (let day = range.startDay; day <= range.endDay; day += 1) {
-    const state = getCellState(record, day, context);
-    if (state === 'notDue') continue;
-    const isCleanDay = state === 'clear' && record.habit.kind === 'break' && day < context.today;
-    const kind = isCleanDay ? 'clean' : state;
+    const kind = getGlyphKind(record, day, history, context);
+    if (kind === null) continue;
     const weekOffset = (Math.floor((day - originDay) / DAYS_PER_WEEK) + 0.5) * CELL_UNITS;
     const dayOffset = (((day - originDay) % DAYS_PER_WEEK) + 0.5) * CELL_UNITS;
     const center =

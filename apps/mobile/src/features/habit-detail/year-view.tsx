@@ -11,8 +11,8 @@ import {
   type DayRange,
   type HabitRecord,
 } from '@habit/core';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Card, Chip, spacing, Text, Touchable } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Card, SegmentedControl, spacing, Text, Touchable } from '../../ui';
 import { formatMonthSummary, formatRangeTotals } from './format-history';
 import { HistoryDrawing } from './history-drawing';
 
@@ -34,13 +34,11 @@ function listYears({ startDay, endDay }: DayRange): number[] {
   return Array.from({ length: yearCount }, (_, index) => lastYear - index);
 }
 
-/** The months of one year in miniature, below a chip for each year of the history. */
+/** The months of one year in miniature, below a choice of the history's years. */
 export function YearView({ record, year, context, onShowYear, onShowMonth }: YearViewProps) {
   const history = getHistoryRange(record, context.today);
   const years = listYears(history);
-  const months = MONTH_NUMBERS.map((month) =>
-    getMonthRange(createDayNumber(year, month, 1)),
-  ).filter((month) => intersectRanges(month, history) !== null);
+  const months = MONTH_NUMBERS.map((month) => getMonthRange(createDayNumber(year, month, 1)));
   const yearRange = {
     startDay: createDayNumber(year, 1, 1),
     endDay: createDayNumber(year, 12, 31),
@@ -49,22 +47,11 @@ export function YearView({ record, year, context, onShowYear, onShowMonth }: Yea
   return (
     <>
       {years.length > 1 && (
-        <FlatList
-          horizontal
-          data={years}
-          keyExtractor={String}
-          renderItem={({ item }) => (
-            <Chip
-              label={String(item)}
-              background="surface"
-              isSelected={item === year}
-              onPress={() => onShowYear(item)}
-            />
-          )}
-          initialNumToRender={12}
-          showsHorizontalScrollIndicator={false}
-          style={styles.years}
-          contentContainerStyle={styles.yearsContent}
+        <SegmentedControl
+          label="Year shown"
+          options={years.map((value) => ({ value, label: String(value) }))}
+          value={year}
+          onChange={onShowYear}
         />
       )}
       <Card
@@ -80,6 +67,7 @@ export function YearView({ record, year, context, onShowYear, onShowMonth }: Yea
             <Touchable
               key={month.startDay}
               aria-label={formatMonthSummary(record, month, context)}
+              disabled={intersectRanges(month, history) === null}
               onPress={() => onShowMonth(month.startDay)}
               style={styles.month}
             >
@@ -103,8 +91,6 @@ export function YearView({ record, year, context, onShowYear, onShowMonth }: Yea
 }
 
 const styles = StyleSheet.create({
-  years: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  yearsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -6 },
   month: { width: '33.33%', gap: spacing.xs, paddingHorizontal: 6 },
 });

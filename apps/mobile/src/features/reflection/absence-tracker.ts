@@ -14,7 +14,10 @@ const visitStateSchema = z.object({
 
 export interface AbsenceTracker {
   recordVisit(today: DayNumber): void;
-  /** Returns the days of the latest absence, until `clearAbsence` is called. */
+  /**
+   * Returns the days of the latest absence, until `clearAbsence` is called. They include the day of
+   * the last visit, which can have been too early in the day to mark it.
+   */
   getAbsence(): DayRange | null;
   clearAbsence(): void;
 }
@@ -31,7 +34,7 @@ export function createAbsenceTracker(storage: KeyValueStorage): AbsenceTracker {
       const isAbsence = lastVisitDay !== null && today - lastVisitDay >= MIN_ABSENCE_DAYS;
       writeIfPossible(visitState, {
         lastVisitDay: today,
-        absence: isAbsence ? { startDay: lastVisitDay + 1, endDay: today - 1 } : absence,
+        absence: isAbsence ? { startDay: lastVisitDay, endDay: today - 1 } : absence,
       });
     },
     getAbsence: () => visitState.read().absence,

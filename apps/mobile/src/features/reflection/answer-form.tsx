@@ -7,11 +7,12 @@ import {
   type ReflectionTag,
 } from '@habit/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services';
 import { useHabitStore } from '../../store';
-import { Button, Chip, FieldError, spacing, TextField, type ButtonProps } from '../../ui';
+import { Button, Chip, FieldError, spacing, Text, TextField, type ButtonProps } from '../../ui';
 import { createAnswerInput, EMPTY_ANSWER } from './reflection-inputs';
 import { TAG_APPEARANCES } from './reflection-tags';
 import { useAnswerDraft } from './use-answer-draft';
@@ -29,8 +30,9 @@ export function AnswerForm({ miss, savedAnswer, secondaryButton, onSaved }: Answ
   const store = useHabitStore();
   const { haptics } = useServices();
   const draft = useAnswerDraft(miss);
+  const [restoredAnswer] = useState(() => draft.read());
   const { control, formState, handleSubmit, setValue, trigger } = useForm<ReflectionAnswer>({
-    defaultValues: draft.read() ?? savedAnswer ?? EMPTY_ANSWER,
+    defaultValues: restoredAnswer ?? savedAnswer ?? EMPTY_ANSWER,
     resolver: zodResolver(reflectionAnswerSchema),
   });
   const [tags, note] = useWatch({ control, name: ['tags', 'note'] });
@@ -58,6 +60,11 @@ export function AnswerForm({ miss, savedAnswer, secondaryButton, onSaved }: Answ
 
   return (
     <>
+      {restoredAnswer !== null && (
+        <Text variant="footnote" color="textSecondary">
+          We kept your draft. It isn’t saved yet.
+        </Text>
+      )}
       <View style={styles.tagField}>
         <View role="group" aria-label="Reasons" style={styles.row}>
           {REFLECTION_TAGS.map((tag) => (

@@ -1,4 +1,5 @@
 import {
+  formatCount,
   formatShortDay,
   getMissedWeek,
   getWeekResult,
@@ -29,10 +30,10 @@ interface MissPromptProps {
   onFinished: (toast?: Toast) => void;
 }
 
-/** Returns "1 of 3 done that week." */
+/** Returns "1 day done that week, and your goal is 3." */
 function formatWeekResult(record: HabitRecord, missDay: DayNumber, today: DayNumber): string {
   const { doneCount } = getWeekResult(record, getMissedWeek(missDay).startDay, today);
-  return `${doneCount} of ${record.habit.timesPerWeek} done that week.`;
+  return `${formatCount(doneCount, 'day')} done that week, and your goal is ${record.habit.timesPerWeek}.`;
 }
 
 /** Asks what got in the way, and offers to correct the mark instead. */

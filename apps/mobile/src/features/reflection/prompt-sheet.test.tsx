@@ -175,7 +175,7 @@ describe('a correction', () => {
     await press('Mark done');
 
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
-    expect(screen.getByText('2 of 3 done that week.')).toBeOnTheScreen();
+    expect(screen.getByText('2 days done that week, and your goal is 3.')).toBeOnTheScreen();
   });
 
   test('to a rest week keeps the done day', async () => {

@@ -3,6 +3,7 @@ import {
   formatRunMessage,
   getHabitStatistics,
   type HabitRecord,
+  type HabitStatistics,
   type Trend,
 } from '@habit/core';
 import { StyleSheet, View } from 'react-native';
@@ -20,6 +21,12 @@ const TREND_VALUES: Record<Trend, string> = {
   notEnoughHistory: '–',
 };
 
+/** The trend includes a run in progress, which can still change it. */
+function getTrendLabel({ trend, currentStreak }: HabitStatistics): string {
+  if (trend === 'notEnoughHistory') return 'No trend yet';
+  return currentStreak > 0 ? 'Trend so far' : 'Trend';
+}
+
 interface RunSummaryProps {
   record: HabitRecord;
   /** The index of the ended run. */
@@ -32,10 +39,7 @@ export function RunSummary({ record, runIndex, onFinished }: RunSummaryProps) {
   const { colors } = useTheme();
   const statistics = getHabitStatistics(record, useCalendarContext());
   const { runLengths, trend, unit } = statistics;
-  const trendFigure = {
-    value: TREND_VALUES[trend],
-    label: trend === 'notEnoughHistory' ? 'No trend yet' : 'Trend',
-  };
+  const trendFigure = { value: TREND_VALUES[trend], label: getTrendLabel(statistics) };
   return (
     <>
       <StepHeading

@@ -46,7 +46,7 @@ export function TakeBreakScreen() {
     >
       <Notice
         icon={TreePalm}
-        title="Ill, away or just busy?"
+        title="Away, unwell or just busy?"
         message="Rest days never end a run. Days you’ve already marked stay as they are."
       />
       <BreakFields plan={plan} />
