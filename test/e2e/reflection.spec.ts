@@ -1,7 +1,7 @@
 import { toIsoDate } from '@habit/core';
 import { buildRecord, buildUserData } from '../support/builders';
 import { buildTenYearRecord } from '../support/long-history';
-import { expect, openApp, test, TODAY } from './fixtures';
+import { expect, NOW, openApp, test, TODAY } from './fixtures';
 
 /** Returns data with the habit Walk, whose `days` end yesterday. */
 function buildData(days) {
@@ -30,6 +30,8 @@ test('dragging the prompt away postpones it to the next launch', async ({ page }
   const question = page.getByText('What got in the way?');
 
   await question.hover();
+  // The preview's sheet ignores drags for 500 ms of the page's clock, which is frozen.
+  await page.clock.setFixedTime(Date.parse(NOW) + 1000);
   await page.mouse.down();
   await page.mouse.move(195, 840, { steps: 10 });
   await page.mouse.up();

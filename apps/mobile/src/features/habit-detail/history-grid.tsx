@@ -11,15 +11,14 @@ import {
   type HabitRecord,
 } from '@habit/core';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { applyOpacity, spacing, Text, useTheme } from '../../ui';
+import { applyOpacity, MIN_TOUCH_TARGET, spacing, Text, useTheme } from '../../ui';
 import { formatMonthSummary } from './format-history';
 import { HistoryDrawing } from './history-drawing';
 import { useOpenHistory } from './use-open-history';
 
 const GRID_WEEK_COUNT = 22;
 /** A narrower month has no room for its name. */
-const MIN_LABELLED_WEEK_COUNT = 2;
-const LABEL_HEIGHT = 22;
+const MIN_LABELLED_WEEK_COUNT = 3;
 
 interface MonthColumns {
   month: DayRange;
@@ -41,6 +40,20 @@ function listMonthColumns(originDay: DayNumber, history: DayRange): MonthColumns
   return groups;
 }
 
+/** Returns the months of `history`. The last one also takes the empty columns that follow it. */
+function listMonthTargets(
+  monthColumns: readonly MonthColumns[],
+  history: DayRange,
+): MonthColumns[] {
+  const targets: MonthColumns[] = [];
+  for (const columns of monthColumns) {
+    const lastTarget = targets.at(-1);
+    if (columns.month.startDay <= history.endDay) targets.push({ ...columns });
+    else if (lastTarget) lastTarget.weekCount += columns.weekCount;
+  }
+  return targets;
+}
+
 /** The last weeks of a habit's history, one column each. A tap opens that month's calendar. */
 export function HistoryGrid({
   record,
@@ -57,9 +70,23 @@ export function HistoryGrid({
     Math.max(history.startDay, history.endDay - (GRID_WEEK_COUNT - 1) * DAYS_PER_WEEK),
     context.weekStart,
   );
+  const monthColumns = listMonthColumns(originDay, history);
 
   return (
-    <View style={styles.grid}>
+    <View>
+      <View aria-hidden style={[styles.row, styles.labels]}>
+        {monthColumns.map(({ month, weekCount }) => (
+          <Text
+            key={month.startDay}
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.1}
+            style={{ flex: weekCount }}
+          >
+            {weekCount >= MIN_LABELLED_WEEK_COUNT && formatDay(month.startDay, 'MMM')}
+          </Text>
+        ))}
+      </View>
       <HistoryDrawing
         record={record}
         range={{ startDay: originDay, endDay: originDay + GRID_WEEK_COUNT * DAYS_PER_WEEK - 1 }}
@@ -68,48 +95,27 @@ export function HistoryGrid({
         weekCount={GRID_WEEK_COUNT}
         context={context}
       />
-      <View style={[StyleSheet.absoluteFill, styles.months]}>
-        {listMonthColumns(originDay, history).map(({ month, weekCount }) => {
-          const label = weekCount >= MIN_LABELLED_WEEK_COUNT && (
-            <Text
-              aria-hidden
-              variant="caption"
-              color="textSecondary"
-              maxFontSizeMultiplier={1.1}
-              style={styles.label}
-            >
-              {formatDay(month.startDay, 'MMM')}
-            </Text>
-          );
-          if (intersectRanges(month, history) === null) {
-            return (
-              <View key={month.startDay} style={{ flex: weekCount }}>
-                {label}
-              </View>
-            );
-          }
-          return (
-            <Pressable
-              key={month.startDay}
-              role="button"
-              aria-label={formatMonthSummary(record, month, context)}
-              onPress={() => openHistory(month.startDay)}
-              style={({ pressed }) => [
-                { flex: weekCount, borderRadius: spacing.sm },
-                pressed && { backgroundColor: applyOpacity(colors.text, 0.1) },
-              ]}
-            >
-              {label}
-            </Pressable>
-          );
-        })}
+      <View style={[StyleSheet.absoluteFill, styles.row]}>
+        {listMonthTargets(monthColumns, history).map(({ month, weekCount }) => (
+          <Pressable
+            key={month.startDay}
+            role="button"
+            aria-label={formatMonthSummary(record, month, context)}
+            onPress={() => openHistory(month.startDay)}
+            style={({ pressed }) => [
+              styles.target,
+              { flex: weekCount },
+              pressed && { backgroundColor: applyOpacity(colors.text, 0.1) },
+            ]}
+          />
+        ))}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingTop: LABEL_HEIGHT },
-  months: { flexDirection: 'row' },
-  label: { width: 40, marginStart: 1 },
+  row: { flexDirection: 'row' },
+  labels: { marginBottom: spacing.xs },
+  target: { minWidth: MIN_TOUCH_TARGET, borderRadius: spacing.sm },
 });

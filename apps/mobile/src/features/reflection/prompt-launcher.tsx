@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../services';
 import { usePromptScheduler } from './prompt-scheduler';
 
-export const PROMPT_SHEET_PATHNAME = '/sheets/prompts';
+const PROMPT_SHEET_PATHNAME = '/sheets/prompts';
 
 /** Opens the prompt sheet after an app open, as soon as the Board is the visible screen. */
 export function PromptLauncher() {

@@ -87,12 +87,11 @@ export function PromptSheet() {
       </Sheet>
     );
   }
+  // The key starts each step with a new form, scrolled to the top.
   const stepKey = step.type === 'breakOffer' ? step.type : `${step.type}-${step.promptNumber}`;
   return (
-    <Sheet>
-      <StepTransition key={stepKey} isFirstStep={step === firstStep}>
-        {renderStep(step)}
-      </StepTransition>
+    <Sheet key={stepKey}>
+      <StepTransition isFirstStep={step === firstStep}>{renderStep(step)}</StepTransition>
     </Sheet>
   );
 }
