@@ -26,6 +26,10 @@
       textarea:focus {
         outline: none;
       }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* react-native-web draws an old Material switch. These rules give it a phone's shape. */
       div:has(> [role='switch']) {
         width: 51px !important;
