@@ -49,7 +49,7 @@ export function ActiveCallView({ call, state, entries }: ActiveCallViewProps) {
         </Text>
       </Pressable>
       <TranscriptScrollView isPinnedToEnd={entries.length > 0 || isHearingWords}>
-        <CallTranscript entries={entries} isCallEnded={false} />
+        <CallTranscript entries={entries} isExchangeOver={false} />
         <LiveCaption state={state} isFirstTurn={entries.length === 0} />
       </TranscriptScrollView>
     </Screen>

@@ -6,7 +6,7 @@ import { ReceiptView } from '../assistant/entries/receipt-view';
 
 interface TranscriptEntryProps {
   entry: ConversationEntry;
-  /** True for the last entry of an ended call, which no reply can follow. */
+  /** True for the last entry once no reply or tool call can follow it. */
   isFinal: boolean;
 }
 
@@ -34,15 +34,15 @@ const TranscriptEntry = memo(function TranscriptEntry({ entry, isFinal }: Transc
 
 interface CallTranscriptProps {
   entries: readonly ConversationEntry[];
-  isCallEnded: boolean;
+  isExchangeOver: boolean;
 }
 
-export function CallTranscript({ entries, isCallEnded }: CallTranscriptProps) {
+export function CallTranscript({ entries, isExchangeOver }: CallTranscriptProps) {
   return entries.map((entry) => (
     <TranscriptEntry
       key={entry.id}
       entry={entry}
-      isFinal={isCallEnded && entry === entries.at(-1)}
+      isFinal={isExchangeOver && entry === entries.at(-1)}
     />
   ));
 }

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { EmptyState, Screen, spacing } from '../../ui';
+import { useChatSession } from '../assistant/conversation-provider';
 import type { ConversationEntry } from '../assistant/conversation/conversation-entry';
 import { useAnnouncement } from '../assistant/use-announcement';
 import { CALL_ENDINGS } from './call-endings';
@@ -17,6 +19,8 @@ interface EndedCallViewProps {
 export function EndedCallView({ reason, entries, onCallAgain }: EndedCallViewProps) {
   const { remedy, ...explanation } = CALL_ENDINGS[reason];
   const lastUtteranceIndex = entries.map(({ type }) => type).lastIndexOf('user');
+  // A tool call, such as writing a report, can outlast the call.
+  const isAwaitingReply = useStore(useChatSession().state, (state) => state.isAwaitingReply);
   useAnnouncement(explanation.title);
 
   return (
@@ -24,7 +28,10 @@ export function EndedCallView({ reason, entries, onCallAgain }: EndedCallViewPro
       <EmptyState {...explanation} />
       {lastUtteranceIndex >= 0 && (
         <View style={styles.transcript}>
-          <CallTranscript entries={entries.slice(lastUtteranceIndex)} isCallEnded />
+          <CallTranscript
+            entries={entries.slice(lastUtteranceIndex)}
+            isExchangeOver={!isAwaitingReply}
+          />
         </View>
       )}
       <RemedyButtons remedy={remedy} onCallAgain={onCallAgain} />
