@@ -125,6 +125,12 @@ describe('notes', () => {
     expect(describeAnswers(answers)).toContain('You mention “worked late” in 3 notes.');
   });
 
+  test('prefers a phrase to one of its words that is slightly more frequent', () => {
+    const answers = withNotes('Worked late', 'Worked late', 'Worked late', 'Dinner ran late');
+
+    expect(describeAnswers(answers)).toContain('You mention “worked late” in 3 notes.');
+  });
+
   test('counts a word once per note', () => {
     expect(describeAnswers(withNotes('rain rain rain', 'dentist', ''))).not.toContain('rain');
   });

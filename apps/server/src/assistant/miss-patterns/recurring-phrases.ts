@@ -16,6 +16,9 @@ const MIN_NOTE_COUNT = 2;
 const MIN_NOTE_SHARE = 0.3;
 const MAX_PHRASE_COUNT = 2;
 
+/** Ranks "worked late" in 3 notes above "late" in 4, because it says more. */
+const WORD_PAIR_WEIGHT = 1.5;
+
 /** Matches a word, or a single other character, which keeps "work, late" from being a phrase. */
 const TOKEN_PATTERN = /\p{L}[\p{L}\p{M}']*|\S/gu;
 const INFLECTION_PATTERN = /(?<=\p{L}{3})(?:ings?|ed|(?<!s)s)$/u;
@@ -41,7 +44,11 @@ function listPhrases(note: string): Phrase[] {
     .map((words) => ({ text: words.join(' '), stems: words.map(getStem) }));
 }
 
-/** Returns the phrases that most notes share, preferring "worked late" to "late" on a tie. */
+function getScore({ stems, noteCount }: Phrase & RecurringPhrase): number {
+  return noteCount * (stems.length > 1 ? WORD_PAIR_WEIGHT : 1);
+}
+
+/** Returns the phrases that most notes share. No two of them have a word in common. */
 export function findRecurringPhrases(notes: readonly string[]): RecurringPhrase[] {
   const writtenNotes = notes.filter((note) => note.trim() !== '');
   const occurrencesByKey = new Map<string, Phrase & { noteIndexes: Set<number> }>();
@@ -58,9 +65,7 @@ export function findRecurringPhrases(notes: readonly string[]): RecurringPhrase[
   const candidates = [...occurrencesByKey.values()]
     .map(({ text, stems, noteIndexes }) => ({ text, stems, noteCount: noteIndexes.size }))
     .filter(({ noteCount }) => noteCount >= minNoteCount)
-    .sort(
-      (left, right) => right.noteCount - left.noteCount || right.stems.length - left.stems.length,
-    );
+    .sort((left, right) => getScore(right) - getScore(left));
 
   const phrases: RecurringPhrase[] = [];
   const usedStems = new Set<string>();

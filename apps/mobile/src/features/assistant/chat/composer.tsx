@@ -1,20 +1,12 @@
 import { MAX_USER_TEXT_LENGTH } from '@habit/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Mic from 'lucide-react-native/icons/mic';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import {
-  FieldError,
-  IconButton,
-  MAX_FONT_SCALE,
-  spacing,
-  TextField,
-  typography,
-} from '../../../ui';
+import { FieldError, IconButton, spacing, TextField } from '../../../ui';
 import { useChatSession } from '../conversation-provider';
 
 const CONTROL_HEIGHT = 52;
-const MAX_LINE_COUNT = 5;
 const TOO_LONG_MESSAGE = `That’s over ${MAX_USER_TEXT_LENGTH} characters. Try it in shorter messages.`;
 
 interface ComposerProps {
@@ -30,11 +22,6 @@ export function Composer({ isEditable, canSend, onSend, onStartCall }: ComposerP
   const draft = useStore(chatSession.state, (state) => state.draft);
   const text = draft.trim();
   const isTooLong = text.length > MAX_USER_TEXT_LENGTH;
-
-  // An empty box stays one line high, also where large text wraps the placeholder.
-  const lineCount = draft === '' ? 1 : MAX_LINE_COUNT;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const maxHeight = lineCount * typography.body.lineHeight * fontScale + 2 * spacing.md;
 
   function sendDraft() {
     if (!canSend || text === '' || isTooLong) return;
@@ -55,12 +42,10 @@ export function Composer({ isEditable, canSend, onSend, onStartCall }: ComposerP
             onSubmitEditing={sendDraft}
             editable={isEditable}
             aria-disabled={!isEditable}
-            multiline
             submitBehavior="submit"
             enterKeyHint="send"
             background="surface"
             containerStyle={styles.box}
-            style={{ maxHeight }}
           />
         </View>
         <IconButton
@@ -78,7 +63,7 @@ export function Composer({ isEditable, canSend, onSend, onStartCall }: ComposerP
 
 const styles = StyleSheet.create({
   composer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   field: { flex: 1 },
   disabledField: { opacity: 0.5 },
   box: { borderRadius: CONTROL_HEIGHT / 2 },

@@ -24,6 +24,7 @@ export function Suggestions({ isDisabled, onSelect }: SuggestionsProps) {
       // A new set of suggestions starts at scroll offset 0.
       key={suggestions.join()}
       horizontal
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}

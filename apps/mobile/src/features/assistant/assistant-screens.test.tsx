@@ -1,0 +1,298 @@
+import { ASSISTANT_TIMEOUT_MS, listMarks, MAX_USER_TEXT_LENGTH } from '@habit/core';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+import { buildRecord, buildUserData } from '../../../../../test/support/builders';
+import { advanceTime, press, renderApp, typeText } from '../../../test/render-app';
+import { createSignedInServices } from '../../../test/signed-in-services';
+
+const WALK = buildRecord({ name: 'Walk', createdAt: '2027-01-10', days: 'rdd' });
+const OFFLINE_TITLE = 'Assistant needs a connection';
+
+async function openSignedIn(url = '/assistant', record = WALK) {
+  const services = await createSignedInServices();
+  return renderApp({ url, data: buildUserData([record]), services });
+}
+
+function respondOnce(services, body, status = 200) {
+  services.server.fetch.mockResolvedValueOnce(new Response(JSON.stringify(body), { status }));
+}
+
+/** The next request ends only when it is aborted. */
+function stallOnce(services) {
+  services.server.fetch.mockImplementationOnce(
+    (_url, { signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  );
+}
+
+function getLastRequestBody(services) {
+  return JSON.parse(services.server.fetch.mock.lastCall[1].body);
+}
+
+async function sendMessage(text = 'I walked on Sunday') {
+  await typeText('Message', text);
+  await press('Send');
+}
+
+async function runTool(services, name, toolArguments) {
+  respondOnce(services, {
+    text: '',
+    toolCalls: [{ id: 'call-1', name, arguments: toolArguments }],
+  });
+  respondOnce(services, { text: 'All done.' });
+  await sendMessage();
+}
+
+const markSunday = (services) =>
+  runTool(services, 'setMark', { habitName: 'Walk', date: '2027-01-10', state: 'done' });
+
+async function navigateTo(url) {
+  act(() => router.navigate(url));
+  await advanceTime();
+}
+
+describe('chat', () => {
+  test('confirms a change with a chip and the reply', async () => {
+    const { services } = await openSignedIn();
+
+    await markSunday(services);
+
+    expect(screen.getByText('Marked Walk done Sun 10 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('All done.')).toBeOnTheScreen();
+  });
+
+  test('undoes a change from its chip', async () => {
+    const { services, readStoredData } = await openSignedIn();
+    await markSunday(services);
+
+    await press(/^Undo/);
+
+    expect(listMarks(readStoredData().records[0].marks)[0].state).toBe('rest');
+    expect(screen.getByText('Undone')).toBeOnTheScreen();
+  });
+
+  test("shows the habit's row with a summary", async () => {
+    const { services } = await openSignedIn();
+
+    await runTool(services, 'getSummary', { habitName: 'Walk' });
+
+    expect(screen.getByLabelText('Walk, Monday 11 January, done')).toBeOnTheScreen();
+  });
+
+  test('leads to Backups when the report target is not linked', async () => {
+    const { services, getPathname } = await openSignedIn();
+    await runTool(services, 'writeReport', { target: 'github' });
+
+    await press(/^Link/);
+
+    expect(getPathname()).toBe('/backups');
+  });
+
+  test('sends a suggested reply', async () => {
+    const { services } = await openSignedIn();
+    respondOnce(services, { text: 'Today?', suggestedReplies: ['Yes', 'No'] });
+    await sendMessage();
+
+    await press('Yes');
+
+    expect(getLastRequestBody(services).messages.at(-1)).toEqual({ role: 'user', text: 'Yes' });
+  });
+
+  test('shows a typing indicator while it waits', async () => {
+    const { services } = await openSignedIn();
+    stallOnce(services);
+
+    await sendMessage();
+
+    expect(screen.getByLabelText('Assistant is typing')).toBeOnTheScreen();
+  });
+
+  test('keeps an overlong message unsent', async () => {
+    await openSignedIn();
+
+    await typeText('Message', 'x'.repeat(MAX_USER_TEXT_LENGTH + 1));
+
+    expect(screen.getByText(/over 1000 characters/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('says what is sent until the notice is dismissed', async () => {
+    const { restart } = await openSignedIn();
+    await press('Got it');
+
+    await restart('/assistant');
+
+    expect(screen.getByText('How did it go?')).toBeOnTheScreen();
+    expect(screen.queryByText('Before you start')).toBeNull();
+  });
+
+  test('keeps the transcript and the draft after leaving the screen', async () => {
+    const { services } = await openSignedIn();
+    await markSunday(services);
+    await typeText('Message', 'And today');
+
+    await press('Back');
+    await press('Assistant');
+
+    expect(screen.getByText('All done.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('And today');
+  });
+
+  test('is cleared by signing out', async () => {
+    const { services } = await openSignedIn();
+    await markSunday(services);
+    await navigateTo('/account');
+
+    await press('Sign out');
+    await navigateTo('/assistant');
+
+    expect(screen.getByText('Sign in to use the assistant')).toBeOnTheScreen();
+    expect(screen.queryByText('All done.')).toBeNull();
+  });
+});
+
+describe('chat availability', () => {
+  test('leads a signed-out user to sign-in', async () => {
+    const { getPathname } = await renderApp({ url: '/assistant' });
+
+    await press('Sign in');
+
+    expect(getPathname()).toBe('/sign-in');
+  });
+
+  test('disables the input and the microphone while offline', async () => {
+    const { services } = await openSignedIn();
+
+    act(() => services.network.emit(false));
+
+    expect(screen.getByText(OFFLINE_TITLE)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Start a voice call' })).toBeDisabled();
+  });
+
+  test('puts being offline before the sign-in prompt', async () => {
+    const { services } = await renderApp({ url: '/assistant' });
+
+    act(() => services.network.emit(false));
+
+    expect(screen.getByText(OFFLINE_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByText('Sign in')).toBeNull();
+  });
+});
+
+describe('a failed message', () => {
+  test.each([
+    [429, 'Assistant busy, try again'],
+    [500, 'The assistant isn’t available'],
+    [401, 'Sign in again to carry on'],
+  ])('keeps its text and is not retried after status %i', async (status, expectedTitle) => {
+    const { services } = await openSignedIn();
+    respondOnce(services, { errorCode: 'any', message: '' }, status);
+
+    await sendMessage('I walked');
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByText('I walked')).toBeOnTheScreen();
+    expect(services.server.fetch).toHaveBeenCalledTimes(1);
+  });
+
+  test('times out after 20 seconds', async () => {
+    const { services } = await openSignedIn();
+    stallOnce(services);
+    await sendMessage();
+
+    await advanceTime(ASSISTANT_TIMEOUT_MS);
+
+    expect(screen.getByText('The assistant took too long')).toBeOnTheScreen();
+  });
+
+  test('is sent once more by Try again', async () => {
+    const { services } = await openSignedIn();
+    await sendMessage('I walked');
+    respondOnce(services, { text: 'All done.' });
+
+    await press('Try again');
+
+    expect(getLastRequestBody(services).messages).toEqual([{ role: 'user', text: 'I walked' }]);
+    expect(screen.queryByText('Try again')).toBeNull();
+  });
+});
+
+describe('Analyse misses', () => {
+  const DETAIL_URL = '/habits/walk';
+  const PATTERN = 'Low energy is behind all 3 of these misses.';
+  const ANSWERS = ['2027-01-10', '2027-01-11', '2027-01-12'].map((date) => ({
+    date,
+    tags: ['energy'],
+    note: 'Worked late',
+  }));
+  const buildAnswered = (options = {}) =>
+    buildRecord({ createdAt: '2027-01-10', reflections: ANSWERS, ...options });
+
+  test('sends only the schedule, dates, tags and notes', async () => {
+    const { services } = await openSignedIn(DETAIL_URL, buildAnswered());
+
+    await press('Analyse misses');
+
+    expect(getLastRequestBody(services)).toEqual({
+      habit: { kind: 'build', scheduleType: 'daily' },
+      reflections: ANSWERS,
+    });
+  });
+
+  test('keeps the pattern across a restart', async () => {
+    const { services, restart } = await openSignedIn(DETAIL_URL, buildAnswered());
+    respondOnce(services, { text: PATTERN });
+
+    await press('Analyse misses');
+    await restart(DETAIL_URL);
+
+    expect(screen.getByText('Pattern · from 3 answers')).toBeOnTheScreen();
+    expect(screen.getByText(PATTERN)).toBeOnTheScreen();
+  });
+
+  test('labels a pattern that is out of date', async () => {
+    const createdAt = '2027-01-01T12:00:00.000Z';
+    const patternReport = { habitId: 'walk', text: PATTERN, basedOnCount: 3, createdAt };
+
+    await openSignedIn(DETAIL_URL, { ...buildAnswered(), patternReport });
+
+    expect(screen.getByText(/^Out of date/)).toBeOnTheScreen();
+  });
+
+  test('needs three answers whose days are still misses', async () => {
+    await openSignedIn(DETAIL_URL, buildAnswered({ days: 'd' }));
+
+    expect(screen.getByText('Answer a few more to see a pattern')).toBeOnTheScreen();
+    expect(screen.queryByText('Analyse misses')).toBeNull();
+  });
+
+  test('shows a failure', async () => {
+    const { services } = await openSignedIn(DETAIL_URL, buildAnswered());
+    respondOnce(services, {}, 429);
+
+    await press('Analyse misses');
+
+    expect(await screen.findByText('Assistant busy, try again')).toBeOnTheScreen();
+  });
+
+  test('is disabled while offline', async () => {
+    const { services } = await openSignedIn(DETAIL_URL, buildAnswered());
+
+    act(() => services.network.emit(false));
+
+    expect(screen.getByText(OFFLINE_TITLE)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Analyse misses' })).toBeDisabled();
+  });
+
+  test('leads a signed-out user to sign-in', async () => {
+    const { getPathname } = await renderApp({
+      url: DETAIL_URL,
+      data: buildUserData([buildAnswered()]),
+    });
+
+    await press('Sign in to analyse misses');
+
+    expect(getPathname()).toBe('/sign-in');
+  });
+});
