@@ -33,6 +33,9 @@ test('settings', async ({ page }) => {
   await page.getByRole('switch', { name: 'Daily reminder' }).click();
   await captureScene(page, 'settings');
 
+  await page.getByRole('radio', { name: 'Dark' }).scrollIntoViewIfNeeded();
+  await captureScene(page, 'settings-board');
+
   await page.getByRole('radio', { name: 'Sun' }).click();
   await captureScene(page, 'settings-week-start');
   await clickButton(page, 'Cancel');

@@ -1,13 +1,10 @@
 import { formatCount, type UserData } from '@habit/core';
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services';
 import { useHabitStore, useToday } from '../../store';
 import { radius, spacing, Text, useTheme } from '../../ui';
 import { formatRecentDay, formatRecentTimestamp, summarizeData } from './data-summary';
-
-/** Two tiles share a row until the text size makes them wider than half of it. */
-const TILE_BASIS = 120;
 
 interface DataSummaryTileProps {
   label: string;
@@ -57,13 +54,12 @@ export function DataComparison(props: DataSummaryTileProps) {
   const store = useHabitStore();
   // Read once, so that the figures stay the same while a sheet closes after the replacement.
   const [currentData] = useState(() => store.getState().data);
-  const columnStyle = [styles.column, { flexBasis: TILE_BASIS * useWindowDimensions().fontScale }];
   return (
     <View style={styles.comparison}>
-      <View style={columnStyle}>
+      <View style={styles.column}>
         <DataSummaryTile label="On this phone" data={currentData} />
       </View>
-      <View style={columnStyle}>
+      <View style={styles.column}>
         <DataSummaryTile {...props} />
       </View>
     </View>
@@ -72,6 +68,7 @@ export function DataComparison(props: DataSummaryTileProps) {
 
 const styles = StyleSheet.create({
   comparison: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  column: { flexGrow: 1, flexShrink: 1 },
+  // Two tiles share a line until their text no longer fits on it.
+  column: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
   tile: { flexGrow: 1, gap: spacing.xs, padding: spacing.lg, borderRadius: radius.control },
 });

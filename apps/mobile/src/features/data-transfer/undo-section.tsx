@@ -12,13 +12,13 @@ export function UndoSection() {
   const { clock } = useServices();
   const undoCopy = useStoreState((state) => state.undoCopy);
   if (undoCopy === null) return null;
-  const { action, event } = UNDO_LABELS[undoCopy.reason];
+  const { action } = UNDO_LABELS[undoCopy.reason];
   return (
     <ListSection title="Spare copy">
       <ListRow
         icon={Undo2}
         label={action}
-        description={`Your data from before ${event}, kept ${formatRecentTimestamp(undoCopy.replacedAt, clock)}`}
+        description={`Your earlier data, saved ${formatRecentTimestamp(undoCopy.replacedAt, clock)}`}
         onPress={() => router.navigate('/sheets/undo')}
       />
     </ListSection>

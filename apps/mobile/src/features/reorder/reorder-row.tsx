@@ -2,12 +2,9 @@ import type { Habit } from '@habit/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Card, ColorDot, IconButton, MIN_TOUCH_TARGET, spacing, Text, useTheme } from '../../ui';
-
-/** The move buttons wrap below the name when it would get less than this, scaled with the text. */
-const NAME_BASIS = 110;
 
 interface ReorderRowProps {
   habit: Habit;
@@ -18,7 +15,6 @@ interface ReorderRowProps {
 
 export function ReorderRow({ habit, isFirst, isLast, onMove }: ReorderRowProps) {
   const { colors } = useTheme();
-  const flexBasis = NAME_BASIS * useWindowDimensions().fontScale;
   return (
     <Card style={styles.row}>
       <Sortable.Handle>
@@ -27,7 +23,7 @@ export function ReorderRow({ habit, isFirst, isLast, onMove }: ReorderRowProps) 
         </View>
       </Sortable.Handle>
       <View style={styles.body}>
-        <View style={[styles.name, { flexBasis }]}>
+        <View style={styles.name}>
           <ColorDot color={habit.color} />
           <Text variant="headline" style={styles.nameText}>
             {habit.name}
@@ -62,6 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // The buttons wrap below a name that needs the whole line.
   body: {
     flex: 1,
     flexDirection: 'row',

@@ -40,7 +40,7 @@ const TOPICS = [
     title: 'If you use the assistant',
     paragraphs: [
       'Your messages go to our server with today’s date, your habits’ names and schedules, and any record the assistant looks up or changes. The server doesn’t keep them. Where it uses an outside language model, that model’s provider receives them too.',
-      'In a call, your phone turns your speech into text. Only the text is sent.',
+      'In a call, your phone turns your speech into text. Only the text is sent. Replies are read out by your phone’s own voice, which on some phones works online.',
       'Analysing misses sends that habit’s schedule, reasons, notes and their dates. They aren’t kept or passed on.',
     ],
   },

@@ -1,9 +1,8 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SegmentedControl, spacing, Text, useTheme, type IconComponent } from '../../ui';
 
-/** The width of one segment at the default text size. */
-const SEGMENT_BASIS = 66;
+const MIN_SEGMENT_WIDTH = 66;
 
 type SegmentedRowProps<Value> = ComponentProps<typeof SegmentedControl<Value>> & {
   icon: IconComponent;
@@ -12,15 +11,14 @@ type SegmentedRowProps<Value> = ComponentProps<typeof SegmentedControl<Value>> &
 /** A list row whose control moves below the label when both do not fit on one line. */
 export function SegmentedRow<Value>({ icon: Icon, ...controlProps }: SegmentedRowProps<Value>) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = controlProps.options.length * SEGMENT_BASIS * fontScale;
+  const minWidth = controlProps.options.length * MIN_SEGMENT_WIDTH;
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
         <Icon size={20} color={colors.textSecondary} />
         <Text style={styles.label}>{controlProps.label}</Text>
       </View>
-      <View style={[styles.control, { flexBasis }]}>
+      <View style={[styles.control, { minWidth }]}>
         <SegmentedControl {...controlProps} />
       </View>
     </View>
