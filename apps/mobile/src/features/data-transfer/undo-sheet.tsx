@@ -22,8 +22,9 @@ function DiscardConfirmation({ message, onCancel }: { message: string; onCancel:
     <Sheet title="Discard the spare copy?">
       <Text color="textSecondary">{message} What’s on your board now stays as it is.</Text>
       <ButtonStack>
-        <Button variant="danger" label="Discard" onPress={discardCopy} />
-        <Button variant="secondary" label="Keep it" onPress={onCancel} />
+        {/* This position held the button that opened the confirmation, so a double tap cancels. */}
+        <Button label="Keep it" onPress={onCancel} />
+        <Button variant="dangerSecondary" label="Discard" onPress={discardCopy} />
       </ButtonStack>
     </Sheet>
   );
