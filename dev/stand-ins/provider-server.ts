@@ -3,14 +3,14 @@ import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest }
 
 const MAX_BODY_BYTES = 150 * 1024 * 1024;
 
-export interface ReceivedRequest {
+interface ReceivedRequest {
   method: string;
   /** Path and query. */
   url: string;
 }
 
 /** Replaces or precedes the normal handling of the next matching requests. */
-export interface Interception {
+interface Interception {
   method: string;
   urlPattern: RegExp;
   /** Defaults to 1. */

@@ -15,7 +15,7 @@ export interface Repository {
   files: Map<string, Buffer>;
 }
 
-export interface DeviceAuthorization {
+interface DeviceAuthorization {
   deviceCode: string;
   userCode: string;
   status: 'pending' | 'approved' | 'denied';

@@ -5,7 +5,7 @@ import { registerGithubWebRoutes } from './github-web-routes';
 
 export const GITHUB_API_PREFIX = '/api/v3';
 
-export interface GithubStandIn extends ProviderServer {
+interface GithubStandIn extends ProviderServer {
   account: GithubAccount;
 }
 

@@ -11,7 +11,7 @@ import { registerDriveUploadRoutes } from './drive-upload-routes';
 import { GoogleAccount } from './google-account';
 import { registerGoogleOauthRoutes } from './google-oauth-routes';
 
-export interface GoogleStandIn extends ProviderServer {
+interface GoogleStandIn extends ProviderServer {
   account: GoogleAccount;
 }
 

@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
 export const BACKUP_PROVIDERS = ['github', 'drive'] as const;
-export const backupProviderSchema = z.enum(BACKUP_PROVIDERS);
+const backupProviderSchema = z.enum(BACKUP_PROVIDERS);
 export type BackupProvider = z.infer<typeof backupProviderSchema>;
 
-export const MAX_DIRECTORY_LENGTH = 100;
+const MAX_DIRECTORY_LENGTH = 100;
 
 /** The app URL to which the server forwards the result of Google's consent page. */
 export const DRIVE_RETURN_URL = 'habitboard://oauth';

@@ -41,7 +41,7 @@ export function ProviderChoice() {
         {...rowProps}
         description={DESCRIPTIONS[provider]}
         accessory={isBusy ? <ActivityIndicator aria-hidden color={colors.text} /> : undefined}
-        isDisabled={!isOnline || !availability.isSuccess || authorization.isPending}
+        isDisabled={availability.isLoading || authorization.isPending}
         onPress={() => authorization.startAuthorization(provider)}
       />
     );
