@@ -3,11 +3,12 @@ import path from 'node:path';
 import { findChromium } from './test/support/find-chromium';
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  testDir: 'test',
+  testMatch: ['e2e/*.spec.ts', 'screenshots/*.scenes.ts'],
   globalSetup: path.join(__dirname, 'test/support/serve-preview.ts'),
   outputDir: path.join(__dirname, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
