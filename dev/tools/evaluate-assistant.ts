@@ -1,30 +1,43 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import type { AssistantTurn, HabitContext } from '@habit/core';
+import type { AssistantTurn, ChatRequest } from '@habit/core';
 import { createBuiltInModel } from '../../apps/server/src/assistant/built-in/built-in-model';
 import { requestTurn } from '../../apps/server/src/assistant/request-turn';
+import { startTestServer } from '../../test/support/test-server';
 import { caseFileSchema, expectationSchema, scoreTurn, type CaseScore } from './assistant-scoring';
+import { requestCallTurn } from './call-transport';
 
 const USAGE = 'Usage: npm run eval:assistant -- FILE [--json] [--transport chat|call]';
 
-async function requestChatTurns(
-  texts: readonly string[],
-  habitContext: HabitContext,
-): Promise<AssistantTurn[]> {
+type Transport = (requests: readonly ChatRequest[]) => Promise<AssistantTurn[]>;
+
+async function requestChatTurns(requests: readonly ChatRequest[]): Promise<AssistantTurn[]> {
   const model = createBuiltInModel();
   const { signal } = new AbortController();
   return Promise.all(
-    texts.map((text) =>
-      requestTurn(model, {
-        messages: [{ role: 'user', text }],
-        habitContext,
-        channel: 'chat',
-        signal,
-      }),
-    ),
+    requests.map((request) => requestTurn(model, { ...request, channel: 'chat', signal })),
   );
 }
+
+/** Sends each request over its own call to a real server, which needs PostgreSQL. */
+async function requestCallTurns(requests: readonly ChatRequest[]): Promise<AssistantTurn[]> {
+  const server = await startTestServer({ environment: { ASSISTANT_RATE_LIMIT: '1000000' } });
+  try {
+    const { sessionToken } = await server.signIn();
+    const turns: AssistantTurn[] = [];
+    for (const request of requests)
+      turns.push(await requestCallTurn(server.url, sessionToken, request));
+    return turns;
+  } finally {
+    await server.close();
+  }
+}
+
+const TRANSPORTS = new Map<string, Transport>([
+  ['chat', requestChatTurns],
+  ['call', requestCallTurns],
+]);
 
 function formatScores(label: string, scores: readonly CaseScore[]): string {
   const formatShare = (count: number) =>
@@ -44,13 +57,13 @@ async function evaluateAssistant(): Promise<void> {
     allowPositionals: true,
   });
   const [path] = positionals;
-  if (path === undefined || values.transport !== 'chat') throw new Error(USAGE);
+  const requestTurns = TRANSPORTS.get(values.transport);
+  if (path === undefined || requestTurns === undefined) throw new Error(USAGE);
   // npm runs scripts in the repository root, and passes the caller's directory as INIT_CWD.
   const fileText = readFileSync(resolve(process.env.INIT_CWD ?? '.', path), 'utf8');
   const { context, cases } = caseFileSchema.parse(JSON.parse(fileText));
-  const turns = await requestChatTurns(
-    cases.map(({ text }) => text),
-    context,
+  const turns = await requestTurns(
+    cases.map(({ text }) => ({ messages: [{ role: 'user', text }], habitContext: context })),
   );
   const results = cases.flatMap((testCase, index) => {
     const turn = turns[index];

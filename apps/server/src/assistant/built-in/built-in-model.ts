@@ -68,7 +68,7 @@ function respondToUser(
     return createReply([remark], createDialogueState(openRequests, state.recentRequests), context);
   }
   if (invocations.length > MAX_TOOL_CALLS_PER_TURN) {
-    const text = `I can change up to ${MAX_TOOL_CALLS_PER_TURN} days at once, so I haven't changed any. Try a shorter stretch.`;
+    const text = `I can change up to ${MAX_TOOL_CALLS_PER_TURN} days at once, so I haven’t changed any. Try a shorter stretch.`;
     return createReply([text], createDialogueState([], []), context);
   }
   return {

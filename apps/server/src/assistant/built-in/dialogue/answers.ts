@@ -99,7 +99,8 @@ function answerMark(
   const isExactName =
     habitLists.length === 1 &&
     normalizeHabitName(habitLists[0]?.[0] ?? '') === normalizeHabitName(message.text);
-  const statedIntent = isExactName ? undefined : findStatedIntent(message);
+  const isExclusion = subject === 'habit' && message.tokens[0]?.word === 'not';
+  const statedIntent = isExactName || isExclusion ? undefined : findStatedIntent(message);
   const isOtherHabit =
     request.habitNames.length > 0 &&
     habitLists.flat().some((name) => !request.habitNames.includes(name));

@@ -37,6 +37,7 @@ export function listUndoRequests(messages: readonly ChatMessage[]): MarkRequest[
       isNegated: false,
       days: [toDayNumber(date)],
       areDaysExact: true,
+      isReversal: true,
       isCertain: true,
     }));
 }
@@ -85,8 +86,8 @@ function followHabit(
 }
 
 /** Returns `request` as the mark that a following "mark it done" or "and Monday" would vary. */
-function toMarkTemplate(request: UserRequest, { today }: UserContext): MarkRequest[] {
-  if (request.type === 'mark') return [request];
+function toMarkTemplates(request: UserRequest, { today }: UserContext): MarkRequest[] {
+  if (request.type === 'mark') return request.isReversal ? [] : [request];
   if (request.type === 'report') return [];
   const habitNames = request.type === 'add' ? [request.name ?? ''] : request.habitNames;
   const range = request.type === 'summary' ? request.range : null;
@@ -138,7 +139,15 @@ function followMarks(
     }));
   });
   const isMoved = isVariation && isCorrection(message) && requests.length > 0;
-  return isMoved ? [...listUndoRequests(messages), ...requests] : requests;
+  if (!isMoved) return requests;
+  const reversals = listUndoRequests(messages).filter(({ habitNames, days }) =>
+    templates.some(
+      (template) =>
+        template.habitNames[0] === habitNames[0] &&
+        days.every((day) => template.days.includes(day)),
+    ),
+  );
+  return [...reversals, ...requests];
 }
 
 /** Reads `message` as a variation on `recentRequests`, or returns null if it stands alone. */
@@ -157,10 +166,6 @@ export function resolveFollowUp(
       ? followSummary(previous, message)
       : isOneMark && question && followHabit(previous.habitNames, question, message);
   if (summaries) return summaries;
-  // A correction's requests start with those that undo the mistake, which are not the subject.
-  const lastIntent = previous.type === 'mark' ? previous.intent : undefined;
-  const templates = recentRequests
-    .filter((request) => request.type !== 'mark' || request.intent === lastIntent)
-    .flatMap((request) => toMarkTemplate(request, context));
+  const templates = recentRequests.flatMap((request) => toMarkTemplates(request, context));
   return templates.length === 0 ? null : followMarks(templates, message, messages, context);
 }

@@ -32,7 +32,7 @@ function interpretAnswer(
     statedIntent !== undefined &&
     (statedIntent !== 'omitted' || decision.question.subject === 'state');
   if ((isRefusal(message) && !statesAlternative) || isUndo(message)) {
-    return { requests: laterRequests, remark: "Okay, I've left that as it is." };
+    return { requests: laterRequests, remark: 'Okay, I’ve left that as it is.' };
   }
   const answeredRequests = applyAnswer(request, decision.question.subject, message, context, model);
   if (answeredRequests !== null)
@@ -51,7 +51,7 @@ function interpretUndo(
   if (recentRequests.some(({ type }) => type === 'add')) {
     return {
       requests,
-      remark: "I can't remove a habit myself. Tap Undo beside it in this conversation.",
+      remark: 'I can’t remove a habit myself. Tap Undo beside it in this conversation.',
     };
   }
   return null;

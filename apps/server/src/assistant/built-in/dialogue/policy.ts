@@ -65,7 +65,7 @@ function askForHabit({ intent }: MarkRequest, { habits }: ReplyContext): Decisio
     !/miss|unclear/.test(getMarkOutcome(intent, kind, false));
   const text =
     intent === 'performed'
-      ? "I couldn't match that to your board. Which habit do you mean?"
+      ? 'I couldn’t match that to your board. Which habit do you mean?'
       : 'Which habit do you mean?';
   return ask(
     'habit',
@@ -93,14 +93,14 @@ function decideMark(request: MarkRequest, context: ReplyContext): Decision {
   if (habit === undefined) return askForHabit(request, context);
   const state = getMarkOutcome(request.intent, habit.kind, request.isNegated);
   if (state === 'miss' && !request.areDaysExact) {
-    return { type: 'decline', text: "That happens. I haven't marked anything." };
+    return { type: 'decline', text: 'That happens. I haven’t marked anything.' };
   }
   if (!request.areDaysExact) return askForDay(request, habit);
   const when = formatWhen(days, context);
   if (state === 'miss') {
     return ask(
       'restOffer',
-      `No problem, I haven't marked ${habit.name}. Should it count as a rest day ${when}?`,
+      `No problem, I haven’t marked ${habit.name}. Should it count as a rest day ${when}?`,
       YES_OR_NO,
     );
   }

@@ -1,4 +1,5 @@
 import { getWordList } from '../data/word-lists';
+import { listDates } from '../entities/entity';
 import { isMarkIntent, type Intent, type MarkIntent } from '../intents/intent';
 import type { ParsedMessage } from '../requests/parse-message';
 import { containsPhrase, matchPhrase } from '../text/phrases';
@@ -21,6 +22,7 @@ const CORRECTION_MARKERS = new Set([
   'should be',
   'make that',
 ]);
+const ANSWER_FILLERS = getWordList('answerFillers');
 const ADDITION_MARKERS = getWordList('additionMarkers');
 
 /** A clause with one of these intents makes no request of its own. */
@@ -69,8 +71,17 @@ export function isAddition({ tokens }: ParsedMessage): boolean {
 }
 
 /** True when `message` only supplies details, such as a habit or a day. */
-export function hasOnlyDetails({ clauses }: ParsedMessage): boolean {
-  return clauses.every(({ intent }) => PASSIVE_INTENTS.has(intent));
+export function hasOnlyDetails({ clauses, tokens }: ParsedMessage): boolean {
+  const otherWords = tokens.filter(
+    ({ word, mention, partOfSpeech }) =>
+      !mention && /NOUN|VERB|ADJ|UNKNOWN/.test(partOfSpeech) && !ANSWER_FILLERS.has(word),
+  );
+  // A word of a habit's name can be an answer, but "it rained yesterday" is not a day.
+  const maxOtherWordCount = listDates(tokens).length > 0 ? 0 : 1;
+  return (
+    otherWords.length <= maxOtherWordCount &&
+    clauses.every(({ intent, tokens }) => PASSIVE_INTENTS.has(intent) || tokens[0]?.word === 'not')
+  );
 }
 
 /** Returns the last mark that `message` states, if any. */

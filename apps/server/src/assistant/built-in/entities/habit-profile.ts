@@ -3,6 +3,7 @@ import { getWordList } from '../data/word-lists';
 import { isPunctuation, type Token } from '../text/token';
 import { tokenize } from '../text/tokenize';
 import { analyseWord } from '../text/word-analysis';
+import { getWordClass } from '../text/word-classes';
 import { findActivityTerms } from './activities';
 
 /** What identifies one of the user's habits in a message. */
@@ -40,6 +41,10 @@ function isActivityVerb(token: Token): boolean {
   return findActivityTerms([token]).some(({ synonymOf }) => synonymOf.length > 0);
 }
 
+function isCommandVerb(token: Token): boolean {
+  return token.partOfSpeech === 'VERB' || /recording|creation/.test(getWordClass(token) ?? '');
+}
+
 /** Returns the tokens before the name's first qualifier: "phone" in "No phone in bed". */
 function getHeadTokens(nameTokens: readonly Token[]): Token[] {
   const qualifierIndex = nameTokens.findIndex(({ word }) => NAME_PREPOSITIONS.has(word));
@@ -55,7 +60,7 @@ function findKeyTokens(nameTokens: Token[]): Token[] {
       : [],
     contentTokens.filter((token) => !isGenericWord(token)),
     // In "Track spending", the verb only supports the object.
-    contentTokens.slice(-1),
+    contentTokens.filter((token) => token !== nameTokens[0] || !isCommandVerb(token)),
   ];
   return preferences.find((tokens) => tokens.length > 0) ?? nameTokens;
 }

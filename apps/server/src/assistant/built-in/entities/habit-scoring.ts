@@ -144,6 +144,9 @@ export function scoreHabit(
     (term) => term.synonymOf.length > 0 && getTermWeight(term, profile) === 0,
   );
 
+  // One everyday word of a longer name, such as "early" in "Bed early", refers to nothing.
+  if (!hasDistinctiveWord && !hasAllKeyStems && termWeight === 0) return null;
+
   let quality: MatchQuality = 'partial';
   // "Wrote in my diary" has only the verb of "Write thesis".
   if (!hasDistinctiveWord && !hasAllKeyStems && hasForeignTerm) quality = 'partial';

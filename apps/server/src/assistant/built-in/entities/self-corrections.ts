@@ -125,7 +125,9 @@ export function applySelfCorrections(tokens: readonly Token[]): Token[] {
   let nextIndex = 0;
   for (const [index, token] of tokens.entries()) {
     if (index < nextIndex) continue;
-    const marker = results.length > 0 ? matchMarker(tokens, index) : null;
+    // "I ticked Monday, but I meant Sunday" corrects the board, not the sentence.
+    const isAboutBoard = results.some(({ word }) => /^(ticked|marked|logged|tapped)$/.test(word));
+    const marker = results.length > 0 && !isAboutBoard ? matchMarker(tokens, index) : null;
     const replacement = marker && findReplacement(tokens, marker, results);
     const corrected = replacement && replaceLast(results, replacement.type, replacement.tokens);
     const hasReferent = results.some(({ entity, mention }) => entity ?? mention);

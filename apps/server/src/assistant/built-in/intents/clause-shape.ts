@@ -12,11 +12,7 @@ const MARKED_CLASS_PATTERN =
 /** Verbs of these classes, such as "clear" and "mark", are tagged as other words out of context. */
 const COMMAND_CLASS_PATTERN = /^(recording|removal|creation|display|publishing|commerce)$/;
 
-/** Nouns and word classes that can be the subject of a report: "dinner was a takeaway". */
-const REPORT_SUBJECT_PATTERN =
-  /^(unit|meal|session|practice|class|lesson|day|night|goal|target|routine|entry|load|loads)$/;
-
-function isVerb(token: Token, index: number): boolean {
+export function isVerb(token: Token, index: number): boolean {
   if (token.form !== 'base' || token.partOfSpeech === 'VERB' || token.partOfSpeech === 'AUX')
     return true;
   return index === 0 && !token.mention && COMMAND_CLASS_PATTERN.test(getWordClass(token) ?? '');
@@ -80,28 +76,4 @@ export function isQuestion(tokens: readonly Token[]): boolean {
 /** True for a plain first-person statement in the past tense, such as "(I) finished my run". */
 export function isPastReport(tokens: readonly Token[]): boolean {
   return !isQuestion(tokens) && /^(speaker|none) past $/.test(getClauseShape(tokens));
-}
-
-/**
- * True when the grammar argues against a report of the user's own deed: a command such as "play
- * guitar music", or another subject, as in "next door were shouting".
- */
-export function isUnlikeReport(tokens: readonly Token[]): boolean {
-  const verbIndex = tokens.findIndex(
-    (token, index) => isVerb(token, index) && token.form !== 'gerund',
-  );
-  if (verbIndex === -1 || tokens.some(({ word }) => /^(i|me|we|myself|read)$/.test(word)))
-    return false;
-  const hasPastContext = tokens.some(
-    ({ form, word }) => form === 'past' || /^(was|DATE)$/.test(word),
-  );
-  if (verbIndex === 0) return !hasPastContext;
-  const isFinite = tokens[verbIndex]?.form === 'past' || tokens[verbIndex]?.partOfSpeech === 'AUX';
-  const head = tokens[verbIndex - 1];
-  const isOtherSubject =
-    head !== undefined &&
-    !head.mention &&
-    /NOUN|PROPN|UNKNOWN/.test(head.partOfSpeech) &&
-    !REPORT_SUBJECT_PATTERN.test(getWordClass(head) ?? head.word);
-  return isFinite && isOtherSubject;
 }

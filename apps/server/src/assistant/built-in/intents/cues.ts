@@ -26,7 +26,9 @@ function getStemmedList(name: string): Set<string> {
 }
 
 const CUES = CUED_INTENTS.map((intent) => [intent, getStemmedList(`${intent}Cues`)] as const);
-const REPORT_VETOES = getStemmedList('performedVetoes');
+const VETOES = (['performed', 'report'] as const).map(
+  (intent) => [intent, getStemmedList(`${intent}Vetoes`)] as const,
+);
 
 /** True for "update walk for Monday", whose first word can be a verb that the corpus lacks. */
 function startsWithOtherWord([first, ...others]: readonly Token[]): boolean {
@@ -53,7 +55,9 @@ export function requireCues(
   for (const [intent, cues] of CUES) {
     if (!containsPhrase(stems, cues)) results.set(intent, 0);
   }
-  if (containsPhrase(stems, REPORT_VETOES)) results.set('performed', 0);
+  for (const [intent, vetoes] of VETOES) {
+    if (containsPhrase(stems, vetoes)) results.set(intent, 0);
+  }
   if (startsWithOtherWord(tokens)) results.set('fragment', 0);
   const total = Math.max(
     [...results.values()].reduce((sum, value) => sum + value, 0),

@@ -113,7 +113,7 @@ function describeExtreme(
   context: ReplyContext,
 ): string {
   const entry = rankHabits(habits, range).at(isStrongest ? 0 : -1);
-  if (entry === undefined) return "It's too early to tell. Mark a few more days and ask me again.";
+  if (entry === undefined) return 'It’s too early to tell. Mark a few more days and ask me again.';
   const period = describeRange(range, context);
   if (!isStrongest && entry.percentage === 100) return `Nothing is lagging ${period}.`;
   const verdict = isStrongest ? 'is going best' : 'could use the most care';
@@ -142,7 +142,7 @@ function describeTrends(habits: readonly HabitSummary[], context: ReplyContext):
       ? []
       : [`Runs are ${verb} ${trend} for ${formatNames(matchingHabits, context)}.`];
   });
-  return joinSentences(sentences) || "It's too early to see a trend.";
+  return joinSentences(sentences) || 'It’s too early to see a trend.';
 }
 
 function describeOverview(
@@ -183,7 +183,7 @@ export function answerBoardQuestion(
     return 'Your board is empty so far. Tell me a habit to add, like walking every day.';
   const overviewRange = range ?? getLastDays(context, OVERVIEW_DAY_COUNT);
   if (habits.some((habit) => isBeyondSummary(habit, overviewRange))) {
-    return `I can't see single days that far back, but the board can. ${describeRuns(habits, 'currentStreak', context)}`;
+    return `I can’t see single days that far back, but the board can. ${describeRuns(habits, 'currentStreak', context)}`;
   }
   switch (topic) {
     case 'remaining':
@@ -207,7 +207,7 @@ export function answerBoardQuestion(
     case 'rests':
       return describeCounts(habits, overviewRange, ['rest'], 'rest days', context);
     case 'schedule':
-      return `You're tracking ${formatCount(habits.length, 'habit')}: ${formatNames(habits, context)}.`;
+      return `You’re tracking ${formatCount(habits.length, 'habit')}: ${formatNames(habits, context)}.`;
     case 'latest':
     case 'count':
     case 'overview':

@@ -56,10 +56,10 @@ function describeMarks(marks: readonly MarkSet[], context: ReplyContext): string
 function describeStreak(mark: MarkSet, { channel }: ReplyContext): string {
   const { habitName, currentStreak, bestRun, streakUnit, state, kind } = mark;
   if (!mark.isDue && state !== 'clear')
-    return `${habitName} wasn't due then, so your streak stays as it is.`;
+    return `${habitName} wasn’t due then, so your streak stays as it is.`;
   if (state === 'slip' && currentStreak === 0) {
     return bestRun > 1
-      ? `You've managed ${formatCount(bestRun, 'clean day')} before, and you can again.`
+      ? `You’ve managed ${formatCount(bestRun, 'clean day')} before, and you can again.`
       : 'Tomorrow is a fresh start.';
   }
   if (currentStreak === 0) return '';

@@ -46,19 +46,19 @@ function describeBestRun(habit: HabitSummary): string {
   const { name, currentStreak, bestRun } = habit;
   if (bestRun === 0) return describeStreak(habit);
   const position =
-    currentStreak === bestRun ? "and you're on it now" : `and you're at ${currentStreak} now`;
+    currentStreak === bestRun ? 'and you’re on it now' : `and you’re at ${currentStreak} now`;
   return `Your best run for ${name} is ${formatRunLength(bestRun, habit)}, ${position}.`;
 }
 
 function describeTrend({ name, restartCount, trend }: HabitSummary): string {
-  if (restartCount === 0) return `You haven't had to restart ${name}, so there's no trend yet.`;
+  if (restartCount === 0) return `You haven’t had to restart ${name}, so there’s no trend yet.`;
   const trendText = {
     longer: 'Your runs are getting longer.',
     shorter: 'Your recent runs have been shorter than the ones before.',
     steady: 'Your runs are holding steady.',
-    notEnoughHistory: "It's too early to see a trend.",
+    notEnoughHistory: 'It’s too early to see a trend.',
   }[trend];
-  return `You've restarted ${name} ${formatTimes(restartCount)}. ${trendText}`;
+  return `You’ve restarted ${name} ${formatTimes(restartCount)}. ${trendText}`;
 }
 
 function describeLatest(
@@ -68,7 +68,7 @@ function describeLatest(
   if (lastOccurrenceDate === null) {
     return kind === 'break'
       ? `You have no slips on ${name}.`
-      : `${name} hasn't been marked done yet.`;
+      : `${name} hasn’t been marked done yet.`;
   }
   const when = formatWhen([toDayNumber(lastOccurrenceDate)], context);
   return kind === 'break'
@@ -89,13 +89,13 @@ function describeDay(habit: HabitSummary, day: DayNumber, context: ReplyContext)
     case 'clean':
       return `You stayed clean on ${name} ${when}.`;
     case 'notDue':
-      return `${name} wasn't due ${when}, and isn't marked.`;
+      return `${name} wasn’t due ${when}, and isn’t marked.`;
     case undefined:
-      return `${name} wasn't on your board yet ${when}.`;
+      return `${name} wasn’t on your board yet ${when}.`;
     case 'miss':
     case 'clear':
       if (habit.kind === 'break') return `No slip on ${name} so far ${when}.`;
-      return `${name} isn't marked done ${when}${day === context.today ? ' yet' : ''}.`;
+      return `${name} isn’t marked done ${when}${day === context.today ? ' yet' : ''}.`;
   }
 }
 
@@ -131,10 +131,10 @@ function describePeriod(habit: HabitSummary, range: DayRange, context: ReplyCont
     habit.streakUnit === 'week' && range.startDay === getWeekRange(context, 0).startDay;
   return joinSentences([
     days.length === 0
-      ? `${habit.name} isn't marked done ${period}.`
+      ? `${habit.name} isn’t marked done ${period}.`
       : `${capitalize(period)}, you did ${habit.name} ${describeOccurrences(days, context)}.`,
     isWeeklyGoal &&
-      (remainingCount > 0 ? `${remainingCount} more to reach your goal.` : "That's your goal met."),
+      (remainingCount > 0 ? `${remainingCount} more to reach your goal.` : 'That’s your goal met.'),
   ]);
 }
 
@@ -142,8 +142,8 @@ function describeTotals({ name, kind, doneCount, slipCount }: HabitSummary): str
   const count = kind === 'break' ? slipCount : doneCount;
   const verb = kind === 'break' ? 'slipped on' : 'done';
   return count === 0
-    ? `You haven't ${verb} ${name} so far.`
-    : `You've ${verb} ${name} ${formatTimes(count)} in all.`;
+    ? `You haven’t ${verb} ${name} so far.`
+    : `You’ve ${verb} ${name} ${formatTimes(count)} in all.`;
 }
 
 /** Answers a question about one habit. */

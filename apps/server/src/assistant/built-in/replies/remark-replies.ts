@@ -11,21 +11,21 @@ const ABILITIES =
 /** In order of precedence, for a message with several remarks. */
 const REPLIES: Record<RemarkIntent, string> = {
   removeHabit:
-    "I can't remove habits. Press and hold the habit on the board, then tap Edit to archive or delete it. Archived habits are in Settings.",
+    'I can’t remove habits. Press and hold the habit on the board, then tap Edit to archive or delete it. Archived habits are in Settings.',
   editHabit:
-    "I can't edit habits. Press and hold the habit on the board, then tap Edit to change its name, colour or schedule. To reorder habits, go to Settings.",
+    'I can’t edit habits. Press and hold the habit on the board, then tap Edit to change its name, colour or schedule. To reorder habits, go to Settings.',
   reminder:
-    "I can't set reminders. You can turn on the daily reminder and choose its time in Settings.",
+    'I can’t set reminders. You can turn on the daily reminder and choose its time in Settings.',
   settings:
-    "I can't do that from here. You'll find backups, exports, your account and preferences in Settings.",
+    'I can’t do that from here. You’ll find backups, exports, your account and preferences in Settings.',
   explain:
     'A streak counts the due days you keep in a row. Rest days and days that are not due never break it.',
   help: ABILITIES,
-  hold: "Okay, I haven't changed anything.",
-  plan: "I haven't marked anything. Tell me how it goes, and I'll put it on the board.",
-  otherPerson: "That sounds like someone else's day, so I've left your board as it is.",
-  alreadyMarked: "I've left that as it is. If it's wrong, tell me what it should be.",
-  other: `I haven't changed anything. ${ABILITIES}`,
+  hold: 'Okay, I haven’t changed anything.',
+  plan: 'I haven’t marked anything. Tell me how it goes, and I’ll put it on the board.',
+  otherPerson: 'That sounds like someone else’s day, so I’ve left your board as it is.',
+  alreadyMarked: 'I’ve left that as it is. If it’s wrong, tell me what it should be.',
+  other: `I haven’t changed anything. ${ABILITIES}`,
   farewell: 'Bye for now.',
   thanks: 'Any time.',
   greeting: 'Hello! Tell me what you did, or ask how a habit is going.',
@@ -46,7 +46,7 @@ const EXPLANATIONS = [
   ],
   [
     getWordList('privacyExplanation'),
-    "Your habits are stored on this phone. What you tell me passes through the app's server, which keeps none of it.",
+    'Your habits are stored on this phone. What you tell me passes through the app’s server, which keeps none of it.',
   ],
 ] as const;
 
@@ -56,7 +56,7 @@ export function replyToRemark({ clauses, tokens }: ParsedMessage, context: Reply
     listDates(tokens).some(({ precision }) => precision === 'future') &&
     clauses.some(({ intent }) => isMarkIntent(intent) || intent === 'plan');
   if (isFutureMark)
-    return "I can only mark today or earlier. Tell me on the day, and I'll put it on the board.";
+    return 'I can only mark today or earlier. Tell me on the day, and I’ll put it on the board.';
   const intents = clauses.map(({ intent }) => intent).filter(isRemarkIntent);
   const precedence = Object.keys(REPLIES);
   const isPleasantry = intents.includes('thanks') || intents.includes('farewell');

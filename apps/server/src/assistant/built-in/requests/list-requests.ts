@@ -1,5 +1,7 @@
 import { listTargets } from '../entities/entity';
 import type { LanguageModel } from '../intents/language-model';
+import { isQuestion } from '../intents/clause-shape';
+import { getWordClass } from '../text/word-classes';
 import { listAddRequests } from './add-requests';
 import { findUnnamedMarkRequest, listMarkRequests } from './mark-requests';
 import type { ParsedClause, ParsedMessage, UserContext } from './parse-message';
@@ -9,13 +11,14 @@ import type { UserRequest } from './user-request';
 const MIN_REPORT_PROBABILITY = 0.6;
 
 /** Beside a change, a question needs this probability. */
-const MIN_SUMMARY_PROBABILITY = 0.75;
+const MIN_SUMMARY_PROBABILITY = 0.55;
 
 function isNotDoubtfulQuestion({ intent, probabilities, tokens }: ParsedClause): boolean {
-  const isHeading = tokens.length < 3 && tokens.at(-1)?.word !== '?';
+  const isRequest = tokens.some((token) => /display|statistic/.test(getWordClass(token) ?? ''));
   return (
     intent !== 'summary' ||
-    (!isHeading && (probabilities.get(intent) ?? 0) >= MIN_SUMMARY_PROBABILITY)
+    ((isQuestion(tokens) || isRequest) &&
+      (probabilities.get(intent) ?? 0) >= MIN_SUMMARY_PROBABILITY)
   );
 }
 

@@ -24,11 +24,12 @@ function isFuture(clause: ParsedClause): boolean {
 /** True when `next` continues the predicate of the clause before it: "walked and swam Monday". */
 function isCoordinated(clause: ParsedClause, next: ParsedClause): boolean {
   if (next.link !== 'and' && next.link !== ',' && next.link !== 'then') return false;
-  const isSameIntent = next.intent === clause.intent;
-  const isSubjectless = !next.tokens.some(({ word }) => word === 'i');
+  const isSameIntent = next.intent === clause.intent || clause.intent === 'fragment';
   const startsWithDate = next.tokens.slice(0, 2).some(({ entity }) => entity?.type === 'date');
   return (
-    isSameIntent && isSubjectless && !(startsWithDate && next.tokens.at(-1)?.entity === undefined)
+    isSameIntent &&
+    (next.link === 'and' || next.tokens[0]?.word !== 'i') &&
+    !(startsWithDate && next.tokens.at(-1)?.entity === undefined)
   );
 }
 

@@ -1,10 +1,10 @@
 import type { HabitKind, HabitOutline } from '@habit/core';
 import { getWordList } from '../data/word-lists';
-import { unmaskEntities } from '../entities/entity';
 import type { HabitMention } from '../entities/habit-mentions';
-import { isPastReport, isUnlikeReport } from '../intents/clause-shape';
+import { isPastReport } from '../intents/clause-shape';
 import { isMarkIntent, MARK_INTENTS, type MarkIntent } from '../intents/intent';
 import { containsPhrase } from '../text/phrases';
+import { isDoubtful } from './mark-doubts';
 import { findDateSource, resolveMarkDays } from './mark-dates';
 import { hasDate, listStatements, type Statement } from './mark-statements';
 import { getMarkOutcome } from './mark-states';
@@ -23,8 +23,6 @@ const INTENT_PRIORITIES: Partial<Record<MarkIntent, number>> = {
   performed: 1,
   record: 1,
 };
-
-const MAX_NEGATION_DISTANCE = 4;
 
 const ALL_HABITS = getWordList('allHabits');
 
@@ -75,42 +73,6 @@ function splitPluralMention(mention: HabitMention, { tokens }: ParsedClause): Ha
   return mention.candidates.map((habit) => ({ ...mention, candidates: [habit] }));
 }
 
-/** True when the words leave open whether anything happened. */
-function isVague(
-  { intent, clause, mentions, isConfirmed }: Statement,
-  mention: HabitMention,
-  statements: readonly Statement[],
-  isDated: boolean,
-): boolean {
-  const words = unmaskEntities(clause.tokens).map(({ word }) => word);
-  if (intent === 'fragment') {
-    // A bare name says nothing, and "gym tonight" can be a plan.
-    return (
-      (!isDated && statements.length === 1 && mentions.length === 1) || words.includes('tonight')
-    );
-  }
-  if (intent === 'performed') return !isConfirmed && isUnlikeReport(clause.tokens);
-  if (intent === 'omitted') {
-    // A negation far from the habit is probably about something else.
-    const leadingTokens = clause.tokens.slice(
-      0,
-      clause.tokens.findIndex((token) => token.mention === mention),
-    );
-    const negationIndex = leadingTokens.findLastIndex(({ word }) => word === 'not');
-    return negationIndex !== -1 && leadingTokens.length - negationIndex > MAX_NEGATION_DISTANCE;
-  }
-  if (intent !== 'record') return false;
-  // "Log a beer" is a slip, but "mark alcohol" can mean a clean day.
-  const isBreakName = mention.candidates[0]?.kind === 'break' && mention.quality === 'name';
-  const isCounted = clause.tokens.some(
-    ({ word, number }) => number ?? /^(a|an|another|some)$/.test(word),
-  );
-  return (
-    words.includes('something') ||
-    (isBreakName && !isCounted && words.some((word) => /^(mark|update|check|tick)$/.test(word)))
-  );
-}
-
 function createRequests(
   statement: Statement,
   statements: readonly Statement[],
@@ -124,6 +86,10 @@ function createRequests(
   if (markDays === null) return [];
   const isPlainReport = intent === 'performed' && isPastReport(intentClause.tokens);
   const minProbability = isPlainReport ? MIN_PAST_REPORT_PROBABILITY : MIN_WRITE_PROBABILITY;
+  const isBareName =
+    intent === 'fragment' &&
+    dateSource === undefined &&
+    statements.flatMap(({ mentions }) => mentions).length === 1;
   return statement.mentions
     .flatMap((mention) => splitPluralMention(mention, clause))
     .map((mention) => {
@@ -146,7 +112,8 @@ function createRequests(
         ...markDays,
         isCertain:
           (quality !== 'partial' || candidates !== mention.candidates) &&
-          !isVague(statement, mention, statements, dateSource !== undefined) &&
+          !isBareName &&
+          !isDoubtful(statement, mention) &&
           (isLikely || isCorroborated || statement.isConfirmed),
       };
     });

@@ -21,6 +21,7 @@ const PRONOUNS = getWordList('pronouns');
 const RETRACTIONS = getWordList('retractions');
 const AFTER_ALL_MARKERS = getWordList('afterAllMarkers');
 const AFFIRMATIONS = new Set(['yes', 'yep', 'yup', 'yeah']);
+const MOVE_MARKERS = getWordList('moveMarkers');
 const OVERRIDING_INTENTS = new Set<Intent>(['rest', 'clear', 'slip', 'kept']);
 const NEUTRAL_INTENTS = new Set<Intent>([
   'fragment',
@@ -99,6 +100,22 @@ function isSeparateMark(statement: Statement, clause: ParsedClause): boolean {
   return clause.intent !== 'performed' || isReference;
 }
 
+/** True for the second half of "I ticked Monday's gym, but it was Sunday" or "…, but I meant swim". */
+function isMoved(statement: Statement, clause: ParsedClause): boolean {
+  const isSameHabit = clause.mentions[0]?.candidates[0] === statement.mentions[0]?.candidates[0];
+  return (
+    statement.intent === 'alreadyMarked' &&
+    (!isSameHabit || hasDate(clause)) &&
+    /^(fragment|performed|other|move|plan)$/.test(clause.intent) &&
+    containsPhrase(clause.tokens, MOVE_MARKERS) &&
+    !clause.tokens.some(({ word }) => word === 'not')
+  );
+}
+
+function toPerformed(statement: Statement): Statement {
+  return { ...statement, intent: 'performed', isConfirmed: true };
+}
+
 /** Applies a state that precedes its habit: "Rest day today, no gym". */
 function applyLeadingClause(
   statement: Statement,
@@ -137,11 +154,25 @@ export function listStatements(clauses: readonly ParsedClause[]): Statement[] {
     if (clause.mentions.length > 0) {
       const isReplacement = clause.link === 'CORRECTION' && last?.intent === clause.intent;
       if (isReplacement) statements.pop();
+      else if (last && isMoved(last, clause))
+        statements.splice(-1, 1, { ...last, intent: 'clear', isConfirmed: true });
       const previous = clauses[index - 1];
       const leadingClause = last === undefined ? previous : undefined;
-      statements.push(applyLeadingClause(createStatement(clause, clause.mentions), leadingClause));
+      const statement = createStatement(clause, clause.mentions);
+      statements.push(
+        last && isMoved(last, clause)
+          ? toPerformed(statement)
+          : applyLeadingClause(statement, leadingClause),
+      );
     } else if (last !== undefined && !clause.tokens.some(({ mention }) => mention)) {
-      if (isSeparateMark(last, clause)) {
+      if (hasDate(clause) && isMoved(last, clause)) {
+        statements.splice(
+          -1,
+          1,
+          { ...last, intent: 'clear', isConfirmed: true },
+          toPerformed(createStatement(clause, last.mentions)),
+        );
+      } else if (isSeparateMark(last, clause)) {
         const intentClause = clause.intent === 'fragment' ? last.intentClause : clause;
         statements.push({
           ...createStatement(clause, last.mentions),

@@ -20,11 +20,22 @@ function startsWithHabit({ tokens }: ParsedClause): boolean {
   return tokens.find(({ word }) => !DETERMINERS.has(word))?.mention !== undefined;
 }
 
+/** True for a habit with no predicate of its own: "gym", "French from Monday to Friday". */
+function isListMember({ intent, tokens }: ParsedClause): boolean {
+  if (!tokens.some(({ mention }) => mention)) return false;
+  const isBare = tokens.every(({ mention, entity, partOfSpeech, word, form }) =>
+    mention
+      ? form !== 'past' && word !== 'read'
+      : (entity ?? (partOfSpeech === 'ADP' || word === 'my' || word === 'the')),
+  );
+  return intent === 'fragment' || (intent === 'performed' && isBare);
+}
+
 /** Returns the clause that ends the list at `index` with a predicate: "walk, run and gym done". */
 function findListEnd(clauses: readonly ParsedClause[], index: number): ParsedClause | undefined {
   for (const clause of clauses.slice(index + 1)) {
     if (!LIST_LINKS.has(clause.link) || !startsWithHabit(clause)) return undefined;
-    if (clause.intent !== 'fragment') return clause;
+    if (!isListMember(clause)) return clause;
   }
   return undefined;
 }
@@ -62,7 +73,7 @@ function resolveClause(
     return copyIntent(clause, previous);
   if (previous !== undefined && isWithinScope(clause, previous))
     return copyIntent(clause, previous);
-  if (clause.intent !== 'fragment' || !clause.tokens.some(({ mention }) => mention)) return clause;
+  if (!isListMember(clause)) return clause;
 
   const isContinuation =
     previous !== undefined &&

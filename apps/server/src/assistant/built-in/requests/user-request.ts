@@ -32,6 +32,8 @@ const markRequestSchema = z.object({
   days: z.array(daySchema).max(MAX_TOOL_CALLS_PER_TURN),
   /** When false, `days` only contains the days meant, or is empty. */
   areDaysExact: z.boolean(),
+  /** True for a mark that restores an earlier state, which no follow-up refers to. */
+  isReversal: z.boolean().optional(),
   isCertain: z.boolean(),
 });
 
