@@ -12,7 +12,7 @@ export function createRemote(server: TestServer, provider: 'github' | 'drive', d
   return CREATE_REMOTE_DIRECTORY[provider](server.standIns, directory);
 }
 
-async function openPopup(page: Page, buttonName: string | RegExp) {
+export async function openPopup(page: Page, buttonName: string | RegExp) {
   const [popup] = await Promise.all([
     page.waitForEvent('popup'),
     getButton(page, buttonName).click(),

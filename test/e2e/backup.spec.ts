@@ -1,24 +1,19 @@
-import {
-  BACKUP_PROVIDERS,
-  parseBackup,
-  serializeBackup,
-  toIsoDate,
-  type UserData,
-} from '@habit/core';
+import { BACKUP_PROVIDERS, parseBackup, serializeBackup, toIsoDate } from '@habit/core';
 import type { Page } from '@playwright/test';
 import { createDemoData } from '../../dev/demo-data';
-import { DataRepository } from '../../apps/mobile/src/store/persistence/data-repository';
-import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
 import { buildRecord, buildUserData } from '../support/builders';
+import { sendMessage } from './assistant-steps';
 import {
   answerOnGithub,
   answerOnGoogle,
   createRemote,
   getButton,
   linkLocation,
+  openPopup,
 } from './backup-steps';
 import { openApp, TODAY } from './fixtures';
-import { expect, test } from './server-fixtures';
+import { readStoredData } from './read-stored-data';
+import { expect, openSignedInApp, test } from './server-fixtures';
 
 const FILE_NAME = 'backup.json';
 const TEN_YEARS_IN_DAYS = 3653;
@@ -40,17 +35,6 @@ const DATA_SETS = {
       ),
     ),
 };
-
-async function readStoredData(page: Page): Promise<UserData> {
-  const entries = await page.evaluate(() => {
-    const { dataStorage } = window.previewServices;
-    return dataStorage.getAllKeys().map((key) => [key, dataStorage.getString(key)]);
-  });
-  const dataStorage = createMemoryStorage();
-  for (const [key, value] of entries) dataStorage.set(key, value);
-  return new DataRepository({ dataStorage, recoveryStorage: createMemoryStorage() }).getState()
-    .data;
-}
 
 async function linkAndBackUp(page: Page, server, remote, data = WALK_DATA) {
   await openApp(page, { serverUrl: server.url, path: '/backups', data });
@@ -174,4 +158,17 @@ test('a change is backed up automatically the next day', async ({ page, server }
   await page.reload();
 
   await expect.poll(() => remote.getFile(FILE_NAME)).toContain('"date":"2027-01-13"');
+});
+
+test('the assistant writes a report, and its chip opens it', async ({ page, server }) => {
+  const remote = createRemote(server, 'github');
+  await openSignedInApp(page, server, { path: '/backups', data: WALK_DATA });
+  await linkLocation(page, remote.location);
+  await expect(page.getByText('Backed up just now')).toBeVisible();
+  await page.goto('/assistant');
+
+  await sendMessage(page, 'Write a summary to GitHub');
+  const reportPage = await openPopup(page, /^Open/);
+
+  await expect(reportPage.getByText('# Habit report, 13 January 2027')).toBeVisible();
 });
