@@ -1,4 +1,4 @@
-import { createDayNumber, MILLISECONDS_PER_DAY, MIN_YEAR, type DayNumber } from '@habit/core';
+import { createDayNumber, fromLocalDate, MIN_YEAR, toLocalDate } from '@habit/core';
 import DateTimePicker, {
   type DateTimePickerChangeEvent,
 } from '@react-native-community/datetimepicker';
@@ -9,9 +9,6 @@ import { clock } from './clock';
 
 const IS_DIALOG = Platform.OS === 'android';
 const EARLIEST_DAY = createDayNumber(MIN_YEAR, 1, 1);
-
-// Both pickers work in UTC, so that neither the phone's zone nor a clock change shifts a value.
-const toUtcNoon = (day: DayNumber) => new Date((day + 0.5) * MILLISECONDS_PER_DAY);
 
 /** Android updates its open dialog whenever a callback prop changes, so these keep their identity. */
 function useValueHandler(onValue: (date: Date) => void, onClose: () => void) {
@@ -27,26 +24,24 @@ function useValueHandler(onValue: (date: Date) => void, onClose: () => void) {
   return { onDismiss, onValueChange };
 }
 
+/** Works in the phone's zone: Android's calendar applies its limits there, whatever `timeZoneName` is. */
 function DatePicker(props: DatePickerProps) {
-  const handlers = useValueHandler(
-    (date) => props.onChange(Math.floor(date.getTime() / MILLISECONDS_PER_DAY)),
-    props.onClose,
-  );
+  const handlers = useValueHandler((date) => props.onChange(fromLocalDate(date)), props.onClose);
   return (
     <DateTimePicker
       mode="date"
       display={IS_DIALOG ? 'default' : 'inline'}
-      timeZoneName="UTC"
       accessibilityLabel={props.label}
-      value={toUtcNoon(props.value)}
-      minimumDate={toUtcNoon(props.minDay ?? EARLIEST_DAY)}
-      maximumDate={toUtcNoon(props.maxDay)}
+      value={toLocalDate(props.value)}
+      minimumDate={toLocalDate(props.minDay ?? EARLIEST_DAY)}
+      maximumDate={toLocalDate(props.maxDay)}
       firstDayOfWeek={props.weekStart}
       {...handlers}
     />
   );
 }
 
+/** Works in UTC, so that no clock change shifts a value. */
 function TimePicker({ label, value, onChange, onClose }: TimePickerProps) {
   const handlers = useValueHandler((date) => onChange(date.toISOString().slice(11, 16)), onClose);
   return (
