@@ -31,7 +31,7 @@ const services: Services = {
   pickers,
   reminders: createReminders(),
   server: {
-    baseUrl: parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL, { isRelease: !__DEV__ }),
+    baseUrl: parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
     fetch,
   },
   speech: createSpeech(),

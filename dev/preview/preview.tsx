@@ -37,7 +37,7 @@ const services: Services = {
   network: createNetwork(),
   pickers: browserPickers,
   reminders: createFakeReminders(options.reminderPermission),
-  server: { baseUrl: parseServerUrl(serverUrl, { isRelease: false }), fetch: fetch.bind(window) },
+  server: { baseUrl: parseServerUrl(serverUrl), fetch: fetch.bind(window) },
   speech: createBrowserSpeech(),
   system: browserSystem,
 };

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import easConfig from '../../apps/mobile/eas.json';
 
 // Builds the iOS and Android bundles, and fails if either holds development or server code.
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
@@ -29,7 +30,11 @@ execFileSync(
   {
     cwd: APP_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { EXPO_PUBLIC_SERVER_URL: 'https://server.example', ...process.env },
+    env: {
+      EXPO_PUBLIC_SERVER_URL: 'https://server.example',
+      ...easConfig.build.release.env,
+      ...process.env,
+    },
   },
 );
 

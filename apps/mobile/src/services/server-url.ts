@@ -1,15 +1,12 @@
 /**
  * Validates the backend's address, and returns it without a trailing slash.
- * A release build accepts only HTTPS, since requests carry tokens and the user's text.
+ * app.config.js restricts a release to HTTPS when it is built.
  */
-export function parseServerUrl(
-  url: string | undefined,
-  { isRelease }: { isRelease: boolean },
-): string {
-  const pattern = isRelease ? /^https:\/\/[^\s/]/ : /^https?:\/\/[^\s/]/;
-  if (url === undefined || !pattern.test(url)) {
-    const schemes = isRelease ? 'https://' : 'http:// or https://';
-    throw new Error(`EXPO_PUBLIC_SERVER_URL must start with ${schemes}; received "${url ?? ''}"`);
+export function parseServerUrl(url: string | undefined): string {
+  if (url === undefined || !/^https?:\/\/[^\s/]/.test(url)) {
+    throw new Error(
+      `EXPO_PUBLIC_SERVER_URL must start with http:// or https://; received "${url ?? ''}"`,
+    );
   }
   return url.replace(/\/+$/, '');
 }
