@@ -24,4 +24,5 @@ export * from './toast';
 export * from './tokens';
 export * from './touchable';
 export * from './unsaved-changes-guard';
+export * from './use-announcement';
 export * from './use-go-back';

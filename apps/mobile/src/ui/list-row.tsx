@@ -81,7 +81,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       accessory={
         <View>
           <Switch
-            aria-label={rowProps.label}
+            // The native Switch ignores `aria-label`.
+            accessibilityLabel={rowProps.label}
             value={isOn}
             disabled={rowProps.isDisabled}
             onValueChange={onChange}

@@ -6,6 +6,7 @@ import type { IconComponent } from './icon';
 import { Text } from './text';
 import { applyOpacity, useTheme } from './theme';
 import { radius, spacing } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   title?: string;
@@ -24,12 +25,9 @@ export function Notice(props: NoticeProps) {
   const isError = props.tone === 'error';
   const Icon = props.icon ?? (isError ? CircleAlert : Info);
   const backgroundColor = isError ? applyOpacity(colors.danger, 0.1) : colors[background];
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
   return (
-    <View
-      role={isError ? 'alert' : undefined}
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor }]}
-    >
+    <View role={isError ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
       <Icon size={20} color={isError ? colors.danger : colors.text} />
       <View style={styles.body}>
         {title !== undefined && <Text variant="label">{title}</Text>}

@@ -1,6 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useTheme } from './theme';
@@ -31,6 +35,11 @@ export function Screen(props: ScreenProps) {
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
   const backgroundColor = colors.background;
+  // The open keyboard covers the home indicator, so most of that padding moves behind it.
+  const coveredPadding = bottomPadding - spacing.md;
+  const keyboardOffset = useKeyboardState(({ isVisible, height }) =>
+    isVisible ? Math.max(height - coveredPadding, 0) : 0,
+  );
 
   return (
     <View style={[styles.fill, { backgroundColor, paddingTop }]}>
@@ -48,7 +57,7 @@ export function Screen(props: ScreenProps) {
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomPadding - spacing.md }}>
+        <KeyboardStickyView offset={{ opened: coveredPadding }}>
           <View
             onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { backgroundColor, paddingBottom: bottomPadding }]}
@@ -57,7 +66,7 @@ export function Screen(props: ScreenProps) {
           </View>
         </KeyboardStickyView>
       ) : null}
-      <ToastOutlet bottom={Math.max(footerHeight, bottomPadding)} />
+      <ToastOutlet bottom={Math.max(footerHeight, bottomPadding) + keyboardOffset} />
     </View>
   );
 }

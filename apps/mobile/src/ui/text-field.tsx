@@ -11,6 +11,7 @@ import {
 import { MAX_FONT_SCALE, Text } from './text';
 import { useTheme } from './theme';
 import { radius, spacing, typography } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 interface TextFieldProps extends TextInputProps {
   /** The accessible name. Put a visible label above the field with `Section`. */
@@ -27,9 +28,10 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message ?? null);
   if (message === undefined) return null;
   return (
-    <Text variant="footnote" color="danger" role="alert" aria-live="polite" style={styles.error}>
+    <Text variant="footnote" color="danger" role="alert" style={styles.error}>
       {message}
     </Text>
   );

@@ -1,7 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useIsOnline } from '../../services';
 import { Notice } from '../../ui';
 import { describeAccountError, OFFLINE_DESCRIPTION } from './account-errors';
@@ -18,11 +16,6 @@ export function PrivacyNotice() {
 /** Shows that the phone is offline, or else the `error` of the latest request, if any. */
 export function RequestNotice({ error }: { error: Error | null }) {
   const isOnline = useIsOnline();
-
-  // VoiceOver does not read live regions.
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(describeAccountError(error).title);
-  }, [error]);
 
   if (!isOnline) return <Notice icon={WifiOff} {...OFFLINE_DESCRIPTION} />;
   return error && <Notice tone="error" {...describeAccountError(error)} />;

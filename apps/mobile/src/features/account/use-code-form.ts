@@ -1,7 +1,6 @@
 import { SIGN_IN_CODE_LENGTH } from '@habit/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useIsOnline, useServices } from '../../services';
 import { hasErrorCode } from './account-errors';
 import { useAccountStore } from './account-provider';
@@ -29,9 +28,7 @@ export function useCodeForm(codeRequest: CodeRequest, onSignedIn: () => void) {
     mutationFn: (enteredCode: string) => store.verifyCode(codeRequest, enteredCode),
     onError(error) {
       // After any other failure the digits stay, ready for another try.
-      if (!hasErrorCode(error, 'invalid_code')) return;
-      setCode('');
-      AccessibilityInfo.announceForAccessibility('That code isn’t right');
+      if (hasErrorCode(error, 'invalid_code')) setCode('');
     },
   });
   const resend = useMutation({

@@ -47,7 +47,7 @@ function DayProgressLabel() {
       <Text
         variant="footnote"
         color="textSecondary"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         maxFontSizeMultiplier={HEADER_FONT_SCALE}
         style={styles.progressText}
       >

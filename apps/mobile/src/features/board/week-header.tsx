@@ -77,7 +77,7 @@ export function WeekHeader({ pager, onShowPage }: WeekHeaderProps) {
           <Text
             variant="headline"
             align="center"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             maxFontSizeMultiplier={HEADER_FONT_SCALE}
             style={styles.rangeText}
           >

@@ -39,7 +39,7 @@ export function MonthView({ record, month, context, onShowMonth }: MonthViewProp
             onPress={() => onShowMonth(month.startDay - 1)}
           />
           <View style={styles.titles}>
-            <Text variant="headline" role="heading" align="center" aria-live="polite">
+            <Text variant="headline" role="heading" align="center" accessibilityLiveRegion="polite">
               {formatDay(month.startDay, 'MMMM yyyy')}
             </Text>
             <Text variant="footnote" color="textSecondary" align="center">

@@ -1,7 +1,6 @@
 import type { FileError } from '@habit/core';
 import FileX from 'lucide-react-native/icons/file-x';
-import { Button, EmptyState, Screen, Text } from '../../ui';
-import { useAnnouncement } from './step-heading';
+import { Button, EmptyState, Screen, Text, useAnnouncement } from '../../ui';
 
 interface RefusedStepProps {
   fileName: string | null;

@@ -1,12 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { spacing, Text } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { spacing, Text, useAnnouncement } from '../../ui';
 
 /** The steps share one route, so a screen reader is told of each new one. */
-export function useAnnouncement(text: string): void {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
-}
-
 export function StepHeading({ title, message }: { title: string; message: string }) {
   useAnnouncement(title);
   return (

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, Screen, spacing } from '../../ui';
+import { EmptyState, Screen, spacing, useAnnouncement } from '../../ui';
 import { useChatSession } from '../assistant/conversation-provider';
 import type { ConversationEntry } from '../assistant/conversation/conversation-entry';
-import { useAnnouncement } from '../assistant/use-announcement';
 import { CALL_ENDINGS } from './call-endings';
 import type { CallEndReason } from './call-state';
 import { CallTranscript } from './call-transcript';

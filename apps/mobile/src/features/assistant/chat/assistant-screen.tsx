@@ -1,11 +1,10 @@
 import { useRouter } from 'expo-router';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Notice } from '../../../ui';
+import { Button, Notice, useAnnouncement } from '../../../ui';
 import { describeAssistantError } from '../assistant-errors';
 import { useAssistantService } from '../assistant-service';
 import { useChatSession, useConversationEntries } from '../conversation-provider';
-import { useAnnouncement } from '../use-announcement';
 import { BlockerView } from './blocker-view';
 import { ChatLayout } from './chat-layout';
 import { ChatWelcome } from './chat-welcome';
@@ -31,7 +30,7 @@ export function AssistantScreen() {
   const hasEntries = entries.length > 0;
   const lastEntry = entries.at(-1);
   const failure = error === null ? null : describeAssistantError(error);
-  useAnnouncement(failure?.title ?? (lastEntry?.type === 'assistant' ? lastEntry.text : null));
+  useAnnouncement(lastEntry?.type === 'assistant' ? lastEntry.text : null);
 
   function sendMessage(text: string) {
     dismissNotice();

@@ -3,10 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useServices } from '../../../services';
 import { useHabitStore } from '../../../store';
-import { Button, Notice, Text } from '../../../ui';
+import { Button, Notice, Text, useAnnouncement } from '../../../ui';
 import { describeAssistantError, OFFLINE_TITLE } from '../assistant-errors';
 import { useAssistantService } from '../assistant-service';
-import { useAnnouncement } from '../use-announcement';
 import { useAssistantAvailability } from '../use-assistant-availability';
 import { countAnalysedReflections } from './pattern-freshness';
 
@@ -36,7 +35,7 @@ export function AnalyseButton({ habit, reflections, caption }: AnalyseButtonProp
     },
   });
   const failure = analysis.error === null ? null : describeAssistantError(analysis.error);
-  useAnnouncement(failure?.title ?? analysis.data ?? null);
+  useAnnouncement(analysis.data ?? null);
 
   if (availability === 'signedOut' || availability === 'expired') {
     return (
