@@ -20,7 +20,7 @@ export interface Clock {
 }
 
 export interface Lifecycle {
-  /** Reports moves between foreground and background. A system dialog over the app is not one. */
+  /** Reports moves between foreground and background. On Android a permission dialog is one too. */
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
