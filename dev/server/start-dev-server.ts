@@ -20,8 +20,6 @@ export interface DevServerOptions extends Partial<Omit<ServerDependencies, 'regi
   onMail: (mail: ReceivedMail) => void;
 }
 
-export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
-
 /**
  * Starts the production server on loopback, with an SMTP sink and the provider stand-ins, creating
  * the database if it is missing. `environment` overrides any setting.
@@ -39,7 +37,7 @@ export async function startDevServer({
   // The stand-ins need the server's address before it listens, so port 0 cannot be used.
   const serverPort = port || (await findFreePort());
   const url = `http://${HOST}:${serverPort}`;
-  const standIns = await startProviderStandIns({ serverUrl: url, host: HOST });
+  const standIns = await startProviderStandIns(url);
   let app: FastifyInstance | undefined;
 
   async function close(): Promise<void> {

@@ -28,13 +28,6 @@ export interface ProviderServer {
   close: () => Promise<void>;
 }
 
-export interface ServerAddress {
-  /** The interface to listen on. */
-  host: string;
-  /** The host name in the server's `url`. */
-  publicHost: string;
-}
-
 export function createSecret(prefix: string): string {
   return prefix + randomBytes(18).toString('hex');
 }
@@ -67,9 +60,8 @@ export const DECISION_BUTTONS_HTML = `
 <button name="decision" value="approve">Approve</button>
 <button name="decision" value="deny">Deny</button>`;
 
-/** Starts an HTTP server with the routes of `registerRoutes`, a request log and fault injection. */
+/** Starts a loopback server with the routes of `registerRoutes`, a request log and fault injection. */
 export async function startProviderServer(
-  { host, publicHost }: ServerAddress,
   registerRoutes: (app: FastifyInstance) => void,
 ): Promise<ProviderServer> {
   const app = Fastify({ bodyLimit: MAX_BODY_BYTES, forceCloseConnections: true });
@@ -102,10 +94,9 @@ export async function startProviderServer(
     }
   });
   registerRoutes(app);
-  const { port } = new URL(await app.listen({ host, port: 0 }));
 
   return {
-    url: `http://${publicHost}:${port}`,
+    url: await app.listen({ host: '127.0.0.1', port: 0 }),
     requests,
     interceptRequests: (interception) => interceptions.push({ requestCount: 1, ...interception }),
     close: () => app.close(),

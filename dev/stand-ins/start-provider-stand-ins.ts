@@ -4,19 +4,11 @@ import { GOOGLE_CLIENT_ID, GOOGLE_CLIENT_SECRET } from './google/google-account'
 import { AUTHORIZATION_PATH } from './google/google-oauth-routes';
 import { startGoogleStandIn } from './google/start-google-stand-in';
 
-interface ProviderStandInOptions {
-  /** The address at which the app reaches the server. The stand-ins use its host name too. */
-  serverUrl: string;
-  /** The interface that the server listens on. */
-  host: string;
-}
-
 /** Starts the GitHub and Google stand-ins. Their state is in memory and ends with the process. */
-export async function startProviderStandIns({ serverUrl, host }: ProviderStandInOptions) {
-  const address = { host, publicHost: new URL(serverUrl).hostname };
+export async function startProviderStandIns(serverUrl: string) {
   const redirectUrl = `${serverUrl}/v1/backup/drive/callback`;
-  const github = await startGithubStandIn(address);
-  const google = await startGoogleStandIn(address, redirectUrl);
+  const github = await startGithubStandIn();
+  const google = await startGoogleStandIn(redirectUrl);
 
   return {
     github,

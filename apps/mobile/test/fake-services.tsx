@@ -2,9 +2,9 @@ import { parseIsoDate, toIsoDate } from '@habit/core';
 import { createHash, randomBytes } from 'node:crypto';
 import { TextInput } from 'react-native';
 import { createFakeReminders } from '../../../dev/stand-ins/fake-reminders';
+import { FakeSpeech } from '../../../dev/stand-ins/fake-speech';
 import { createMemoryStorage } from '../../../dev/stand-ins/memory-storage';
 import { createPlainSecureStorage } from '../../../dev/stand-ins/plain-secure-storage';
-import { createFakeSpeech } from './fake-speech';
 
 /** Wednesday 13 January 2027. */
 export const NOW = '2027-01-13T09:41:00Z';
@@ -75,7 +75,7 @@ export function createFakeServices({ now = NOW, timeZone = 'Europe/London' } = {
       baseUrl: 'https://server.test',
       fetch: jest.fn(() => Promise.reject(new TypeError('Network request failed'))),
     },
-    speech: createFakeSpeech(),
+    speech: new FakeSpeech(),
     system: {
       openAppSettings: jest.fn(async () => {}),
       openUrl: jest.fn(async () => {}),

@@ -2,7 +2,6 @@ import {
   getBearerToken,
   sendPage,
   startProviderServer,
-  type ServerAddress,
   type ProviderServer,
 } from '../provider-server';
 import { registerDriveFileRoutes } from './drive-file-routes';
@@ -20,13 +19,10 @@ interface GoogleStandIn extends ProviderServer {
  *
  * @param redirectUrl - The OAuth client's registered redirect URI.
  */
-export async function startGoogleStandIn(
-  address: ServerAddress,
-  redirectUrl: string,
-): Promise<GoogleStandIn> {
+export async function startGoogleStandIn(redirectUrl: string): Promise<GoogleStandIn> {
   const account = new GoogleAccount();
 
-  const server = await startProviderServer(address, (app) => {
+  const server = await startProviderServer((app) => {
     registerGoogleOauthRoutes(app, account, redirectUrl);
 
     app.get<{ Params: { id: string } }>('/file/d/:id/view', ({ params }, reply) => {

@@ -1,5 +1,1 @@
-import { AssistantScreen } from '../features/assistant/chat/assistant-screen';
-
-export default function AssistantRoute() {
-  return <AssistantScreen />;
-}
+export { AssistantScreen as default } from '../features/assistant/chat/assistant-screen';

@@ -2,7 +2,7 @@ import type { HabitColor } from '@habit/core';
 
 export type ColorScheme = 'light' | 'dark';
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const radius = { control: 14, card: 22, sheet: 30, pill: 999 } as const;
 export const MIN_TOUCH_TARGET = 44;
 

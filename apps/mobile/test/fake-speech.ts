@@ -1,5 +1,0 @@
-import { FakeSpeech } from '../../../dev/stand-ins/fake-speech';
-
-export function createFakeSpeech() {
-  return new FakeSpeech();
-}
