@@ -1,10 +1,10 @@
 import type * as z from 'zod';
 import type { KeyValueStorage } from './device-services';
 
-export interface DeviceValue<Value> {
+interface DeviceValue<Value> {
   /** Returns the default when the key is absent or invalid. */
   read(): Value;
-  /** Throws when the value was not stored. */
+  /** Ignores a storage failure. The store reports full storage at the user's next change. */
   write(value: Value): void;
 }
 
@@ -23,6 +23,12 @@ export function createDeviceValue<Value>(
         return defaultValue;
       }
     },
-    write: (value) => storage.set(key, JSON.stringify(value)),
+    write(value) {
+      try {
+        storage.set(key, JSON.stringify(value));
+      } catch {
+        // The previous value stays, and a full phone can still chat and back up.
+      }
+    },
   };
 }

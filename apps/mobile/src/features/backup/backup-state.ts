@@ -43,13 +43,7 @@ export function createBackupStateStore(deviceStorage: KeyValueStorage): BackupSt
     failure: null,
     conflict: null,
   }));
-  store.subscribe((state) => {
-    try {
-      storedState.write(storedStateSchema.parse(state));
-    } catch {
-      // A full phone must still be able to back up. The next change writes the whole state again.
-    }
-  });
+  store.subscribe((state) => storedState.write(storedStateSchema.parse(state)));
   return store;
 }
 

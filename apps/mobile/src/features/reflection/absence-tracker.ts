@@ -2,7 +2,6 @@ import type { DayNumber, DayRange } from '@habit/core';
 import * as z from 'zod';
 import type { KeyValueStorage } from '../../services/device-services';
 import { createDeviceValue } from '../../services/device-value';
-import { writeIfPossible } from './write-if-possible';
 
 /** The fewest days between two visits that make an absence. */
 const MIN_ABSENCE_DAYS = 4;
@@ -32,12 +31,12 @@ export function createAbsenceTracker(storage: KeyValueStorage): AbsenceTracker {
       const { lastVisitDay, absence } = visitState.read();
       if (lastVisitDay === today) return;
       const isAbsence = lastVisitDay !== null && today - lastVisitDay >= MIN_ABSENCE_DAYS;
-      writeIfPossible(visitState, {
+      visitState.write({
         lastVisitDay: today,
         absence: isAbsence ? { startDay: lastVisitDay, endDay: today - 1 } : absence,
       });
     },
     getAbsence: () => visitState.read().absence,
-    clearAbsence: () => writeIfPossible(visitState, { ...visitState.read(), absence: null }),
+    clearAbsence: () => visitState.write({ ...visitState.read(), absence: null }),
   };
 }

@@ -2,7 +2,6 @@ import { reflectionTagSchema, type Miss, type ReflectionAnswer } from '@habit/co
 import { useMemo } from 'react';
 import * as z from 'zod';
 import { createDeviceValue, useServices } from '../../services';
-import { writeIfPossible } from './write-if-possible';
 
 const draftSchema = z
   .object({
@@ -32,9 +31,9 @@ export function useAnswerDraft({ habitId, day }: Miss): AnswerDraft {
     }
     return {
       read,
-      write: (answer) => writeIfPossible(storedDraft, { habitId, day, answer }),
+      write: (answer) => storedDraft.write({ habitId, day, answer }),
       clear() {
-        if (read() !== null) writeIfPossible(storedDraft, null);
+        if (read() !== null) storedDraft.write(null);
       },
     };
   }, [day, deviceStorage, habitId]);

@@ -15,11 +15,7 @@ export function useFirstUseNotice() {
   function dismissNotice(): void {
     if (!isNoticeVisible) return;
     setIsNoticeVisible(false);
-    try {
-      wasDismissed.write(true);
-    } catch {
-      // The notice then appears again next time, which must not block the message.
-    }
+    wasDismissed.write(true);
   }
 
   return { isNoticeVisible, dismissNotice };
