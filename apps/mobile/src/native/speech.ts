@@ -2,6 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as synthesizer from 'expo-speech';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
+import { createOperationQueue } from '../services/operation-queue';
 import type { Speech } from '../services/speech';
 import { findRecognitionLocale, isPhoneLanguageEnglish } from './speech-locale';
 import { runRecognition } from './speech-recognition';
@@ -43,14 +44,8 @@ function deactivateAudioSession(): void {
 export function createSpeech(): Speech {
   /** Set only while on-device recognition is confirmed. */
   let readyLocale: string | null = null;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** Native audio stops asynchronously, so each `operation` waits for the previous one to finish. */
-  function enqueueOperation<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(ignoreError);
-    return result;
-  }
+  /** Native audio stops asynchronously, so each operation waits for the previous one to finish. */
+  const enqueueOperation = createOperationQueue();
 
   return {
     async prepareRecognition() {

@@ -9,6 +9,7 @@ import {
   type UserData,
 } from '@habit/core';
 import { createApiClient } from '../../services/api-client';
+import { createOperationQueue } from '../../services/operation-queue';
 import type { Services } from '../../services/services-context';
 import type { HabitStore } from '../../store/habit-store';
 import { describeFailure, OFFLINE_FAILURE, type BackupFailure } from './backup-failure';
@@ -44,7 +45,8 @@ export class BackupController {
   readonly state: BackupStateStore;
   readonly api: BackupApi;
   readonly sessions: Record<BackupProvider, ProviderSession>;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  /** Concurrent writes would conflict or create duplicates. */
+  private readonly enqueueOperation = createOperationQueue();
 
   constructor(
     private readonly services: BackupServices,
@@ -60,7 +62,7 @@ export class BackupController {
 
   /** Sets the location. Its provider's session must already hold tokens. */
   link(location: BackupLocation): Promise<void> {
-    return this.enqueue(async () => {
+    return this.enqueueOperation(async () => {
       const previousLocation = this.state.getState().location;
       const isUnchanged =
         previousLocation?.provider === location.provider &&
@@ -73,7 +75,7 @@ export class BackupController {
 
   /** Forgets the location and the tokens. The remote files stay. */
   unlink(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.enqueueOperation(async () => {
       this.setLocation(null);
       await this.removeUnlinkedTokens();
     });
@@ -92,7 +94,7 @@ export class BackupController {
   }
 
   backUp(resolution: ConflictResolution | null = null): Promise<BackupOutcome> {
-    return this.enqueue(async () => {
+    return this.enqueueOperation(async () => {
       this.state.setState({ failure: null, conflict: null });
       try {
         if (!this.state.getState().isOnline) return this.queueBackup();
@@ -111,7 +113,7 @@ export class BackupController {
 
   /** Resolves with null when there is no readable backup, and sets `failure` to the reason. */
   downloadBackup(): Promise<RestoreCandidate | null> {
-    return this.enqueue(async () => {
+    return this.enqueueOperation(async () => {
       this.state.setState({ failure: null, activity: 'downloading' });
       try {
         const file = await this.getTarget().read(BACKUP_FILE_NAME);
@@ -146,7 +148,7 @@ export class BackupController {
 
   /** Writes report-DATE.md beside the backup, replacing an earlier report of the same day. */
   writeReport(provider: BackupProvider): Promise<ReportResult> {
-    return this.enqueue(async () => {
+    return this.enqueueOperation(async () => {
       if (this.state.getState().location?.provider !== provider) return { status: 'notLinked' };
       const { data, today } = this.habitStore.getState();
       const fileName = `report-${toIsoDate(today)}.md`;
@@ -160,13 +162,6 @@ export class BackupController {
         return { status: 'failed', message: `${title}. ${detail}` };
       }
     });
-  }
-
-  /** Runs operations one at a time, since concurrent writes conflict or create duplicates. */
-  private enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
   }
 
   private setLocation(location: BackupLocation | null): void {

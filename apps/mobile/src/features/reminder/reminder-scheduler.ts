@@ -1,5 +1,6 @@
 import type { Settings } from '@habit/core';
 import { createStore } from 'zustand/vanilla';
+import { createOperationQueue } from '../../services/operation-queue';
 import type { ReminderPermission, Reminders } from '../../services/reminders';
 
 type ReminderSettings = Pick<Settings, 'reminderOn' | 'reminderTime'>;
@@ -16,7 +17,7 @@ interface ReminderStatus {
  */
 export class ReminderScheduler {
   readonly status = createStore<ReminderStatus>(() => ({ isBlocked: false, hasFailed: false }));
-  private lastUpdate = Promise.resolve();
+  private readonly enqueueOperation = createOperationQueue();
   private hasRequestedPermission = false;
 
   constructor(
@@ -26,13 +27,10 @@ export class ReminderScheduler {
 
   /** Never rejects: a failure sets `status.hasFailed`. */
   synchronize(): Promise<void> {
-    this.lastUpdate = this.lastUpdate
-      .then(() => this.applySettings())
-      .then(
-        () => this.status.setState({ hasFailed: false }),
-        () => this.status.setState({ hasFailed: true }),
-      );
-    return this.lastUpdate;
+    return this.enqueueOperation(() => this.applySettings()).then(
+      () => this.status.setState({ hasFailed: false }),
+      () => this.status.setState({ hasFailed: true }),
+    );
   }
 
   private async applySettings(): Promise<void> {
