@@ -28,7 +28,7 @@ const createTurn = vi.fn();
 let server;
 let sessionToken;
 
-const post = (path, body) => server.sendRequest('POST', path, { body, sessionToken });
+const postRequest = (path, body) => server.sendRequest('POST', path, { body, sessionToken });
 
 function postChatText(body, signal) {
   const headers = { authorization: `Bearer ${sessionToken}`, 'content-type': 'application/json' };
@@ -60,14 +60,14 @@ describe.each([
   test('answers 429 past the rate limit', async () => {
     const statusCodes = [];
     for (let count = 0; count <= RATE_LIMIT; count += 1) {
-      statusCodes.push((await post(path, body)).status);
+      statusCodes.push((await postRequest(path, body)).status);
     }
 
     expect(statusCodes).toEqual([200, 200, 200, 429]);
   });
 
   test('refuses a body over the size limit', async () => {
-    const response = await post(path, {
+    const response = await postRequest(path, {
       ...body,
       padding: 'x'.repeat(MAX_ASSISTANT_REQUEST_BYTES),
     });
@@ -78,7 +78,7 @@ describe.each([
 
 describe('chat', () => {
   test("returns the model's turn", async () => {
-    const response = await post(CHAT_PATH, buildChatRequest());
+    const response = await postRequest(CHAT_PATH, buildChatRequest());
 
     expect(await response.json()).toEqual(TOOL_TURN);
   });
@@ -86,7 +86,7 @@ describe('chat', () => {
   test('passes the dialogue state back to the model', async () => {
     const question = { role: 'assistant', text: 'Which?', dialogueState: { slot: 'habit' } };
 
-    await post(CHAT_PATH, buildChatRequest([USER_MESSAGE, question, USER_MESSAGE]));
+    await postRequest(CHAT_PATH, buildChatRequest([USER_MESSAGE, question, USER_MESSAGE]));
 
     expect(createTurn.mock.calls[0][0].messages[1].dialogueState).toEqual({ slot: 'habit' });
   });
@@ -94,7 +94,7 @@ describe('chat', () => {
   test('ends the tool loop at the round limit', async () => {
     const rounds = Array(MAX_TOOL_ROUND_COUNT).fill(buildToolRound()).flat();
 
-    const response = await post(CHAT_PATH, buildChatRequest([USER_MESSAGE, ...rounds]));
+    const response = await postRequest(CHAT_PATH, buildChatRequest([USER_MESSAGE, ...rounds]));
 
     expect(await response.json()).toEqual({
       text: expect.stringContaining('finish that'),
@@ -114,7 +114,7 @@ describe('chat', () => {
       [USER_MESSAGE, { role: 'assistant', text: '', dialogueState: largeState }, USER_MESSAGE],
     ],
   ])('refuses %s', async (_label, messages) => {
-    const response = await post(CHAT_PATH, buildChatRequest(messages));
+    const response = await postRequest(CHAT_PATH, buildChatRequest(messages));
 
     expect(response.status).toBe(400);
   });
@@ -137,7 +137,7 @@ describe('chat', () => {
   ])('reports the model failure "%s" as %i', async (reason, statusCode) => {
     createTurn.mockRejectedValue(new AssistantModelError(reason, 'The model failed'));
 
-    const response = await post(CHAT_PATH, buildChatRequest());
+    const response = await postRequest(CHAT_PATH, buildChatRequest());
 
     expect(response.status).toBe(statusCode);
   });
@@ -158,7 +158,7 @@ describe('chat', () => {
 
 describe('analysis', () => {
   test('returns a paragraph', async () => {
-    const response = await post(ANALYSIS_PATH, buildAnalysisRequest());
+    const response = await postRequest(ANALYSIS_PATH, buildAnalysisRequest());
 
     expect((await response.json()).text).toMatch(/^Low energy is behind all 3 of these misses/);
   });
@@ -166,7 +166,7 @@ describe('analysis', () => {
   test('refuses fewer than three reflections', async () => {
     const { habit, reflections } = buildAnalysisRequest();
 
-    const response = await post(ANALYSIS_PATH, { habit, reflections: reflections.slice(1) });
+    const response = await postRequest(ANALYSIS_PATH, { habit, reflections: reflections.slice(1) });
 
     expect(response.status).toBe(400);
   });

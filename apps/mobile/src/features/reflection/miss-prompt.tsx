@@ -17,8 +17,8 @@ import { useHabitStore, useRecord, useToday } from '../../store';
 import { Button, spacing, type Toast } from '../../ui';
 import { AnswerForm } from './answer-form';
 import { formatMissDate } from './format-miss';
+import { PromptHeading } from './prompt-heading';
 import { createDismissal } from './reflection-inputs';
-import { StepHeading } from './step-heading';
 import { useAnswerDraft } from './use-answer-draft';
 import { WeekCorrection } from './week-correction';
 
@@ -86,7 +86,7 @@ export function MissPrompt({ miss, sequence, onFinished }: MissPromptProps) {
 
   return (
     <>
-      <StepHeading
+      <PromptHeading
         habit={habit}
         dateLabel={formatMissDate(habit, miss.day, today)}
         counter={hasCounter ? `${sequence.promptNumber} of ${sequence.promptTotal}` : undefined}

@@ -14,8 +14,8 @@ import { Button, Sheet, Text, useGoBack, useToast } from '../../ui';
 import { AnswerForm } from './answer-form';
 import { formatMissDate } from './format-miss';
 import { MissPrompt } from './miss-prompt';
+import { PromptHeading } from './prompt-heading';
 import { createAnswerInput, createDismissal } from './reflection-inputs';
-import { StepHeading } from './step-heading';
 import { useAnswerDraft } from './use-answer-draft';
 
 interface ReflectionEditorProps {
@@ -55,7 +55,7 @@ function ReflectionEditor({ habit, day, reflection }: ReflectionEditorProps) {
 
   return (
     <>
-      <StepHeading
+      <PromptHeading
         habit={habit}
         dateLabel={formatMissDate(habit, day, today)}
         title="What got in the way?"

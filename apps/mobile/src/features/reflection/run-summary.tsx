@@ -12,7 +12,7 @@ import { Button, radius, spacing, useTheme } from '../../ui';
 import { FigureRow, listRunFigures } from '../habit-detail/figure-row';
 import { createRecentSeries } from '../habit-detail/run-series';
 import { RunChart } from '../habit-detail/run-chart';
-import { StepHeading } from './step-heading';
+import { PromptHeading } from './prompt-heading';
 
 const TREND_VALUES: Record<Trend, string> = {
   longer: 'Longer',
@@ -42,7 +42,7 @@ export function RunSummary({ record, runIndex, onFinished }: RunSummaryProps) {
   const trendFigure = { value: TREND_VALUES[trend], label: getTrendLabel(statistics) };
   return (
     <>
-      <StepHeading
+      <PromptHeading
         habit={record.habit}
         title={`That run lasted ${formatCount(runLengths[runIndex] ?? 0, unit)}`}
         message={formatRunMessage(statistics, runIndex)}

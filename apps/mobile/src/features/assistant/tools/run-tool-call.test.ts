@@ -113,13 +113,13 @@ describe('a call that cannot run', () => {
 });
 
 describe('getSummary', () => {
-  async function summarize(...records) {
+  async function getSummaries(...records) {
     const [outcome] = await openTestConversation(records).runCalls(buildToolCall('getSummary', {}));
     return outcome.habits;
   }
 
   test('gives the day states of a build habit', async () => {
-    const [summary] = await summarize(buildRecord({ createdAt: '2026-06-07', days: 'd.r' }));
+    const [summary] = await getSummaries(buildRecord({ createdAt: '2026-06-07', days: 'd.r' }));
 
     expect(summary.recentDays).toEqual({
       firstDate: '2026-06-07',
@@ -128,7 +128,7 @@ describe('getSummary', () => {
   });
 
   test('calls the past unmarked days of a break habit clean', async () => {
-    const [summary] = await summarize(
+    const [summary] = await getSummaries(
       buildRecord({ kind: 'break', createdAt: '2026-06-08', days: 's' }),
     );
 
@@ -136,20 +136,20 @@ describe('getSummary', () => {
   });
 
   test('gives the last occurrence although it precedes the recent days', async () => {
-    const [summary] = await summarize(buildRecord({ createdAt: '2025-01-01', days: 'ddr' }));
+    const [summary] = await getSummaries(buildRecord({ createdAt: '2025-01-01', days: 'ddr' }));
 
     expect(summary.recentDays.states).toHaveLength(SUMMARY_DAY_COUNT);
     expect(summary.lastOccurrenceDate).toBe('2025-01-02');
   });
 
   test('ignores a mark dated after today', async () => {
-    const [summary] = await summarize(buildRecord({ createdAt: TODAY, days: 'dd' }));
+    const [summary] = await getSummaries(buildRecord({ createdAt: TODAY, days: 'dd' }));
 
     expect(summary).toMatchObject({ doneCount: 1, lastOccurrenceDate: TODAY });
   });
 
   test('leaves out archived habits', async () => {
-    expect(await summarize(buildRecord({ archivedAt: '2026-06-05' }))).toEqual([]);
+    expect(await getSummaries(buildRecord({ archivedAt: '2026-06-05' }))).toEqual([]);
   });
 
   test('satisfies the protocol for any habit, as does the habit context', async () => {

@@ -14,7 +14,7 @@ import { WaitingLabel } from './waiting-label';
 
 const TITLE = 'Link GitHub';
 
-function CodeScreen({ code }: { code: DeviceCode }) {
+function DeviceCodeView({ code }: { code: DeviceCode }) {
   const { system } = useServices();
   const { showToast } = useToast();
   const openUrl = useOpenUrl();
@@ -83,7 +83,7 @@ export function GithubCodeScreen() {
     else router.replace('/backups/repository');
   });
 
-  if (flow.status === 'waiting') return <CodeScreen code={flow.code} />;
+  if (flow.status === 'waiting') return <DeviceCodeView code={flow.code} />;
   return (
     <Screen title={TITLE}>
       {flow.status === 'requesting' ? (

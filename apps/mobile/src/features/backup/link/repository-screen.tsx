@@ -60,7 +60,7 @@ export function RepositoryScreen() {
         icon={Lock}
         description={isLinked ? 'In use' : undefined}
         accessory={isLinked ? <Check size={20} color={colors.text} /> : undefined}
-        onPress={() => router.navigate({ pathname: '/backups/folder', params: repository })}
+        onPress={() => router.navigate({ pathname: '/backups/directory', params: repository })}
       />
     );
   }

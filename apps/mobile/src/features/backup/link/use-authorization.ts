@@ -35,7 +35,7 @@ export function useAuthorization() {
       const tokens = await authorizeDrive(api, services);
       if (tokens === null) return;
       const isRelink = await saveTokens('drive', tokens);
-      if (!isRelink) router.navigate('/backups/folder');
+      if (!isRelink) router.navigate('/backups/directory');
     },
   });
   const { error } = driveAuthorization;

@@ -61,7 +61,7 @@ export function LinkedBackups({ location }: { location: BackupLocation }) {
 
   const chooseRepository = () => router.navigate('/backups/repository');
   const chooseDirectory = () =>
-    router.navigate({ pathname: '/backups/folder', params: repository });
+    router.navigate({ pathname: '/backups/directory', params: repository });
   const actionsByRemedy = {
     wait: undefined,
     relink: {

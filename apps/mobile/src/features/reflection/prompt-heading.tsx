@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { ColorDot, fontFamilies, spacing, Text } from '../../ui';
 
-interface StepHeadingProps {
+interface PromptHeadingProps {
   habit: Habit;
   /** Follows the habit's name. */
   dateLabel?: string;
@@ -13,7 +13,7 @@ interface StepHeadingProps {
 }
 
 /** The top of a sheet about one habit. Steps replace each other in place, so it announces itself. */
-export function StepHeading({ habit, dateLabel, counter, title, message }: StepHeadingProps) {
+export function PromptHeading({ habit, dateLabel, counter, title, message }: PromptHeadingProps) {
   const subject = dateLabel === undefined ? habit.name : `${habit.name} · ${dateLabel}`;
 
   useEffect(() => {
