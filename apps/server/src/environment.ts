@@ -1,6 +1,10 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 export type Environment = Readonly<Record<string, string | undefined>>;
+
+export const httpUrlSchema = z
+  .string()
+  .pipe(z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' }));
 
 /** Invalid settings. The message names each setting and never holds its value. */
 export class ConfigError extends Error {

@@ -1,6 +1,6 @@
 import { ASSISTANT_TIMEOUT_MS } from '@habit/core';
 import * as z from 'zod';
-import { parseEnvironment, type Environment } from '../environment';
+import { httpUrlSchema, parseEnvironment, type Environment } from '../environment';
 import type { LlmConfig } from './llm/llm-model';
 
 /** Leaves time for the error to reach the app before the app's own timeout. */
@@ -9,7 +9,7 @@ const MAX_LLM_TIMEOUT_MS = ASSISTANT_TIMEOUT_MS - 1000;
 const assistantSettingsSchema = z
   .object({
     ASSISTANT_RATE_LIMIT: z.coerce.number().int().min(1).default(120),
-    LLM_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' }).optional(),
+    LLM_BASE_URL: httpUrlSchema.optional(),
     LLM_MODEL: z.string().default(''),
     LLM_API_KEY: z.string().optional(),
     LLM_TIMEOUT_MS: z.coerce

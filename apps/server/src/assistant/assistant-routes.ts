@@ -9,16 +9,10 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { getSession } from '../auth/session-guard';
 import { HttpError } from '../http/http-error';
-import type { RouteDependencies } from '../route-dependencies';
-import type { AssistantConfig } from './assistant-config';
-import { AssistantModelError, type AssistantModel } from './assistant-model';
+import type { AssistantRouteDependencies } from '../route-dependencies';
+import { AssistantModelError } from './assistant-model';
 import { describeMissPatterns } from './miss-patterns/describe-miss-patterns';
 import { requestTurn } from './request-turn';
-
-interface AssistantRouteDependencies extends RouteDependencies {
-  assistantConfig: AssistantConfig;
-  assistantModel: AssistantModel;
-}
 
 const STATUS_CODES_BY_REASON = { busy: 429, unavailable: 502, timeout: 504 } as const;
 

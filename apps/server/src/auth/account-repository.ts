@@ -3,11 +3,11 @@ import {
   SIGN_IN_CODE_MAX_ATTEMPTS,
   type AccountSession,
 } from '@habit/core';
-import { getExpiryTime, type Clock } from '../clock';
+import { getExpiryTime, HOUR_SECONDS, type Clock } from '../clock';
 import type { Database } from '../database/database';
 import { generateToken, hashToken, type HashWithSecret } from './secrets';
 
-const SESSION_LIFETIME_SECONDS = 90 * 24 * 60 * 60;
+const SESSION_LIFETIME_SECONDS = 90 * 24 * HOUR_SECONDS;
 
 export type AccountRepository = ReturnType<typeof createAccountRepository>;
 

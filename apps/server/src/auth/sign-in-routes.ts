@@ -1,13 +1,12 @@
 import { accountSessionSchema, sessionRequestSchema, signInCodeRequestSchema } from '@habit/core';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { HOUR_SECONDS } from '../clock';
 import type { CreateRateLimiter } from '../database/rate-limiter';
 import { getClientKey } from '../http/client-key';
 import { HttpError } from '../http/http-error';
 import type { AccountRepository } from './account-repository';
 import type { SendCode } from './code-mailer';
 import { generateSignInCode } from './secrets';
-
-const HOUR_SECONDS = 60 * 60;
 
 interface SignInRouteDependencies {
   accounts: AccountRepository;

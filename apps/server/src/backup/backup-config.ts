@@ -1,9 +1,6 @@
 import * as z from 'zod';
-import { parseEnvironment, type Environment } from '../environment';
+import { httpUrlSchema, parseEnvironment, type Environment } from '../environment';
 
-const httpUrlSchema = z
-  .string()
-  .pipe(z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' }));
 const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/$/, ''));
 
 const githubConfigSchema = z

@@ -1,11 +1,10 @@
 import type { BackupProvider } from '@habit/core';
 import type { FastifyRequest } from 'fastify';
+import { HOUR_SECONDS } from '../clock';
 import type { CreateRateLimiter } from '../database/rate-limiter';
 import { getClientKey } from '../http/client-key';
 import type { BackupConfig } from './backup-config';
 import { BackupError } from './backup-error';
-
-const HOUR_SECONDS = 60 * 60;
 
 /** A device code lasts 15 minutes and is polled every 5 seconds. */
 const MAX_POLLS_PER_DEVICE_CODE = 180;

@@ -5,6 +5,7 @@ import { BackupError } from './backup-error';
 const REQUEST_TIMEOUT_MS = 60_000;
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
 
+export const oauthErrorSchema = z.object({ error: z.string() });
 const oauthTokensSchema = z.object({
   access_token: z.string(),
   refresh_token: z.string().optional(),

@@ -1,22 +1,16 @@
 import { CALL_CREDENTIALS_PATH, CALL_SOCKET_PATH, callCredentialSchema } from '@habit/core';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import type { AssistantConfig } from '../assistant/assistant-config';
-import { AssistantModelError, type AssistantModel } from '../assistant/assistant-model';
+import { AssistantModelError } from '../assistant/assistant-model';
 import { requestTurn } from '../assistant/request-turn';
 import { getSession } from '../auth/session-guard';
 import { HttpError } from '../http/http-error';
-import type { RouteDependencies } from '../route-dependencies';
+import type { AssistantRouteDependencies } from '../route-dependencies';
 import { createCallCredentials } from './call-credentials';
 import { CallEndError } from './call-end-error';
 import { serveCall, type CallHandlers } from './serve-call';
 
-interface CallRouteDependencies extends RouteDependencies {
-  assistantConfig: AssistantConfig;
-  assistantModel: AssistantModel;
-}
-
 /** Registers the credential route and the call socket. Neither stores conversation content. */
-export const registerCallRoutes: FastifyPluginAsyncZod<CallRouteDependencies> = async (
+export const registerCallRoutes: FastifyPluginAsyncZod<AssistantRouteDependencies> = async (
   app,
   { assistantConfig, assistantModel, database, requireSession, createRateLimiter, getCurrentTime },
 ) => {

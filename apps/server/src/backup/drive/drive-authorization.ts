@@ -11,6 +11,7 @@ import {
   createRateLimitError,
   createUnexpectedStatusError,
   fetchFromProvider,
+  oauthErrorSchema,
   parseOauthTokens,
   parseProviderBody,
   readJsonBody,
@@ -18,7 +19,6 @@ import {
 
 const DRIVE_FILE_SCOPE = 'https://www.googleapis.com/auth/drive.file';
 
-const oauthErrorSchema = z.object({ error: z.string() });
 const grantedScopeSchema = z.object({ scope: z.string() });
 
 export function createAuthorizationUrl(

@@ -3,7 +3,7 @@ import { createDeviceCode, exchangeDeviceCode } from '@octokit/oauth-methods';
 import * as z from 'zod';
 import type { GithubConfig } from '../backup-config';
 import { BackupError } from '../backup-error';
-import { parseOauthTokens, parseProviderBody } from '../provider-http';
+import { oauthErrorSchema, parseOauthTokens, parseProviderBody } from '../provider-http';
 import {
   createGithubRequest,
   getGithubBody,
@@ -20,7 +20,6 @@ const ERROR_CODES_BY_OAUTH_ERROR: Partial<Record<string, BackupErrorCode>> = {
   bad_refresh_token: 'token_rejected',
 };
 
-const oauthErrorSchema = z.object({ error: z.string() });
 const pendingErrorSchema = z.object({ error: z.literal('authorization_pending') });
 const slowDownErrorSchema = z.object({ error: z.literal('slow_down'), interval: z.number() });
 
