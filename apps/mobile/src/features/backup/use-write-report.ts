@@ -3,8 +3,6 @@ import { useCallback } from 'react';
 import { useBackupController } from './backup-context';
 import type { ReportResult } from './backup-controller';
 
-export type { ReportResult };
-
 /** Returns a function that writes today's report to `target`. Its promise never rejects. */
 export function useWriteReport(): (target: BackupProvider) => Promise<ReportResult> {
   const controller = useBackupController();

@@ -9,7 +9,13 @@ import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { IconComponent } from '../../ui';
-import { OFFLINE_TITLE } from '../assistant/assistant-errors';
+import {
+  BUSY_DESCRIPTION,
+  EXPIRED_SESSION_DESCRIPTION,
+  OFFLINE_TITLE,
+  SERVER_FAILURE_DESCRIPTION,
+  TIMEOUT_TITLE,
+} from '../assistant/assistant-errors';
 import type { CallEndReason } from './call-state';
 
 export interface CallEnding {
@@ -20,11 +26,7 @@ export interface CallEnding {
   remedy?: 'callAgain' | 'openSettings' | 'downloadLanguage' | 'signIn' | 'none';
 }
 
-const SERVER_FAILURE: CallEnding = {
-  icon: CloudOff,
-  title: 'The assistant isn’t available',
-  message: 'Something went wrong on our side. Try again in a little while.',
-};
+const SERVER_FAILURE: CallEnding = { icon: CloudOff, ...SERVER_FAILURE_DESCRIPTION };
 
 const CONNECT_FAILURE: CallEnding = {
   icon: WifiOff,
@@ -79,23 +81,14 @@ export const CALL_ENDINGS: Record<CallEndReason, CallEnding> = {
   invalidCredential: CONNECT_FAILURE,
   timeout: {
     icon: Hourglass,
-    title: 'The assistant took too long',
+    title: TIMEOUT_TITLE,
     message: 'Check your connection and call again.',
   },
-  busy: {
-    icon: Hourglass,
-    title: 'Assistant busy, try again',
-    message: 'Give it a minute to catch up.',
-  },
+  busy: { icon: Hourglass, ...BUSY_DESCRIPTION },
   unavailable: SERVER_FAILURE,
   invalidFrame: SERVER_FAILURE,
   frameTooLarge: SERVER_FAILURE,
-  invalidSession: {
-    icon: LockKeyhole,
-    title: 'Sign in again to carry on',
-    message: 'Your session has ended. Your habits are safe on this phone.',
-    remedy: 'signIn',
-  },
+  invalidSession: { icon: LockKeyhole, ...EXPIRED_SESSION_DESCRIPTION, remedy: 'signIn' },
   permissionDenied: {
     icon: MicOff,
     title: 'A call needs the microphone',

@@ -5,7 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useStoreState } from '../../../store';
 import type { IconComponent } from '../../../ui';
-import { OFFLINE_TITLE } from '../assistant-errors';
+import { EXPIRED_SESSION_DESCRIPTION, OFFLINE_TITLE } from '../assistant-errors';
 import { useAssistantAvailability } from '../use-assistant-availability';
 
 /** A reason why no message can be sent. */
@@ -28,12 +28,7 @@ const BLOCKERS = {
     message: 'Type or talk to mark days, add habits and hear how it’s going.',
     offersSignIn: true,
   },
-  expired: {
-    icon: LockKeyhole,
-    title: 'Sign in again to carry on',
-    message: 'Your session has ended. Your habits are safe on this phone.',
-    offersSignIn: true,
-  },
+  expired: { icon: LockKeyhole, ...EXPIRED_SESSION_DESCRIPTION, offersSignIn: true },
   tooManyHabits: {
     icon: Archive,
     title: 'That’s a lot of habits',

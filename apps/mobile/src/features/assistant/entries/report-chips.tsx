@@ -5,7 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 import { useServices } from '../../../services';
 import { useStoreState } from '../../../store';
 import { useTheme, useToast } from '../../../ui';
-import { TARGET_NAMES } from '../tools/tool-run';
+import { PROVIDER_NAMES } from '../../backup/backup-labels';
 import { PILL_ICON_SIZE, ReceiptPill } from './receipt-pill';
 
 export function ReportChip({ target, url }: { target: ReportTarget; url: string }) {
@@ -16,7 +16,7 @@ export function ReportChip({ target, url }: { target: ReportTarget; url: string 
   function openReport() {
     system.openUrl(url).catch(() => {
       showToast({
-        message: `Couldn’t open it. Find it in ${TARGET_NAMES[target]}.`,
+        message: `Couldn’t open it. Find it in ${PROVIDER_NAMES[target]}.`,
         tone: 'error',
       });
     });
@@ -25,7 +25,7 @@ export function ReportChip({ target, url }: { target: ReportTarget; url: string 
   return (
     <ReceiptPill
       icon={<FileCheck size={PILL_ICON_SIZE} color={colors.text} />}
-      label={`Summary saved to ${TARGET_NAMES[target]}`}
+      label={`Summary saved to ${PROVIDER_NAMES[target]}`}
       backgroundColor={colors.fill}
       action={{ label: 'Open', onPress: openReport }}
     />
@@ -39,7 +39,7 @@ export function LinkChip({ target }: { target: ReportTarget }) {
   return (
     <ReceiptPill
       icon={<Link size={PILL_ICON_SIZE} color={colors.text} />}
-      label={`${TARGET_NAMES[target]} ${isLinked ? 'is linked' : 'isn’t linked'}`}
+      label={`${PROVIDER_NAMES[target]} ${isLinked ? 'is linked' : 'isn’t linked'}`}
       backgroundColor={colors.fill}
       action={{ label: isLinked ? 'View' : 'Link', onPress: () => router.navigate('/backups') }}
     />

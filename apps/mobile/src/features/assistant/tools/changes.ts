@@ -12,7 +12,7 @@ import {
 } from '@habit/core';
 import type { HabitStore } from '../../../store';
 
-export interface ChangedDay {
+interface ChangedDay {
   day: DayNumber;
   previousMark: Mark | null;
 }

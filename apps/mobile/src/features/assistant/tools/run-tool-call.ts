@@ -7,13 +7,14 @@ import {
   type ToolInvocation,
 } from '@habit/core';
 import type { HabitStore } from '../../../store';
+import { PROVIDER_NAMES } from '../../backup/backup-labels';
 import type { useWriteReport } from '../../backup/use-write-report';
 import { runAddHabit } from './add-habit';
 import { createHabitSummary } from './habit-summary';
 import { resolveHabit } from './resolve-habit';
 import { runSetMark } from './set-mark';
 import { ToolError } from './tool-error';
-import { TARGET_NAMES, type ToolRun } from './tool-run';
+import type { ToolRun } from './tool-run';
 
 export interface ToolDependencies {
   store: HabitStore;
@@ -47,7 +48,7 @@ async function runWriteReport(
         receipt: { type: 'report', target, url: result.url },
       };
     case 'notLinked': {
-      const text = `${TARGET_NAMES[target]} isn’t linked yet. Link it in Backups, then ask me again.`;
+      const text = `${PROVIDER_NAMES[target]} isn’t linked yet. Link it in Backups, then ask me again.`;
       return { outcome: { type: 'failure', text }, receipt: { type: 'linkPrompt', target } };
     }
     case 'failed':

@@ -13,8 +13,3 @@ export interface ToolRun {
   outcome: ToolOutcome;
   receipt?: ToolReceipt;
 }
-
-export const TARGET_NAMES: Record<ReportTarget, string> = {
-  github: 'GitHub',
-  drive: 'Google Drive',
-};
