@@ -4,8 +4,6 @@ import {
   assistantTurnSchema,
   MAX_ANALYSIS_REFLECTION_COUNT,
   type AnalysisRequest,
-  type AssistantTurn,
-  type ChatMessage,
   type ChatRequest,
   type Habit,
   type Reflection,
@@ -20,11 +18,11 @@ import {
   type CallConnectionOptions,
 } from '../voice-call/call-connection';
 import { useConversation } from './conversation-provider';
+import type { ChatService } from './conversation/chat-session';
 import { toScheduleOutline } from './tools/habit-context';
 
 /** `chat` and `analyse` send one request, never retry, and reject with `ApiError`. */
-export interface AssistantService {
-  chat(messages: ChatMessage[], signal?: AbortSignal): Promise<AssistantTurn>;
+export interface AssistantService extends ChatService {
   /** Opens the connection that carries a voice call's turns. */
   startCall(options: CallConnectionOptions): CallConnection;
   /** Returns a paragraph about `reflections`, which are sorted oldest first. */

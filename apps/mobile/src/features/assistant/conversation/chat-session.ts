@@ -1,9 +1,11 @@
-import { MAX_TOOL_ROUND_COUNT } from '@habit/core';
+import { MAX_TOOL_ROUND_COUNT, type AssistantTurn, type ChatMessage } from '@habit/core';
 import { createStore } from 'zustand/vanilla';
-import type { AssistantService } from '../assistant-service';
 import type { Conversation } from './conversation';
 
-type ChatService = Pick<AssistantService, 'chat'>;
+/** The source of an exchange's turns: the chat route, or a call's socket. */
+export interface ChatService {
+  chat(messages: ChatMessage[], signal?: AbortSignal): Promise<AssistantTurn>;
+}
 
 interface ChatState {
   /** The unsent text of the composer, which outlives the screen. */
