@@ -2,15 +2,11 @@ import { act, screen } from 'expo-router/testing-library';
 import { buildRecord, buildUserData } from '../../../../../test/support/builders';
 import { createFakeServices } from '../../../test/fake-services';
 import { advanceTime, press, renderApp, typeText } from '../../../test/render-app';
+import { respondOnce } from '../../../test/server-steps';
 import { createSignedInServices, SESSION } from '../../../test/signed-in-services';
 
 const CODE_LABEL = 'Six-digit code';
 const EMAIL = SESSION.user.email;
-
-function respondOnce(services, status, body?, headers?) {
-  const response = new Response(JSON.stringify(body), { status, headers });
-  services.server.fetch.mockResolvedValueOnce(response);
-}
 
 function refuseOnce(services, status, errorCode, headers?) {
   respondOnce(services, status, { errorCode, message: '' }, headers);
