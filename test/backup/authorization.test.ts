@@ -3,8 +3,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { redirectSystemPath } from '../../apps/mobile/src/app/+native-intent';
 import { authorizeDrive } from '../../apps/mobile/src/features/backup/link/authorize-drive';
 import { DRIVE_FILE_SCOPE } from '../../dev/stand-ins/google/google-account';
+import { nodeCryptography } from '../support/node-cryptography';
 import { createApi, setUpServer } from './backup-fixtures';
-import { nodeCryptography } from './test-phone';
 
 const getServer = setUpServer();
 let api;

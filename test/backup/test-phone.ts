@@ -1,4 +1,3 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { UserData } from '@habit/core';
 import { BackupController } from '../../apps/mobile/src/features/backup/backup-controller';
 import { connectHabitStore } from '../../apps/mobile/src/features/backup/data-changes';
@@ -6,14 +5,10 @@ import { HabitStore } from '../../apps/mobile/src/store/habit-store';
 import { DataRepository } from '../../apps/mobile/src/store/persistence/data-repository';
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
 import { createPlainSecureStorage } from '../../dev/stand-ins/plain-secure-storage';
+import { nodeCryptography } from '../support/node-cryptography';
 import type { TestServer } from '../support/test-server';
 
 export const NOW = '2026-06-10T09:00:00.000Z';
-
-export const nodeCryptography = {
-  createRandomBytes: randomBytes,
-  computeSha256: async (bytes) => createHash('sha256').update(bytes).digest(),
-};
 
 function launchApp(services) {
   const habitStore = new HabitStore(services, () => {});

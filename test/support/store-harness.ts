@@ -1,8 +1,8 @@
 import type { UserData } from '@habit/core';
-import { randomBytes } from 'node:crypto';
 import { HabitStore, type SaveFailure } from '../../apps/mobile/src/store/habit-store';
 import { DataRepository } from '../../apps/mobile/src/store/persistence/data-repository';
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
+import { nodeCryptography } from './node-cryptography';
 
 /** Opens a store on in-memory storage that holds `data`. The clock says noon UTC on `today`. */
 export function openTestStore(data: UserData | null, today = '2026-06-10') {
@@ -16,10 +16,7 @@ export function openTestStore(data: UserData | null, today = '2026-06-10') {
     dataStorage: createMemoryStorage(),
     recoveryStorage: createMemoryStorage(),
     clock,
-    cryptography: {
-      createRandomBytes: (byteCount: number) => randomBytes(byteCount),
-      computeSha256: () => Promise.reject(new Error('the store does not hash')),
-    },
+    cryptography: nodeCryptography,
   };
   if (data !== null) new DataRepository(services).save(data);
   services.dataStorage.writtenKeys.length = 0;

@@ -1,10 +1,10 @@
 import { parseIsoDate, toIsoDate } from '@habit/core';
-import { createHash, randomBytes } from 'node:crypto';
 import { TextInput } from 'react-native';
 import { createFakeReminders } from '../../../dev/stand-ins/fake-reminders';
 import { FakeSpeech } from '../../../dev/stand-ins/fake-speech';
 import { createMemoryStorage } from '../../../dev/stand-ins/memory-storage';
 import { createPlainSecureStorage } from '../../../dev/stand-ins/plain-secure-storage';
+import { nodeCryptography } from '../../../test/support/node-cryptography';
 
 /** Wednesday 13 January 2027. */
 export const NOW = '2027-01-13T09:41:00Z';
@@ -61,10 +61,7 @@ export function createFakeServices({ now = NOW, timeZone = 'Europe/London' } = {
     deviceStorage: createMemoryStorage(),
     secureStorage: createPlainSecureStorage(createMemoryStorage()),
     clock: createFakeClock(now, timeZone),
-    cryptography: {
-      createRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
-      computeSha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()),
-    },
+    cryptography: nodeCryptography,
     files: { shareFile: jest.fn(async () => {}), pickFile: jest.fn(async () => null) },
     haptics: { play: jest.fn() },
     lifecycle: createSignal({ isReplayed: false }),
