@@ -1,10 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { CREATE_REMOTE_DIRECTORY } from '../support/remote-directory';
 import type { TestServer } from '../support/test-server';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getExactButton } from './page-steps';
 
 /** Returns a new remote directory. GitHub's device flow is then polled each second. */
 export function createRemote(server: TestServer, provider: 'github' | 'drive', directory?: string) {
@@ -15,7 +12,7 @@ export function createRemote(server: TestServer, provider: 'github' | 'drive', d
 export async function openPopup(page: Page, buttonName: string | RegExp) {
   const [popup] = await Promise.all([
     page.waitForEvent('popup'),
-    getButton(page, buttonName).click(),
+    getExactButton(page, buttonName).click(),
   ]);
   return popup;
 }
@@ -24,25 +21,25 @@ export async function openPopup(page: Page, buttonName: string | RegExp) {
 export async function answerOnGithub(page: Page, answer: 'Approve' | 'Deny' = 'Approve') {
   const popup = await openPopup(page, 'Copy code and open GitHub');
   await popup.getByLabel('Code').fill(await page.evaluate(() => navigator.clipboard.readText()));
-  await getButton(popup, answer).click();
+  await getExactButton(popup, answer).click();
   await expect(popup.getByText('You can return to the app.')).toBeVisible();
   await popup.close();
 }
 
 /** Presses `buttonName`, which opens Google's consent page, and answers there. */
 export async function answerOnGoogle(page: Page, buttonName: string | RegExp, answer = 'Approve') {
-  await getButton(await openPopup(page, buttonName), answer).click();
+  await getExactButton(await openPopup(page, buttonName), answer).click();
 }
 
 /** From the Backups screen, links `location` as a user does. */
 export async function linkLocation(page: Page, location) {
   if (location.provider === 'github') {
-    await getButton(page, /^GitHub/).click();
+    await getExactButton(page, /^GitHub/).click();
     await answerOnGithub(page);
-    await getButton(page, `you/${location.repository.name}`).click();
+    await getExactButton(page, `you/${location.repository.name}`).click();
   } else {
     await answerOnGoogle(page, /^Google Drive/);
   }
   await page.getByRole('textbox', { name: 'Folder name' }).fill(location.directory);
-  await getButton(page, 'Use this folder').click();
+  await getExactButton(page, 'Use this folder').click();
 }

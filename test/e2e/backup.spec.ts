@@ -7,11 +7,11 @@ import {
   answerOnGithub,
   answerOnGoogle,
   createRemote,
-  getButton,
   linkLocation,
   openPopup,
 } from './backup-steps';
 import { openApp, TODAY } from './fixtures';
+import { getExactButton } from './page-steps';
 import { readStoredData } from './read-stored-data';
 import { expect, openSignedInApp, test } from './server-fixtures';
 
@@ -57,8 +57,8 @@ for (const provider of BACKUP_PROVIDERS) {
       const wipedPage = await browser.newPage();
       await openApp(wipedPage, { serverUrl: server.url, path: '/backups' });
       await linkLocation(wipedPage, remote.location);
-      await getButton(wipedPage, /^Restore it/).click();
-      await getButton(wipedPage, 'Replace').click();
+      await getExactButton(wipedPage, /^Restore it/).click();
+      await getExactButton(wipedPage, 'Replace').click();
       await expect(wipedPage.getByText('Backed up just now')).toBeVisible();
 
       const restoredBackup = serializeBackup(await readStoredData(wipedPage));
@@ -74,8 +74,8 @@ for (const provider of BACKUP_PROVIDERS) {
     await openApp(page, { serverUrl: server.url, path: '/backups' });
 
     await linkLocation(page, remote.location);
-    await getButton(page, 'Not now').click();
-    await getButton(page, 'Back up now').click();
+    await getExactButton(page, 'Not now').click();
+    await getExactButton(page, 'Back up now').click();
 
     await expect(page.getByText('There’s already a backup here')).toBeVisible();
     expect(remote.getFile(FILE_NAME)).toBe(SWIM_BACKUP);
@@ -87,7 +87,7 @@ for (const provider of BACKUP_PROVIDERS) {
     await openApp(page, { serverUrl: server.url, path: '/backups', data: WALK_DATA });
 
     await linkLocation(page, remote.location);
-    await getButton(page, /^Keep both/).click();
+    await getExactButton(page, /^Keep both/).click();
 
     await expect(page.getByText('Backed up just now')).toBeVisible();
     expect(remote.getFile('backup-2027-01-13.json')).toBe(SWIM_BACKUP);
@@ -98,16 +98,16 @@ for (const provider of BACKUP_PROVIDERS) {
     const remote = createRemote(server, provider);
     await linkAndBackUp(page, server, remote);
     remote.standIn.account.revokeTokens();
-    await getButton(page, 'Back up now').click();
+    await getExactButton(page, 'Back up now').click();
 
     if (provider === 'github') {
-      await getButton(page, 'Link again').click();
+      await getExactButton(page, 'Link again').click();
       await answerOnGithub(page);
     } else {
       await answerOnGoogle(page, 'Link again');
     }
     await expect(page.getByText(/is linked again/)).toBeVisible();
-    await getButton(page, 'Restore').click();
+    await getExactButton(page, 'Restore').click();
 
     await expect(page.getByText('Replace everything with this backup?')).toBeVisible();
   });
@@ -119,7 +119,7 @@ test('a repository that has become public gets no write', async ({ page, server 
   remote.repository.isPrivate = false;
   remote.standIn.requests.length = 0;
 
-  await getButton(page, 'Back up now').click();
+  await getExactButton(page, 'Back up now').click();
 
   await expect(page.getByText('This repository is public')).toBeVisible();
   expect(remote.standIn.requests.filter(({ method }) => method === 'PUT')).toEqual([]);
@@ -129,7 +129,7 @@ test('a denial on GitHub is explained', async ({ page, server }) => {
   createRemote(server, 'github');
   await openApp(page, { serverUrl: server.url, path: '/backups' });
 
-  await getButton(page, /^GitHub/).click();
+  await getExactButton(page, /^GitHub/).click();
   await answerOnGithub(page, 'Deny');
 
   await expect(page.getByText('Access wasn’t granted')).toBeVisible();
@@ -140,7 +140,7 @@ test('a backup requested offline runs on reconnecting', async ({ page, context, 
   await linkAndBackUp(page, server, remote);
   remote.repository.files.clear();
   await context.setOffline(true);
-  await getButton(page, 'Back up now').click();
+  await getExactButton(page, 'Back up now').click();
   await expect(page.getByText('Will retry when online')).toBeVisible();
 
   await context.setOffline(false);
@@ -152,7 +152,7 @@ test('a change is backed up automatically the next day', async ({ page, server }
   const remote = createRemote(server, 'drive');
   await linkAndBackUp(page, server, remote);
   await page.goto('/');
-  await getButton(page, /^Walk, Wednesday 13 January/).click();
+  await getExactButton(page, /^Walk, Wednesday 13 January/).click();
 
   await page.clock.setFixedTime('2027-01-14T10:00:00Z');
   await page.reload();

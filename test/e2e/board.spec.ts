@@ -1,8 +1,7 @@
 import { toIsoDate } from '@habit/core';
 import { buildRecord, buildUserData } from '../support/builders';
 import { expect, openApp, test, TODAY } from './fixtures';
-
-const getButton = (page, name) => page.getByRole('button', { name });
+import { getButton } from './page-steps';
 
 async function addHabit(page, name, chooseOptions = async () => {}) {
   await getButton(page, 'Add habit').click();

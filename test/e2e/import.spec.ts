@@ -1,5 +1,5 @@
 import { expect, openApp, test } from './fixtures';
-import { buildLargeFile, chooseFile, LOOP_ZIP } from './import-helpers';
+import { buildLargeFile, chooseFile, LOOP_ZIP } from './import-steps';
 
 test('habits from a Loop zip are on the Board after a restart', async ({ page }) => {
   await openApp(page);

@@ -1,14 +1,12 @@
-import { toIsoDate } from '@habit/core';
-import { buildRecord, buildUserData } from '../support/builders';
+import { buildRecordEndingOn, buildUserData } from '../support/builders';
 import { buildTenYearRecord } from '../support/long-history';
 import { expect, NOW, openApp, test, TODAY } from './fixtures';
+import { getButton } from './page-steps';
 
 /** Returns data with the habit Walk, whose `days` end yesterday. */
 function buildData(days) {
-  return buildUserData([buildRecord({ days, createdAt: toIsoDate(TODAY - days.length) })]);
+  return buildUserData([buildRecordEndingOn(TODAY - 1, { days })]);
 }
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 test('an answer to the miss prompt is listed in Habit detail after a restart', async ({ page }) => {
   await openApp(page, { data: buildData('ddd.') });

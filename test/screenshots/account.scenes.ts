@@ -7,12 +7,7 @@ import {
   submitEmail,
   submitWrongCode,
 } from '../e2e/sign-in-steps';
-import { captureScene } from './capture-scene';
-
-async function captureWhenVisible(page, text, sceneName) {
-  await expect(page.getByText(text)).toBeVisible();
-  await captureScene(page, sceneName);
-}
+import { captureScene, captureWhenVisible } from './capture-scene';
 
 test('email step', async ({ page, server }) => {
   await openApp(page, { path: '/sign-in', serverUrl: server.url });

@@ -1,6 +1,7 @@
 import { createDemoData } from '../../dev/demo-data';
 import { sendMessage, submitMessage } from '../e2e/assistant-steps';
 import { openApp, TODAY } from '../e2e/fixtures';
+import { getButton } from '../e2e/page-steps';
 import { expect, openSignedInApp, test } from '../e2e/server-fixtures';
 import { captureScene } from './capture-scene';
 
@@ -8,7 +9,7 @@ const data = createDemoData(TODAY);
 const CHAT_URL = '**/v1/assistant/chat';
 const ANALYSIS_URL = '**/v1/assistant/analyses';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+const pressFirstButton = (page, name) => getButton(page, name).first().click();
 
 function failRequests(page, url, status) {
   return page.route(url, (route) =>
@@ -39,7 +40,7 @@ test('assistant first use', async ({ page, server }) => {
   await expect(page.getByText('Before you start')).toBeVisible();
   await captureScene(page, 'assistant-first-use');
 
-  await pressButton(page, 'Got it');
+  await pressFirstButton(page, 'Got it');
   await captureScene(page, 'assistant-welcome');
 });
 
@@ -57,7 +58,7 @@ test('assistant conversation', async ({ page, server }) => {
 test('assistant follow-ups', async ({ page, server }) => {
   await openSignedInApp(page, server, { path: '/assistant', data });
   await sendMessage(page, 'Add yoga three times a week');
-  await pressButton(page, /^Undo/);
+  await pressFirstButton(page, /^Undo/);
   await sendMessage(page, 'Write a summary to GitHub');
   await sendMessage(page, 'Mark yesterday as a rest day');
   await captureScene(page, 'assistant-question');
@@ -87,16 +88,16 @@ test('pattern analysis', async ({ page, server }) => {
   await capturePatternCard(page, 'pattern-ready');
 
   await failRequests(page, ANALYSIS_URL, 500);
-  await pressButton(page, 'Analyse misses');
+  await pressFirstButton(page, 'Analyse misses');
   await capturePatternCard(page, 'pattern-error');
 
   await page.unroute(ANALYSIS_URL);
-  await pressButton(page, 'Analyse misses');
+  await pressFirstButton(page, 'Analyse misses');
   await expect(page.getByText('Pattern · from 6 answers')).toBeVisible();
   await capturePatternCard(page, 'pattern-report');
 
   await page.route(ANALYSIS_URL, () => {});
-  await pressButton(page, 'Analyse misses');
+  await pressFirstButton(page, 'Analyse misses');
   await capturePatternCard(page, 'pattern-loading');
 });
 

@@ -1,72 +1,62 @@
 import { serializeBackup } from '@habit/core';
 import { createDemoData } from '../../dev/demo-data';
 import { createDriveErrorBody } from '../../dev/stand-ins/google/drive-responses';
-import {
-  answerOnGithub,
-  answerOnGoogle,
-  createRemote,
-  getButton,
-  linkLocation,
-} from '../e2e/backup-steps';
+import { answerOnGithub, answerOnGoogle, createRemote, linkLocation } from '../e2e/backup-steps';
 import { openApp, TODAY } from '../e2e/fixtures';
+import { getExactButton } from '../e2e/page-steps';
 import { expect, test } from '../e2e/server-fixtures';
-import { captureScene } from './capture-scene';
+import { captureScene, captureWhenVisible } from './capture-scene';
 
 const DATA = createDemoData(TODAY);
-
-async function captureWhenVisible(page, text, sceneName) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScene(page, sceneName);
-}
 
 test('linking GitHub', async ({ page, context, server }) => {
   const { account } = server.standIns.github;
   account.pollIntervalSeconds = 1;
   account.repositories.clear();
   await openApp(page, { serverUrl: server.url, path: '/backups', data: DATA });
-  await expect(getButton(page, /^GitHub/)).toBeEnabled();
+  await expect(getExactButton(page, /^GitHub/)).toBeEnabled();
   await captureScene(page, 'backups-unlinked');
 
-  await getButton(page, /^GitHub/).click();
+  await getExactButton(page, /^GitHub/).click();
   await captureWhenVisible(page, 'Enter this code on GitHub', 'backups-github-code');
   await answerOnGithub(page, 'Deny');
   await captureWhenVisible(page, 'Access wasn’t granted', 'backups-github-denied');
 
-  await getButton(page, 'Try again').click();
+  await getExactButton(page, 'Try again').click();
   await answerOnGithub(page);
   await captureWhenVisible(page, 'No private repositories yet', 'backups-repositories-empty');
 
   const repository = account.addRepository({ name: 'habits' });
   account.addRepository({ name: 'notes' });
   account.addRepository({ name: 'personal-journal-and-other-private-records' });
-  await getButton(page, 'Check again').click();
+  await getExactButton(page, 'Check again').click();
   await captureWhenVisible(page, 'you/habits', 'backups-repositories');
 
-  await getButton(page, 'you/habits').click();
+  await getExactButton(page, 'you/habits').click();
   await page.getByRole('textbox', { name: 'Folder name' }).fill('../habits');
-  await getButton(page, 'Use this folder').click();
+  await getExactButton(page, 'Use this folder').click();
   await captureWhenVisible(page, /^Use a name like/, 'backups-folder-error');
 
   let resumeUpload;
   const uploadPause = new Promise((resolve) => (resumeUpload = resolve));
   await page.route('**/files/write', (route) => uploadPause.then(() => route.continue()));
   await page.getByRole('textbox', { name: 'Folder name' }).fill('habit-board');
-  await getButton(page, 'Use this folder').click();
+  await getExactButton(page, 'Use this folder').click();
   await captureWhenVisible(page, 'Sending your record', 'backups-progress');
   resumeUpload();
   await captureWhenVisible(page, 'Backed up just now', 'backups-linked');
 
   repository.isPrivate = false;
-  await getButton(page, 'Back up now').click();
+  await getExactButton(page, 'Back up now').click();
   await captureWhenVisible(page, 'This repository is public', 'backups-public-repository');
 
   await context.setOffline(true);
-  await getButton(page, 'Back up now').click();
+  await getExactButton(page, 'Back up now').click();
   await captureWhenVisible(page, 'Will retry when online', 'backups-queued');
 
-  await getButton(page, 'Unlink GitHub').click();
+  await getExactButton(page, 'Unlink GitHub').click();
   await captureWhenVisible(page, 'Unlink GitHub?', 'backups-unlink');
-  await getButton(page, 'Unlink').click();
+  await getExactButton(page, 'Unlink').click();
   await captureWhenVisible(page, 'You’re offline', 'backups-offline');
 });
 
@@ -79,22 +69,22 @@ test('a second phone with Google Drive', async ({ page, server }) => {
 
   await answerOnGoogle(page, /^Google Drive/);
   await captureWhenVisible(page, 'Folders you’ve used before', 'backups-drive-folder');
-  await getButton(page, 'Use this folder').click();
+  await getExactButton(page, 'Use this folder').click();
   await captureWhenVisible(page, 'There’s already a backup here', 'backups-conflict');
-  await getButton(page, 'Not now').click();
+  await getExactButton(page, 'Not now').click();
   await captureWhenVisible(page, 'Backups are paused', 'backups-paused');
 
-  await getButton(page, 'Decide now').click();
-  await getButton(page, /^Replace it/).click();
+  await getExactButton(page, 'Decide now').click();
+  await getExactButton(page, /^Replace it/).click();
   await captureWhenVisible(page, 'Replace the backup?', 'backups-replace');
 
   const response = { status: 403, body: createDriveErrorBody(403, 'storageQuotaExceeded') };
   remote.standIn.interceptRequests({ ...remote.writeRequest, response });
-  await getButton(page, 'Replace backup').click();
+  await getExactButton(page, 'Replace backup').click();
   await captureWhenVisible(page, 'Your Google Drive is full', 'backups-drive-full');
 
   remote.standIn.account.revokeTokens();
-  await getButton(page, 'Back up now').click();
+  await getExactButton(page, 'Back up now').click();
   await captureWhenVisible(page, 'Google Drive access has ended', 'backups-relink');
 });
 
@@ -102,11 +92,11 @@ test('a new phone', async ({ page, server }) => {
   const remote = createRemote(server, 'drive', 'My habits');
   await openApp(page, { serverUrl: server.url, path: '/backups' });
   await linkLocation(page, remote.location);
-  await getButton(page, 'Restore').click();
+  await getExactButton(page, 'Restore').click();
   await captureWhenVisible(page, 'No backup found', 'backups-none-found');
 
   remote.setFile('backup.json', serializeBackup(DATA));
-  await getButton(page, 'Back up now').click();
+  await getExactButton(page, 'Back up now').click();
   await captureWhenVisible(page, 'There’s already a backup here', 'backups-conflict-new-phone');
 });
 

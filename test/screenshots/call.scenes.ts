@@ -6,6 +6,7 @@ import {
   openAssistant,
   startCall,
 } from '../e2e/call-steps';
+import { pressButton } from '../e2e/page-steps';
 import { expect, test } from '../e2e/server-fixtures';
 import { captureScene } from './capture-scene';
 
@@ -36,8 +37,6 @@ async function captureEnding(page: Page, title: string, sceneName: string) {
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
   await captureScene(page, sceneName);
 }
-
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
 test('call', async ({ page, server }) => {
   await openCall(page, server);

@@ -21,3 +21,9 @@ export async function captureScene(page: Page, name: string) {
   }
   await page.emulateMedia({ colorScheme: 'light' });
 }
+
+/** `captureScene`, once `text` is visible. */
+export async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScene(page, name);
+}

@@ -1,7 +1,7 @@
 import { serializeBackup, toIsoDate } from '@habit/core';
 import { createDemoData } from '../../dev/demo-data';
 import { expect, openApp, test, TODAY } from '../e2e/fixtures';
-import { chooseFile, LOOP_ZIP } from '../e2e/import-helpers';
+import { chooseFile, LOOP_ZIP } from '../e2e/import-steps';
 import { buildTextFile } from '../support/import-files';
 import { captureScene } from './capture-scene';
 

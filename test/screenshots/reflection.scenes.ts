@@ -1,16 +1,17 @@
 import { toIsoDate } from '@habit/core';
 import { createDemoData } from '../../dev/demo-data';
 import { expect, openApp, test, TODAY } from '../e2e/fixtures';
-import { buildRecord, buildUserData } from '../support/builders';
+import { getButton } from '../e2e/page-steps';
+import { buildRecord, buildRecordEndingOn, buildUserData } from '../support/builders';
 import { buildTenYearRecord } from '../support/long-history';
 import { captureScene } from './capture-scene';
 
 /** Builds a record whose `days` end yesterday. */
 function buildPastRecord(options) {
-  return buildRecord({ ...options, createdAt: toIsoDate(TODAY - options.days.length) });
+  return buildRecordEndingOn(TODAY - 1, options);
 }
 
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+const pressLastButton = (page, name) => getButton(page, name).last().click();
 
 test('miss prompt and run summary', async ({ page }) => {
   const read = buildPastRecord({
@@ -25,15 +26,15 @@ test('miss prompt and run summary', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Energy' }).click();
   await captureScene(page, 'miss-prompt');
 
-  await pressButton(page, 'Save');
+  await pressLastButton(page, 'Save');
   await expect(page.getByText('That run lasted 9 days')).toBeVisible();
   await captureScene(page, 'run-summary');
 
-  await pressButton(page, 'Keep going');
-  await pressButton(page, 'Save');
+  await pressLastButton(page, 'Keep going');
+  await pressLastButton(page, 'Save');
   await captureScene(page, 'miss-prompt-slip-invalid');
 
-  await pressButton(page, 'Skip');
+  await pressLastButton(page, 'Skip');
   await captureScene(page, 'run-summary-first-run');
 });
 
@@ -50,8 +51,8 @@ test('miss prompt of a weekly habit', async ({ page }) => {
   await page.getByLabel('Note').fill('The gym was shut for repairs, and then I caught a cold');
   await captureScene(page, 'miss-prompt-week');
 
-  await pressButton(page, 'I did it');
-  await pressButton(page, 'Gym, Tuesday 5 January');
+  await pressLastButton(page, 'I did it');
+  await pressLastButton(page, 'Gym, Tuesday 5 January');
   await captureScene(page, 'miss-prompt-week-correction');
 });
 
@@ -63,7 +64,7 @@ test('break offer', async ({ page }) => {
   await expect(page.getByText('Welcome back')).toBeVisible();
   await captureScene(page, 'break-offer');
 
-  await pressButton(page, 'Choose days and habits');
+  await pressLastButton(page, 'Choose days and habits');
   await captureScene(page, 'break-offer-choices');
 });
 
@@ -87,7 +88,7 @@ test('Habit detail', async ({ page }) => {
   await page.getByRole('button', { name: 'Dinner ran late' }).scrollIntoViewIfNeeded();
   await captureScene(page, 'habit-detail-reflections');
 
-  await pressButton(page, 'Dinner ran late');
+  await pressLastButton(page, 'Dinner ran late');
   await captureScene(page, 'reflection-editor');
 });
 
@@ -123,15 +124,15 @@ test('ten years of history', async ({ page }) => {
   await page.getByRole('radio', { name: 'All 300' }).click();
   await captureScene(page, 'habit-detail-300-runs');
 
-  await pressButton(page, 'All history');
+  await pressLastButton(page, 'All history');
   await page.getByRole('radio', { name: '2024' }).click();
   await captureScene(page, 'history-year');
 
-  await pressButton(page, 'March 2024');
+  await pressLastButton(page, 'March 2024');
   await captureScene(page, 'history-month');
 
-  await pressButton(page, 'Back');
-  await pressButton(page, 'See all');
+  await pressLastButton(page, 'Back');
+  await pressLastButton(page, 'See all');
   await captureScene(page, 'reflections');
 
   await page.getByRole('radio', { name: 'To answer' }).click();
@@ -145,7 +146,7 @@ test('Archive', async ({ page }) => {
   await expect(page.getByText('Cold shower')).toBeVisible();
   await captureScene(page, 'archive');
 
-  await pressButton(page, 'Restore Spanish');
+  await pressLastButton(page, 'Restore Spanish');
   await captureScene(page, 'archive-rename');
 });
 

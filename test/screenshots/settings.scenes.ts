@@ -2,17 +2,14 @@ import { serializeBackup } from '@habit/core';
 import { VERSION_KEY } from '../../apps/mobile/src/store/persistence/entry-keys';
 import { createDemoData } from '../../dev/demo-data';
 import { openApp, test, TODAY } from '../e2e/fixtures';
+import { pressButton } from '../e2e/page-steps';
+import { pickBackupFile } from '../e2e/restore-steps';
 import { buildRecord, buildUserData } from '../support/builders';
-import { pickBackupFile } from '../support/restore-steps';
 import { captureScene } from './capture-scene';
 
 const BACKUP_TEXT = serializeBackup(
   buildUserData([buildRecord({ createdAt: '2027-01-02', days: 'ddddd ddddd d' })]),
 );
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 /** Overwrites the stored keys that end with `keySuffix`, then relaunches the app. */
 async function overwriteStorage(page, keySuffix, value) {
@@ -38,9 +35,9 @@ test('settings', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'Sun' }).click();
   await captureScene(page, 'settings-week-start');
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
 
-  await clickButton(page, /^New day starts at/);
+  await pressButton(page, /^New day starts at/);
   await captureScene(page, 'settings-day-start');
 });
 
@@ -70,7 +67,7 @@ test('privacy', async ({ page }) => {
 
 test('export', async ({ page }) => {
   await openApp(page, { data: createDemoData(TODAY), path: '/settings' });
-  await clickButton(page, 'Export JSON or CSV');
+  await pressButton(page, 'Export JSON or CSV');
   await captureScene(page, 'export');
 });
 
@@ -83,21 +80,21 @@ test('restore and undo', async ({ page }) => {
   await pickBackupFile(page, BACKUP_TEXT);
   await captureScene(page, 'restore-preview');
 
-  await clickButton(page, 'Replace');
+  await pressButton(page, 'Replace');
   await page.goto('/settings');
   await page.getByRole('button', { name: /^Undo restore/ }).scrollIntoViewIfNeeded();
   await captureScene(page, 'settings-spare-copy');
 
-  await clickButton(page, /^Undo restore/);
+  await pressButton(page, /^Undo restore/);
   await captureScene(page, 'undo');
 
-  await clickButton(page, 'Discard spare copy');
+  await pressButton(page, 'Discard spare copy');
   await captureScene(page, 'undo-discard');
 });
 
 test('bring history', async ({ page }) => {
   await openApp(page);
-  await clickButton(page, 'Restore or import');
+  await pressButton(page, 'Restore or import');
   await captureScene(page, 'bring-history');
 });
 
@@ -118,7 +115,7 @@ test('recovery without a copy', async ({ page }) => {
   await page.getByRole('button', { name: /^Start afresh/ }).waitFor();
   await captureScene(page, 'recovery-no-copy');
 
-  await clickButton(page, /^Start afresh/);
+  await pressButton(page, /^Start afresh/);
   await captureScene(page, 'recovery-start-afresh');
 });
 

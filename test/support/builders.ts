@@ -4,6 +4,8 @@ import {
   DEFAULT_SETTINGS,
   MILLISECONDS_PER_DAY,
   toDayNumber,
+  toIsoDate,
+  type DayNumber,
   type Habit,
   type HabitRecord,
   type MarkState,
@@ -61,6 +63,15 @@ export function buildRecord(options: RecordOptions = {}): HabitRecord {
       ...reflection,
     })),
   };
+}
+
+/** `buildRecord` for a habit whose `days` end on `lastDay`. */
+export function buildRecordEndingOn(
+  lastDay: DayNumber,
+  options: RecordOptions & { days: string },
+): HabitRecord {
+  const dayCount = options.days.replaceAll(' ', '').length;
+  return buildRecord({ createdAt: toIsoDate(lastDay - dayCount + 1), ...options });
 }
 
 /** Returns user data with `records` in the order given. */

@@ -1,6 +1,6 @@
-import { getDayState, toDayNumber, toIsoDate } from '@habit/core';
+import { getDayState, toDayNumber } from '@habit/core';
 import { screen } from 'expo-router/testing-library';
-import { buildRecord, buildUserData } from '../../../../../test/support/builders';
+import { buildRecordEndingOn, buildUserData } from '../../../../../test/support/builders';
 import { buildTenYearRecord } from '../../../../../test/support/long-history';
 import { press, renderApp, typeText } from '../../../test/render-app';
 
@@ -9,7 +9,7 @@ const TODAY = toDayNumber('2027-01-13');
 
 /** Opens the detail of a habit whose `days` end today. */
 function renderDetail(days, options = {}) {
-  const record = buildRecord({ days, createdAt: toIsoDate(TODAY - days.length + 1), ...options });
+  const record = buildRecordEndingOn(TODAY, { days, ...options });
   return renderApp({ url: '/habits/walk', data: buildUserData([record]) });
 }
 

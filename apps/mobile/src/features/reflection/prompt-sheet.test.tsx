@@ -1,7 +1,11 @@
-import { getDayState, listMarks, toDayNumber, toIsoDate } from '@habit/core';
+import { getDayState, listMarks, toDayNumber } from '@habit/core';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { buildRecord, buildUserData } from '../../../../../test/support/builders';
+import {
+  buildRecord,
+  buildRecordEndingOn,
+  buildUserData,
+} from '../../../../../test/support/builders';
 import { advanceTime, press, renderApp, resumeApp, typeText } from '../../../test/render-app';
 import { STEP_TRANSITION_MS } from './step-transition';
 
@@ -12,9 +16,7 @@ const QUESTION = 'What got in the way?';
 
 /** Returns data with one habit whose `days` end yesterday. */
 function buildData(days, options = {}) {
-  return buildUserData([
-    buildRecord({ days, createdAt: toIsoDate(TODAY - days.length), ...options }),
-  ]);
+  return buildUserData([buildRecordEndingOn(YESTERDAY, { days, ...options })]);
 }
 
 /** The week of 4 to 10 January has one done day of three, and it is the last. */

@@ -7,6 +7,7 @@ import {
   LOOP_HABITS_HEADER,
 } from '../support/import-files';
 import { TODAY } from './fixtures';
+import { openFileChooser } from './page-steps';
 
 /** Returns Loop's rows, newest first, for runs that are one day apart and end today. */
 function buildRunRows(runLengths: number[], value: string): string[] {
@@ -45,9 +46,10 @@ export function buildLargeFile(habitCount: number): Uint8Array {
 }
 
 export async function chooseFile(page: Page, name: string, bytes: Uint8Array) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Choose a(nother)? file$/ }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+  const fileChooser = await openFileChooser(page, /^Choose a(nother)? file$/);
+  await fileChooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(bytes),
+  });
 }

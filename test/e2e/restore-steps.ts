@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
+import { openFileChooser } from './page-steps';
 
-export async function openFilePicker(page: Page) {
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Restore from a file/ }).click();
-  return fileChooserPromise;
+export function openFilePicker(page: Page) {
+  return openFileChooser(page, /^Restore from a file/);
 }
 
 /** Presses "Restore from a file", and answers the picker with a file that holds `content`. */
