@@ -9,9 +9,9 @@ import { createSignedInServices } from '../../../test/signed-in-services';
 const WALK = buildRecord({ name: 'Walk', createdAt: '2027-01-10', days: 'rdd' });
 const OFFLINE_TITLE = 'Assistant needs a connection';
 
-async function openSignedIn(url = '/assistant', record = WALK) {
+async function openSignedIn() {
   const services = await createSignedInServices();
-  return renderApp({ url, data: buildUserData([record]), services });
+  return renderApp({ url: '/assistant', data: buildUserData([WALK]), services });
 }
 
 async function sendMessage(text = 'I walked on Sunday') {
