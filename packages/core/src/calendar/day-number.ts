@@ -92,7 +92,3 @@ export function getStartOfWeek(day: DayNumber, weekStart: WeekStart): DayNumber 
 export function listWeekdays(weekStart: WeekStart): number[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => (index + weekStart) % DAYS_PER_WEEK);
 }
-
-export function listDays({ startDay, endDay }: DayRange): DayNumber[] {
-  return Array.from({ length: endDay - startDay + 1 }, (_, index) => startDay + index);
-}

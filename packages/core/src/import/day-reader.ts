@@ -1,6 +1,5 @@
-import type { DayNumber, DayRange } from '../calendar';
+import { getDayRange, type DayNumber, type DayRange } from '../calendar';
 import { createRowError, getCell, type CsvRow } from './csv-rows';
-import { getDayRange } from './day-range';
 import { quoteText } from './import-errors';
 import { DATE_ORDERS, isDateText, parseDate, type DateOrder } from './parse-date';
 import { forEachInBatches } from './progress';

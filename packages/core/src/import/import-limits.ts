@@ -1,5 +1,5 @@
 import { FileError } from '../backup';
-import { getDayRange } from './day-range';
+import { getDayRange } from '../calendar';
 import type { ImportedHabit } from './imported-habit';
 
 const MAX_HABIT_COUNT = 1000;

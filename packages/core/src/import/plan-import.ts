@@ -1,4 +1,4 @@
-import { toDayNumber, toIsoDate, type DayNumber, type DayRange } from '../calendar';
+import { getDayRange, toDayNumber, toIsoDate, type DayNumber, type DayRange } from '../calendar';
 import { DAILY_SCHEDULE } from '../export/csv-format';
 import {
   createHabitRecord,
@@ -19,7 +19,6 @@ import {
   type UserData,
 } from '../habits';
 import type { Reflection } from '../reflections';
-import { getDayRange } from './day-range';
 import {
   listConflictNotices,
   listDayNotices,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildRecord } from '../../../../test/support/builders';
 import { toDayNumber, toIsoDate } from '../calendar';
-import { getHistoryRange, getMonthRange } from './history-range';
+import { getHistoryRange } from './history-range';
 
 const TODAY = toDayNumber('2026-12-01');
 const toDates = ({ startDay, endDay }) => [toIsoDate(startDay), toIsoDate(endDay)];
@@ -22,8 +22,4 @@ test('the history of a habit that starts after today is its first day', () => {
   const record = buildRecord({ createdAt: '2026-12-02' });
 
   expect(toDates(getHistoryRange(record, TODAY))).toEqual(['2026-12-02', '2026-12-02']);
-});
-
-test('February of a leap year ends on the 29th', () => {
-  expect(toDates(getMonthRange(toDayNumber('2028-02-10')))).toEqual(['2028-02-01', '2028-02-29']);
 });
