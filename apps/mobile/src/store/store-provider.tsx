@@ -1,10 +1,9 @@
+import { MILLISECONDS_PER_MINUTE } from '@habit/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../services';
 import { useToast } from '../ui';
 import { HabitStore, type SaveFailure } from './habit-store';
 import { HabitStoreContext } from './store-hooks';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 const SAVE_FAILURE_MESSAGES: Record<SaveFailure, string> = {
   change: 'That change wasn’t saved. Free up some space on your phone, then try again.',

@@ -22,3 +22,8 @@ export function assertFileSize(byteCount: number): void {
 export function createUnreadableBackupError(detail: string): FileError {
   return new FileError('Backup file unreadable', detail);
 }
+
+/** Returns "habits › 2 › createdAt" for the path of a value in a JSON file. Indexes count from 1. */
+export function formatJsonPath(path: readonly PropertyKey[]): string {
+  return path.map((key) => (typeof key === 'number' ? key + 1 : String(key))).join(' › ');
+}

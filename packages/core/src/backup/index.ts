@@ -1,4 +1,10 @@
 export { BACKUP_SCHEMA_VERSION } from './backup-schema';
-export { assertFileSize, FileError, MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from './file-error';
+export {
+  assertFileSize,
+  FileError,
+  formatJsonPath,
+  MAX_FILE_BYTES,
+  MAX_FILE_MEGABYTES,
+} from './file-error';
 export * from './parse-backup';
 export * from './serialize-backup';

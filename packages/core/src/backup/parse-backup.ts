@@ -20,7 +20,12 @@ import {
   type BackupFile,
   type BackupHabit,
 } from './backup-schema';
-import { assertFileSize, createUnreadableBackupError, FileError } from './file-error';
+import {
+  assertFileSize,
+  createUnreadableBackupError,
+  FileError,
+  formatJsonPath,
+} from './file-error';
 import { readMarks } from './read-marks';
 
 function parseJson(text: string): unknown {
@@ -34,8 +39,7 @@ function parseJson(text: string): unknown {
 /** Returns, for example, "habits › 2 › createdAt: must be a real YYYY-MM-DD date". */
 function describeIssues(error: z.ZodError): string {
   const [issue] = error.issues;
-  const path = issue?.path.map((key) => (typeof key === 'number' ? key + 1 : String(key)));
-  return `${path?.join(' › ')}: ${issue?.message}`;
+  return `${formatJsonPath(issue?.path ?? [])}: ${issue?.message}`;
 }
 
 function validateFile(value: unknown): BackupFile {

@@ -1,15 +1,14 @@
-import { toIsoDate, type DayNumber, type IsoDate } from '../calendar';
+import { createIsoDateFormatter } from '../calendar';
 import { listMarks, type HabitRecord, type UserData } from '../habits';
 import { BACKUP_SCHEMA_VERSION } from './backup-schema';
 
 /** Only `habitId` can need escaping, and a template is much faster than an object per mark. */
 function serializeMarks(records: readonly HabitRecord[]): string[] {
-  const datesByDay = new Map<DayNumber, IsoDate>();
+  const formatDate = createIsoDateFormatter();
   return records.flatMap(({ habit, marks }) => {
     const habitId = JSON.stringify(habit.id);
     return listMarks(marks).map(({ day, state, updatedAt, source }) => {
-      const date = datesByDay.get(day) ?? toIsoDate(day);
-      datesByDay.set(day, date);
+      const date = formatDate(day);
       const instant = new Date(updatedAt).toISOString();
       return `{"habitId":${habitId},"date":"${date}","state":"${state}","updatedAt":"${instant}","source":"${source}"}`;
     });

@@ -20,6 +20,7 @@ export interface DateParts {
   dayOfMonth: number;
 }
 
+export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MILLISECONDS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 
@@ -68,6 +69,16 @@ export function toDayNumber(date: IsoDate): DayNumber {
 
 export function toIsoDate(day: DayNumber): IsoDate {
   return new Date(day * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Returns a `toIsoDate` that formats each distinct day once. */
+export function createIsoDateFormatter(): (day: DayNumber) => IsoDate {
+  const datesByDay = new Map<DayNumber, IsoDate>();
+  return (day) => {
+    const date = datesByDay.get(day) ?? toIsoDate(day);
+    datesByDay.set(day, date);
+    return date;
+  };
 }
 
 export function getDateParts(day: DayNumber): DateParts {

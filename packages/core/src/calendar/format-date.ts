@@ -35,19 +35,27 @@ export function formatDay(day: DayNumber, pattern: string): string {
   return format(toLocalDate(day), pattern);
 }
 
+/** `formatDay`, followed by the year when it differs from that of `today`. */
+export function formatDayWithOptionalYear(
+  day: DayNumber,
+  pattern: string,
+  today: DayNumber,
+): string {
+  const isCurrentYear = getDateParts(day).year === getDateParts(today).year;
+  return formatDay(day, isCurrentYear ? pattern : `${pattern} yyyy`);
+}
+
 /** Returns "Sun 10 Jan", with the year when it differs from that of `today`. */
 export function formatShortDay(day: DayNumber, today: DayNumber): string {
-  const isCurrentYear = getDateParts(day).year === getDateParts(today).year;
-  return formatDay(day, isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return formatDayWithOptionalYear(day, 'EEE d MMM', today);
 }
 
 /** Returns "7 – 13 January" or "28 Jan – 3 Feb", with the year when it differs from that of `today`. */
 export function formatDayRange({ startDay, endDay }: DayRange, today: DayNumber): string {
   const start = getDateParts(startDay);
   const end = getDateParts(endDay);
-  const yearSuffix = end.year === getDateParts(today).year ? '' : ` ${end.year}`;
   if (start.year === end.year && start.month === end.month) {
-    return `${start.dayOfMonth} – ${formatDay(endDay, 'd MMMM')}${yearSuffix}`;
+    return `${start.dayOfMonth} – ${formatDayWithOptionalYear(endDay, 'd MMMM', today)}`;
   }
-  return `${formatDay(startDay, 'd MMM')} – ${formatDay(endDay, 'd MMM')}${yearSuffix}`;
+  return `${formatDay(startDay, 'd MMM')} – ${formatDayWithOptionalYear(endDay, 'd MMM', today)}`;
 }

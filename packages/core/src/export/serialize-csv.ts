@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { toDayNumber, toIsoDate, type DayNumber, type IsoDate } from '../calendar';
+import { createIsoDateFormatter, toDayNumber, type DayNumber, type IsoDate } from '../calendar';
 import { getDayState, listMarks, type Habit, type HabitRecord, type UserData } from '../habits';
 import type { Reflection } from '../reflections';
 import { CSV_COLUMNS, FORMULA_PATTERN, formatScheduleCell } from './csv-format';
@@ -11,16 +11,6 @@ const LINE_END = '\r\n';
 /** Returns `cells` as part of a row: quoted where needed, and never a formula. */
 function formatCells(cells: readonly string[]): string {
   return Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN });
-}
-
-/** Returns a `toIsoDate` that formats each distinct day once. */
-function createDateFormatter(): (day: DayNumber) => IsoDate {
-  const datesByDay = new Map<DayNumber, IsoDate>();
-  return (day) => {
-    const date = datesByDay.get(day) ?? toIsoDate(day);
-    datesByDay.set(day, date);
-    return date;
-  };
 }
 
 /** The columns from "Reflection" to "Note". */
@@ -75,7 +65,7 @@ function formatRecordRows(
 
 /** Returns every habit, mark and reflection in `data` as CSV text that the importer reads back. */
 export function serializeCsv(data: UserData): string {
-  const formatDate = createDateFormatter();
+  const formatDate = createIsoDateFormatter();
   const rows = data.records.flatMap((record) => formatRecordRows(record, formatDate));
   const header = formatCells(Object.values(CSV_COLUMNS));
   return BYTE_ORDER_MARK + [header, ...rows].join(LINE_END) + LINE_END;

@@ -7,6 +7,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${digits} ${count === 1 ? singular : plural}`;
 }
 
+/** Returns "Once", "Twice" or "3 times". */
+export function formatTimes(count: number): string {
+  return ['Once', 'Twice'][count - 1] ?? `${count} times`;
+}
+
 function formatWeekdays(weekdays: readonly number[], weekStart: WeekStart): string {
   const key = [...weekdays].sort().join('');
   if (key === '12345') return 'Weekdays';
@@ -20,9 +25,7 @@ function formatWeekdays(weekdays: readonly number[], weekStart: WeekStart): stri
 /** Returns "Every day", "Tue, Thu", "Weekdays" or "3 times a week". */
 export function formatSchedule(schedule: HabitSchedule, weekStart: WeekStart): string {
   const { scheduleType, weekdays, timesPerWeek } = schedule;
-  if (isWeeklyHabit(schedule)) {
-    return `${['Once', 'Twice'][timesPerWeek - 1] ?? `${timesPerWeek} times`} a week`;
-  }
+  if (isWeeklyHabit(schedule)) return `${formatTimes(timesPerWeek)} a week`;
   const isSomeDays = scheduleType === 'weekdays' && weekdays.length < DAYS_PER_WEEK;
   return isSomeDays ? formatWeekdays(weekdays, weekStart) : 'Every day';
 }

@@ -1,6 +1,7 @@
 import { DAYS_PER_WEEK, type DayNumber } from '../calendar';
 import { DAILY_SCHEDULE, type Schedule } from '../export/csv-format';
 import {
+  formatTimes,
   getPrimaryState,
   type Habit,
   type HabitColor,
@@ -133,7 +134,6 @@ export function convertFrequency(
   if (count >= dayCount) return { schedule: DAILY_SCHEDULE, scheduleConversion: null };
   const exactTimesPerWeek = (count * DAYS_PER_WEEK) / dayCount;
   const timesPerWeek = Math.max(Math.round(exactTimesPerWeek), 1);
-  const formatTimes = (times: number) => ['Once', 'Twice'][times - 1] ?? `${times} times`;
   return {
     schedule: { scheduleType: 'weeklyCount', weekdays: [], timesPerWeek },
     scheduleConversion:

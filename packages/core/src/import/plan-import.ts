@@ -1,4 +1,4 @@
-import { getDayRange, toDayNumber, toIsoDate, type DayNumber, type DayRange } from '../calendar';
+import { getDayRange, toIsoDate, type DayNumber, type DayRange } from '../calendar';
 import { DAILY_SCHEDULE } from '../export/csv-format';
 import {
   createHabitRecord,
@@ -8,6 +8,7 @@ import {
   getDayState,
   getLeastUsedColor,
   getNextSortOrder,
+  getStartDay,
   isArchived,
   listActiveRecords,
   listMarks,
@@ -91,7 +92,7 @@ function addHistory(imported: ImportedHabit, record: HabitRecord, timestamp: num
   const marks = listMissingMarks(imported, record, timestamp);
   const reflections = listMissingReflections(imported, record, timestamp);
   const addedRange = getDayRange(marks.map(({ day }) => day));
-  const startDay = Math.min(toDayNumber(record.habit.createdAt), addedRange?.startDay ?? Infinity);
+  const startDay = Math.min(getStartDay(record.habit), addedRange?.startDay ?? Infinity);
   return {
     record: {
       ...record,

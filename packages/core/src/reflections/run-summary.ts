@@ -41,7 +41,8 @@ export function formatRunMessage(statistics: HabitStatistics, runIndex: number):
   return `${comparison} You’re already ${formatCount(currentStreak, unit)} into a new one.`;
 }
 
-function roundMean(lengths: readonly number[]): number {
+/** Returns the mean of `lengths` to one decimal place, as the app shows it. */
+export function getRoundedMean(lengths: readonly number[]): number {
   return Math.round(getMean(lengths) * 10) / 10;
 }
 
@@ -55,8 +56,8 @@ export function formatTrendExplanation(statistics: HabitStatistics): string {
     'Your last two runs average',
     'Your last three runs average',
   ][windows.recentLengths.length - 1];
-  const recentMean = roundMean(windows.recentLengths);
-  const earlierMean = roundMean(windows.earlierLengths);
+  const recentMean = getRoundedMean(windows.recentLengths);
+  const earlierMean = getRoundedMean(windows.earlierLengths);
   const recentText = `${subject} ${formatCount(recentMean, unit)}`;
   if (trend === 'steady') return `${recentText}, about the same as before.`;
   if (trend === 'longer') return `${recentText}, up from ${earlierMean}.`;

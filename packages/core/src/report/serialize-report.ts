@@ -5,12 +5,12 @@ import {
   getStartOfWeek,
   listDays,
   listWeekdays,
-  toDayNumber,
   type DayNumber,
 } from '../calendar';
 import {
   formatCount,
   formatSchedule,
+  getStartDay,
   listActiveRecords,
   type HabitRecord,
   type UserData,
@@ -64,7 +64,7 @@ function formatOverview(records: readonly HabitRecord[], context: CalendarContex
 
 function formatRecentWeeks(record: HabitRecord, context: CalendarContext): string {
   const { today, weekStart } = context;
-  const createdDay = toDayNumber(record.habit.createdAt);
+  const createdDay = getStartDay(record.habit);
   const rows: string[][] = [];
   for (let weeksAgo = RECENT_WEEK_COUNT - 1; weeksAgo >= 0; weeksAgo -= 1) {
     const startDay = getStartOfWeek(today, weekStart) - weeksAgo * DAYS_PER_WEEK;
@@ -96,7 +96,7 @@ function removeQuotingSentences(text: string): string {
 
 function formatHabitSection(record: HabitRecord, context: CalendarContext): string[] {
   const { habit, patternReport } = record;
-  const startDate = formatDay(toDayNumber(habit.createdAt), DATE_PATTERN);
+  const startDate = formatDay(getStartDay(habit), DATE_PATTERN);
   const reasons = formatReasons(record, context);
   const pattern = removeQuotingSentences(patternReport?.text ?? '');
   return [

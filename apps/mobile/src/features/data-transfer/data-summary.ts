@@ -1,7 +1,6 @@
 import {
   countMarks,
-  formatDay,
-  getDateParts,
+  formatDayWithOptionalYear,
   getLastMarkDay,
   getToday,
   type DayNumber,
@@ -28,10 +27,7 @@ export function summarizeData({ records }: UserData): DataSummary {
 
 /** Returns "today", "yesterday", "2 Jan" or "2 Jan 2025", for use inside a sentence. */
 export function formatRecentDay(day: DayNumber, today: DayNumber): string {
-  const isCurrentYear = getDateParts(day).year === getDateParts(today).year;
-  return (
-    ['today', 'yesterday'][today - day] ?? formatDay(day, isCurrentYear ? 'd MMM' : 'd MMM yyyy')
-  );
+  return ['today', 'yesterday'][today - day] ?? formatDayWithOptionalYear(day, 'd MMM', today);
 }
 
 /** `formatRecentDay` for the local calendar date of `timestamp`. */

@@ -1,4 +1,4 @@
-import { formatCount, getMean, type HabitStatistics } from '@habit/core';
+import { formatCount, getRoundedMean, type HabitStatistics } from '@habit/core';
 
 /** The most bars whose values fit above them on a narrow phone. */
 export const MAX_RECENT_BAR_COUNT = 8;
@@ -46,7 +46,7 @@ export function createOverviewSeries({ runLengths, unit }: HabitStatistics): Run
   const values: number[] = [];
   for (let endIndex = runLengths.length; endIndex > 0; endIndex -= runsPerBar) {
     const lengths = runLengths.slice(Math.max(endIndex - runsPerBar, 0), endIndex);
-    values.unshift(Math.round(getMean(lengths) * 10) / 10);
+    values.unshift(getRoundedMean(lengths));
   }
   const peakIndex = values.lastIndexOf(Math.max(...values));
   const subject =

@@ -1,7 +1,6 @@
 import {
-  formatDay,
   formatDayRange,
-  getDateParts,
+  formatDayWithOptionalYear,
   getMissedWeek,
   isWeeklyHabit,
   type DayNumber,
@@ -11,6 +10,5 @@ import {
 /** Returns "Sunday 10 Jan", or "4 – 10 January" for the failed week of a weekly habit. */
 export function formatMissDate(habit: Habit, missDay: DayNumber, today: DayNumber): string {
   if (isWeeklyHabit(habit)) return formatDayRange(getMissedWeek(missDay), today);
-  const isCurrentYear = getDateParts(missDay).year === getDateParts(today).year;
-  return formatDay(missDay, isCurrentYear ? 'EEEE d MMM' : 'EEEE d MMM yyyy');
+  return formatDayWithOptionalYear(missDay, 'EEEE d MMM', today);
 }

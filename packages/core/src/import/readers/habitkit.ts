@@ -1,9 +1,11 @@
 import * as z from 'zod';
+import { formatJsonPath } from '../../backup';
 import {
   createDayNumber,
   DAYS_PER_WEEK,
   MAX_YEAR,
   MILLISECONDS_PER_DAY,
+  MILLISECONDS_PER_MINUTE,
   MIN_YEAR,
   type DayNumber,
 } from '../../calendar';
@@ -25,7 +27,6 @@ import {
 import { forEachInBatches } from '../progress';
 import type { ReadContext } from '../read-context';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 const MAX_OFFSET_MINUTES = 14 * 60;
 const DAY_COUNTS_BY_INTERVAL_TYPE = new Map([
   ['week', DAYS_PER_WEEK],
@@ -93,9 +94,7 @@ type Interval = z.infer<typeof intervalSchema>;
 function validateValue<Output>(schema: z.ZodType<Output>, value: unknown, path: PropertyKey[]) {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const location = [...path, ...(result.error.issues[0]?.path ?? [])]
-    .map((key) => (typeof key === 'number' ? key + 1 : String(key)))
-    .join(' › ');
+  const location = formatJsonPath([...path, ...(result.error.issues[0]?.path ?? [])]);
   throw createUnreadableFileError(
     `This HabitKit export has a missing or impossible value at ${location}. Export it again.`,
   );
