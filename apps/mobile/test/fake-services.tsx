@@ -7,7 +7,7 @@ import { createPlainSecureStorage } from '../../../dev/stand-ins/plain-secure-st
 import { nodeCryptography } from '../../../test/support/node-cryptography';
 
 /** Wednesday 13 January 2027. */
-export const NOW = '2027-01-13T09:41:00Z';
+const NOW = '2027-01-13T09:41:00Z';
 
 function createFakeClock(now: string, timeZone: string) {
   const clock = {

@@ -7,7 +7,7 @@ export const httpUrlSchema = z
   .pipe(z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' }));
 
 /** Invalid settings. The message names each setting and never holds its value. */
-export class ConfigError extends Error {
+class ConfigError extends Error {
   override name = 'ConfigError';
 }
 

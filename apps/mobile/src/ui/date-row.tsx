@@ -15,7 +15,7 @@ interface DateRowProps {
 }
 
 /** Returns "Today", "Yesterday" or "Sun 10 Jan". */
-export function formatRelativeDay(day: DayNumber, today: DayNumber): string {
+function formatRelativeDay(day: DayNumber, today: DayNumber): string {
   return ['Today', 'Yesterday'][today - day] ?? formatShortDay(day, today);
 }
 

@@ -11,7 +11,7 @@ interface RateLimit {
 }
 
 /** A `subject` is a user ID, an email address or a client key. Only its keyed hash is stored. */
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one request. Past the limit, throws a 429 `HttpError` with `rate_limited`. */
   consume(subject: string): Promise<void>;
   /** Takes back one counted request. */

@@ -35,4 +35,3 @@ export const analysisResponseSchema = z.object({
 
 export type AnalysedReflection = z.infer<typeof analysedReflectionSchema>;
 export type AnalysisRequest = z.infer<typeof analysisRequestSchema>;
-export type AnalysisResponse = z.infer<typeof analysisResponseSchema>;

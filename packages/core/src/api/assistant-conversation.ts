@@ -4,7 +4,7 @@ import { MAX_MESSAGE_COUNT, type ChatMessage } from './assistant-messages';
 const MAX_HISTORY_LENGTH = 64_000;
 
 /** Returns the latest user message and everything after it. */
-export function getCurrentExchange(messages: readonly ChatMessage[]): ChatMessage[] {
+function getCurrentExchange(messages: readonly ChatMessage[]): ChatMessage[] {
   const startIndex = messages.map(({ role }) => role).lastIndexOf('user');
   return messages.slice(Math.max(startIndex, 0));
 }

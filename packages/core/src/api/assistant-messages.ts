@@ -7,7 +7,7 @@ import { habitOutlineSchema } from './assistant-tools';
 export const MAX_USER_TEXT_LENGTH = 1000;
 export const MAX_ASSISTANT_TEXT_LENGTH = 4000;
 export const MAX_DIALOGUE_STATE_LENGTH = 16_000;
-export const MAX_TOOL_ARGUMENTS_LENGTH = 1000;
+const MAX_TOOL_ARGUMENTS_LENGTH = 1000;
 export const MAX_TOOL_CALLS_PER_TURN = 100;
 export const MAX_SUGGESTED_REPLY_COUNT = 6;
 export const MAX_MESSAGE_COUNT = 40;
@@ -40,14 +40,14 @@ function createBoundedJsonSchema(maxLength: number) {
 const identifierSchema = z.string().min(1).max(100);
 
 /** A model's request, not yet checked against `toolInvocationSchema`. The app checks it. */
-export const toolCallSchema = z.object({
+const toolCallSchema = z.object({
   /** Globally unique: the app runs each id at most once. */
   id: identifierSchema,
   name: identifierSchema,
   arguments: createBoundedJsonSchema(MAX_TOOL_ARGUMENTS_LENGTH),
 });
 
-export const toolResultSchema = z.object({
+const toolResultSchema = z.object({
   toolCallId: identifierSchema,
   outcome: toolOutcomeSchema,
 });
@@ -62,18 +62,18 @@ export const assistantTurnSchema = z.object({
   dialogueState: createBoundedJsonSchema(MAX_DIALOGUE_STATE_LENGTH).optional(),
 });
 
-export const userMessageSchema = z.object({
+const userMessageSchema = z.object({
   role: z.literal('user'),
   text: z.string().trim().min(1).max(MAX_USER_TEXT_LENGTH),
 });
 
 /** The results of all tool calls in the preceding assistant message, in the same order. */
-export const toolMessageSchema = z.object({
+const toolMessageSchema = z.object({
   role: z.literal('tool'),
   results: z.array(toolResultSchema).min(1).max(MAX_TOOL_CALLS_PER_TURN),
 });
 
-export const chatMessageSchema = z.discriminatedUnion('role', [
+const chatMessageSchema = z.discriminatedUnion('role', [
   userMessageSchema,
   assistantTurnSchema.extend({ role: z.literal('assistant') }),
   toolMessageSchema,

@@ -4,7 +4,7 @@ import { habitKindSchema, habitNameSchema } from '../habits';
 import { dayStateSchema, habitOutlineSchema, reportTargetSchema } from './assistant-tools';
 
 export const MAX_ASSISTANT_HABIT_COUNT = 200;
-export const MAX_FAILURE_TEXT_LENGTH = 1000;
+const MAX_FAILURE_TEXT_LENGTH = 1000;
 
 /** Nine weeks, which always include the whole previous calendar month. */
 export const SUMMARY_DAY_COUNT = 63;

@@ -10,7 +10,7 @@ const MAX_EMAIL_LENGTH = 254;
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
 /** Exactly one address, trimmed and lower-cased so that its spellings share one account. */
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()

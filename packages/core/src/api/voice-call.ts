@@ -23,7 +23,7 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong') }),
 ]);
 
-export const serverEndReasonSchema = z.enum([
+const serverEndReasonSchema = z.enum([
   'invalidCredential',
   'invalidSession',
   'invalidFrame',

@@ -25,7 +25,7 @@ export interface MarkHistory {
   readonly timestamps: readonly number[];
 }
 
-export const CLEAR_CODE = '.';
+const CLEAR_CODE = '.';
 export const MARK_CODES_PATTERN = /^[.drsDRS]*$/;
 export const EMPTY_MARK_HISTORY: MarkHistory = { firstDay: 0, codes: '', timestamps: [] };
 

@@ -19,7 +19,7 @@ export interface ImportNotice {
   text: string;
 }
 
-export type ImportedReflection = Pick<Reflection, 'tags' | 'note' | 'dismissed'>;
+type ImportedReflection = Pick<Reflection, 'tags' | 'note' | 'dismissed'>;
 
 /** The shape that every reader fills in, one per habit in the file. */
 export interface ImportedHabit extends Pick<Habit, 'kind' | 'archivedPeriods'> {

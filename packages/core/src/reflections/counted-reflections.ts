@@ -9,7 +9,7 @@ export interface TagCount {
 }
 
 /** False for a dismissed reflection, and for one whose day is no longer a miss. */
-export function isCountedReflection(
+function isCountedReflection(
   record: HabitRecord,
   reflection: Reflection,
   context: CalendarContext,

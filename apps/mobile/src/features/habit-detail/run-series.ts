@@ -4,7 +4,7 @@ import { formatCount, getRoundedMean, type HabitStatistics } from '@habit/core';
 export const MAX_RECENT_BAR_COUNT = 8;
 const MAX_OVERVIEW_BAR_COUNT = 30;
 
-export interface RunBar {
+interface RunBar {
   value: number;
   isHighlighted: boolean;
   hasLabel: boolean;

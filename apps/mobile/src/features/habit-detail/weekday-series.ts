@@ -10,7 +10,7 @@ import {
 /** With fewer results on a weekday, one day would decide a comparison. */
 const MIN_COMPARED_RESULT_COUNT = 3;
 
-export interface WeekdayBar {
+interface WeekdayBar {
   weekday: number;
   /** A percentage, or a count of done days for a weekly habit. Null without results. */
   value: number | null;

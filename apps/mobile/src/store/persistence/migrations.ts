@@ -1,6 +1,6 @@
 import { VERSION_KEY, type Entries } from './entry-keys';
 
-export type Migration = (entries: Entries) => Entries;
+type Migration = (entries: Entries) => Entries;
 
 /** The migration at index `n` converts format version `n + 1` to `n + 2`. Append only. */
 const MIGRATIONS: readonly Migration[] = [];
