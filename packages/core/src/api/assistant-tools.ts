@@ -7,9 +7,10 @@ import {
   scheduleTypeSchema,
   timesPerWeekSchema,
 } from '../habits';
+import { BACKUP_PROVIDERS } from './backup';
 
 export const dayStateSchema = z.enum([...MARK_STATES, 'clear']);
-export const reportTargetSchema = z.enum(['github', 'drive']);
+export const reportTargetSchema = z.enum(BACKUP_PROVIDERS);
 
 /** A habit as the assistant sees it. Only the field that `scheduleType` uses is present. */
 export const habitOutlineSchema = z.object({

@@ -1,5 +1,6 @@
+import { MILLISECONDS_PER_MINUTE } from '@habit/core';
 import { expect, test } from 'vitest';
-import { formatElapsedTime, MILLISECONDS_PER_MINUTE } from './backup-labels';
+import { formatElapsedTime } from './backup-labels';
 
 test.each([
   [-5, 'just now'],

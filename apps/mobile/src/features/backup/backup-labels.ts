@@ -1,5 +1,6 @@
 import {
   formatCount,
+  MILLISECONDS_PER_MINUTE,
   type BackupLocation,
   type BackupProvider,
   type GithubRepository,
@@ -10,7 +11,6 @@ export const PROVIDER_NAMES: Record<BackupProvider, string> = {
   drive: 'Google Drive',
 };
 
-export const MILLISECONDS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 

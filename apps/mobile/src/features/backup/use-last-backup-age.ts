@@ -1,7 +1,8 @@
+import { MILLISECONDS_PER_MINUTE } from '@habit/core';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../services';
 import { useBackupState } from './backup-context';
-import { formatElapsedTime, MILLISECONDS_PER_MINUTE } from './backup-labels';
+import { formatElapsedTime } from './backup-labels';
 
 /** Returns, for example, "2 h ago", refreshed each minute. Null before the first backup. */
 export function useLastBackupAge(): string | null {
