@@ -18,7 +18,6 @@ export interface ActivityTerm extends ActivityPhrase {
 }
 
 const DETERMINERS = getWordList('determiners');
-const MAX_TERM_LENGTH = 4;
 
 const SECTIONS = readSections('vocabulary/activities.txt');
 const BUILD_LINES = SECTIONS.get('build') ?? [];
@@ -59,16 +58,24 @@ const EXACT_FORMS = new Map(
     key.startsWith('=') ? [[key.slice(1), entry] as const] : [],
   ),
 );
-/** The stems that begin a phrase of several words. */
-const FIRST_STEMS = new Set(
-  [...PHRASES.keys()].filter((key) => key.includes(' ')).map((key) => key.split(' ')[0]),
+/** The keys that a longer phrase starts with. */
+const PREFIXES = new Set(
+  [...PHRASES.keys()].flatMap((key) =>
+    key
+      .split(' ')
+      .slice(1)
+      .map((_, index) => key.split(' ', index + 1).join(' ')),
+  ),
 );
+
+function createTerm({ synonymOf, relatedTo }: ActivityPhrase, tokens: Token[]): ActivityTerm {
+  return { tokens, synonymOf, relatedTo, exactFormOf: [] };
+}
 
 function matchSingleWord(token: Token): ActivityTerm | null {
   const entry = PHRASES.get(token.stem);
   const exactEntry = EXACT_FORMS.get(token.word);
-  if (exactEntry === undefined)
-    return entry ? { ...entry, tokens: [token], exactFormOf: [] } : null;
+  if (exactEntry === undefined) return entry ? createTerm(entry, [token]) : null;
   return {
     tokens: [token],
     synonymOf: [...exactEntry.synonymOf, ...(entry?.synonymOf ?? [])],
@@ -77,33 +84,38 @@ function matchSingleWord(token: Token): ActivityTerm | null {
   };
 }
 
-function matchTerm(tokens: readonly Token[], index: number, token: Token): ActivityTerm | null {
-  if (FIRST_STEMS.has(token.stem)) {
-    const window = tokens.slice(index, index + MAX_TERM_LENGTH + 1);
-    const contentTokens = window.filter(isContentToken);
-    for (let length = MAX_TERM_LENGTH; length > 1; length -= 1) {
-      for (const candidates of contentTokens.length < window.length
-        ? [contentTokens, window]
-        : [window]) {
-        if (candidates.length < length) continue;
-        const termTokens = candidates.slice(0, length);
-        const entry = PHRASES.get(termTokens.map(({ stem }) => stem).join(' '));
-        if (entry) return { ...entry, tokens: termTokens, exactFormOf: [] };
-      }
-    }
+/** Returns the longest phrase that starts with `first`, which is at `startIndex`. */
+function matchTerm(
+  tokens: readonly Token[],
+  startIndex: number,
+  first: Token,
+): ActivityTerm | null {
+  let term = matchSingleWord(first);
+  let key = first.stem;
+  const termTokens = [first];
+  for (let index = startIndex + 1; PREFIXES.has(key); index += 1) {
+    const token = tokens[index];
+    if (token === undefined) break;
+    const longerKey = `${key} ${token.stem}`;
+    const entry = PHRASES.get(longerKey);
+    if (entry === undefined && !PREFIXES.has(longerKey) && !isContentToken(token)) continue;
+    key = longerKey;
+    termTokens.push(token);
+    if (entry !== undefined) term = createTerm(entry, [...termTokens]);
   }
-  return matchSingleWord(token);
+  return term;
 }
 
 /** Finds the activity phrases and idioms in `tokens`, longest first from the left. */
 export function findActivityTerms(tokens: readonly Token[]): ActivityTerm[] {
   const terms: ActivityTerm[] = [];
-  for (const [index, token] of tokens.entries()) {
-    const previousEnd = terms.at(-1)?.tokens.at(-1);
-    if (previousEnd !== undefined && tokens.indexOf(previousEnd) >= index) continue;
-    const term = matchTerm(tokens, index, token);
-    if (term !== null) terms.push(term);
-  }
+  let nextIndex = 0;
+  tokens.forEach((token, index) => {
+    const term = index < nextIndex ? null : matchTerm(tokens, index, token);
+    if (term === null) return;
+    terms.push(term);
+    nextIndex = tokens.indexOf(term.tokens.at(-1) ?? token) + 1;
+  });
   return terms;
 }
 

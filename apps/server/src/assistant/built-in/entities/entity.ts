@@ -53,14 +53,17 @@ export function maskEntities(
     nextIndex = match.endIndex;
     const sourceTokens = tokens.slice(index, nextIndex);
     const word = getPlaceholder(match.value);
+    const end = sourceTokens.at(-1)?.end ?? token.end;
+    const entity = { ...match.value, sourceTokens };
     results.push({
+      ...token,
       word,
+      end,
       stem: word,
       form: 'base',
       partOfSpeech: word,
-      start: token.start,
-      end: sourceTokens.at(-1)?.end ?? token.end,
-      entity: { ...match.value, sourceTokens },
+      number: undefined,
+      entity,
     });
   }
   return results;

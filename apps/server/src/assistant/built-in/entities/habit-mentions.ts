@@ -90,6 +90,7 @@ function assignSharedWordMention(
   if (
     token === undefined ||
     !isContentWord(token) ||
+    token.word === 'clean' ||
     (TIME_OF_DAY_PATTERN.test(token.word) && phrase.length === 1) ||
     phrase.some(({ mention }) => mention)
   )

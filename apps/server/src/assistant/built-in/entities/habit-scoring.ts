@@ -77,6 +77,12 @@ function isSubject(phrase: readonly Token[], token: Token): boolean {
   return isPerson(token) && !token.isLiteral && isBeforeVerb && next?.word !== 'done';
 }
 
+/** True for the "clean" in "sugar: clean", which does not refer to "Clean kitchen". */
+function isStateWord(phrase: readonly Token[], token: Token, { keyStems }: HabitProfile): boolean {
+  if (token.word !== 'clean' || token.isLiteral || keyStems.size === 1) return false;
+  return !phrase.some((other) => other !== token && keyStems.has(other.stem));
+}
+
 function weighTokens(
   phrase: readonly Token[],
   terms: readonly ActivityTerm[],
@@ -84,7 +90,7 @@ function weighTokens(
 ): Map<Token, number> {
   const weights = new Map<Token, number>();
   for (const token of phrase) {
-    if (token.mention !== undefined) continue;
+    if (token.mention !== undefined || isStateWord(phrase, token, profile)) continue;
     const term = terms.find(({ tokens }) => tokens.includes(token));
     if (term !== undefined && !token.isLiteral && isOtherMeaning(term, profile)) continue;
     const termWeight = term === undefined ? 0 : getTermWeight(term, profile);
@@ -109,6 +115,8 @@ function findAdjoiningTokens(
     if (token.mention !== undefined || keyTokens.includes(token)) return false;
     if (token.isLiteral) return profile.nameTokens.some(({ stem }) => stem === token.stem);
     if (!profile.supportingStems.has(token.stem)) return false;
+    // "Check off" is a command, also for a habit called "Check email".
+    if (phrase[index + 1]?.word === 'off') return false;
     const neighbours = [phrase[index - 1], findObject(phrase, token)];
     return neighbours.some((neighbour) => neighbour !== undefined && keyTokens.includes(neighbour));
   });

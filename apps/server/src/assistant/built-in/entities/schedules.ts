@@ -139,6 +139,7 @@ function isLookalike(tokens: readonly Token[], endIndex: number): boolean {
 /** Reads the plural in "remove tuesdays walk" as "Tuesday's", which is a date. */
 export function restorePossessives(tokens: readonly Token[]): Token[] {
   return tokens.map((token, index) => {
+    if (!token.word.endsWith('days')) return token;
     const next = tokens[index + 1];
     const isBeforeNoun =
       next !== undefined && /NOUN|UNKNOWN|VERB|ADJ|PROPN/.test(next.partOfSpeech);

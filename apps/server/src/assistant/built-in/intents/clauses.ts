@@ -1,6 +1,6 @@
 import { getWordList } from '../data/word-lists';
 import { isTracked } from '../entities/habit-mentions';
-import { matchPhrase } from '../text/phrases';
+import { joinWords, matchPhrase } from '../text/phrases';
 import { getWordAt, isPunctuation, isSentenceEnd, type Token } from '../text/token';
 import { getWordClass } from '../text/word-classes';
 
@@ -60,6 +60,9 @@ function isUnmarkedBoundary(tokens: readonly Token[], index: number, clause: Cla
   const previousWord = getWordAt(tokens, index - 1);
   if (tokens[index]?.isLiteral || isFrontedAdverbial(clause.tokens)) return false;
   if (getWordAt(tokens, index) === 'i') {
+    // "When I got home I ran" has a second subject, which starts the main clause.
+    const isAfterTimeClause = /^(when|once|after|while|as) i /.test(joinWords(clause.tokens));
+    if (isAfterTimeClause) return true;
     const isInQuestion = clause.tokens
       .slice(0, 3)
       .some((token) => getWordClass(token) === 'interrogative');

@@ -6,6 +6,8 @@ import type { Intent } from './intent';
 
 /** Intents that always show in a word. Each has a `…Cues` list in word-lists.txt. */
 const CUED_INTENTS = [
+  'add',
+  'resolution',
   'completed',
   'record',
   'rest',
@@ -26,7 +28,7 @@ function getStemmedList(name: string): Set<string> {
 }
 
 const CUES = CUED_INTENTS.map((intent) => [intent, getStemmedList(`${intent}Cues`)] as const);
-const VETOES = (['performed', 'report'] as const).map(
+const VETOES = (['performed', 'record', 'report'] as const).map(
   (intent) => [intent, getStemmedList(`${intent}Vetoes`)] as const,
 );
 

@@ -41,7 +41,7 @@ export function trainLanguageModel(): LanguageModel {
     ...corpus.map(({ text }) => text),
     ...VOCABULARY_FILES.flatMap((name) => readLines(`vocabulary/${name}.txt`)),
   ]);
-  preloadAnalyses(vocabulary);
+  preloadAnalyses([...vocabulary, ...'.,?:-0123456789']);
   const sentences = corpus.map((sentence) => annotateSentence(sentence, random));
   return {
     correctSpelling: createSpellingCorrector(vocabulary),

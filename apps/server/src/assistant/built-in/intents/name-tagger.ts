@@ -25,9 +25,10 @@ interface IndexRange {
 }
 
 const CONTENT_PATTERN = /NOUN|PROPN|VERB|ADJ|UNKNOWN/;
-const NAME_LINK_PATTERN = /^(on|in|at|before|after|with|of)( the| my| a)?$/;
+const NAME_LINK_PATTERN = /^((on|in|at|before|after|with|of)( the| my| a)?|my|the)$/;
 const TIME_OF_DAY_PATTERN = /^(morning|afternoon|evening)s?$/;
 const NAME_BARRIERS = getWordList('nameBarriers');
+const FRAME_NOUNS = getWordList('frameNouns');
 const FRAME_WORD_RATIO = 2;
 const MAX_NAME_TOKEN_COUNT = 8;
 const CONTEXT_LENGTH = 3;
@@ -111,6 +112,11 @@ function* generateExamples(sentences: readonly TaggedSentence[]): Iterable<Examp
   }
 }
 
+/** After the start of a name, any noun continues it unless it is about tracking. */
+function isNameNoun(token: Token): boolean {
+  return token.partOfSpeech === 'NOUN' && !isBarrier(token) && !FRAME_NOUNS.has(token.word);
+}
+
 function isSameMention(left: Token | undefined, right: Token | undefined): boolean {
   return left?.mention !== undefined && left.mention === right?.mention;
 }
@@ -159,7 +165,9 @@ export function trainNameTagger(sentences: readonly TaggedSentence[]): NameTagge
     )
       startIndex -= 1;
     for (;;) {
-      const offset = tokens.slice(endIndex, endIndex + 3).findIndex(isContentWord);
+      const offset = tokens
+        .slice(endIndex, endIndex + 3)
+        .findIndex((token) => isContentWord(token) || isNameNoun(token));
       const linkWords = joinWords(tokens.slice(endIndex, endIndex + offset));
       if (offset === -1 || (offset > 0 && !NAME_LINK_PATTERN.test(linkWords))) break;
       if (offset > 0 && TIME_OF_DAY_PATTERN.test(tokens[endIndex + offset]?.word ?? '')) break;

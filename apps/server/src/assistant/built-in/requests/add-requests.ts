@@ -13,7 +13,7 @@ import type { AddRequest } from './user-request';
 
 const MIN_ADD_PROBABILITY = 0.7;
 /** The limit when the message also has a schedule, or states a wish to start or quit. */
-const MIN_SUPPORTED_ADD_PROBABILITY = 0.35;
+const MIN_SUPPORTED_ADD_PROBABILITY = 0.15;
 const MIN_NAME_CONFIDENCE = 0.55;
 
 const BREAK_MARKERS = getWordList('breakMarkers');
@@ -162,11 +162,15 @@ function isAboutHabits(tokens: readonly Token[], { name }: AddRequest): boolean 
   const otherTokens = tokens.filter(({ word }) => !nameTokens.some((token) => token.word === word));
   if (containsPhrase(otherTokens, HABIT_MARKERS)) return true;
   if (containsPhrase(otherTokens, OTHER_APP_MARKERS)) return false;
+  if (
+    containsPhrase(nameTokens, OTHER_APP_MARKERS) &&
+    !findActivityTerms(nameTokens).some(({ synonymOf }) => synonymOf.length > 0)
+  )
+    return false;
   const isNamedByVerb = containsPhrase(otherTokens, ADD_VERBS) || tokens[0]?.word === 'new';
   if (!isNamedByVerb) return false;
   if (findSchedule(tokens) !== undefined || findStatedKind(tokens, nameTokens) === 'break')
     return true;
-  if (containsPhrase(nameTokens, OTHER_APP_MARKERS)) return false;
   const isActivity =
     nameTokens[0]?.form === 'gerund' ||
     findActivityTerms(nameTokens).some(
@@ -195,7 +199,9 @@ export function listAddRequests(message: ParsedMessage, model: LanguageModel): A
     request.kind === 'break';
   const minProbability = isSupported ? MIN_SUPPORTED_ADD_PROBABILITY : MIN_ADD_PROBABILITY;
   const isRequested = clauses.some(
-    ({ probabilities }) => (probabilities.get('add') ?? 0) >= minProbability,
+    ({ intent, mentions, probabilities }) =>
+      (probabilities.get('add') ?? 0) >= minProbability ||
+      (hasResolution && intent === 'record' && mentions.length === 0),
   );
   return (parseHabitList(clauses, text, model) ?? [request]).map((newHabit) => ({
     ...newHabit,

@@ -28,7 +28,13 @@ function listReportRequests(clauses: readonly ParsedClause[]): UserRequest[] {
       (probabilities.get('report') ?? 0) >= MIN_REPORT_PROBABILITY ||
       (intent === 'report' && tokens.some(({ word }) => word === 'report' || word === 'summary')),
   );
-  if (reportIndex === -1) return [];
+  // "Drive, please, a full report" has no clause that is a whole request.
+  const words = clauses.flatMap(({ tokens }) => tokens.map(({ word }) => word));
+  const isTelegraphic =
+    clauses.length > 1 &&
+    clauses.some(({ intent, tokens }) => intent === 'fragment' && listTargets(tokens).length > 0) &&
+    words.some((word) => word === 'report' || word === 'summary');
+  if (reportIndex === -1 && !isTelegraphic) return [];
   const targetClauses = clauses.filter(
     ({ intent, tokens }) =>
       (intent === 'report' || intent === 'fragment') && tokens[0]?.word !== 'not',

@@ -4,7 +4,7 @@ import { isTracked, type HabitMention } from '../entities/habit-mentions';
 import { isObjectPrefix } from '../entities/habit-scoring';
 import { isVerb } from '../intents/clause-shape';
 import type { Intent } from '../intents/intent';
-import { containsPhrase } from '../text/phrases';
+import { containsPhrase, joinWords } from '../text/phrases';
 import type { Token } from '../text/token';
 import { getWordClass, isPerson } from '../text/word-classes';
 import type { Statement } from './mark-statements';
@@ -30,6 +30,15 @@ const REPORT_SUBJECTS = getWordList('reportSubjects');
 const REPORT_PREDICATES = getWordList('reportPredicates');
 const THING_VERBS = getWordList('thingVerbs');
 const TRACKING_WORDS = getWordList('trackingWords');
+const OBLIGATIONS = new Set([
+  'have to',
+  'need to',
+  'want to',
+  'going to',
+  'will',
+  'should',
+  'must',
+]);
 const OTHER_APP_MARKERS = getWordList('otherAppMarkers');
 const SETTING_PREPOSITIONS = getWordList('settingPrepositions');
 
@@ -84,6 +93,43 @@ function lacksPastContext({ tokens, before }: MentionContext): boolean {
     !isCounted &&
     (before[0]?.partOfSpeech === 'ADJ' ||
       tokens.some((token, index) => isVerb(token, index) && token.form === 'base'))
+  );
+}
+
+/** "Have to read tonight". */
+function statesObligation({ tokens, before }: MentionContext): boolean {
+  return (
+    containsPhrase(before, OBLIGATIONS) &&
+    !tokens.some(({ form }) => form === 'past') &&
+    !hasWord(before.slice(1), /^(i|up)$/)
+  );
+}
+
+/** "Too tired to row". */
+function statesExcuse({ before }: MentionContext): boolean {
+  return /\b(too \w+|no \w+|unable|struggled|refused|tried) to\b/.test(joinWords(before));
+}
+
+/** "So much for no sugar". Not "I had no sugar". */
+function commentsOnNegatedName({ mention, before }: MentionContext): boolean {
+  return (
+    mention.isNegated &&
+    hasWord(before, /^(for|at|on|with|the|my)$/) &&
+    !hasWord(before, /^(did|finished|managed)$/)
+  );
+}
+
+/** "Split the bill", in which only a related word suggests a habit. */
+function isLooselyRelated({ mention, tokens, before }: MentionContext): boolean {
+  const isCounted = before.length > 0 && before.every(isObjectPrefix);
+  const hasPastContext = tokens.some(
+    ({ form, word }) => form === 'past' || /^(DATE|read|was)$/.test(word),
+  );
+  return (
+    mention.quality === 'related' &&
+    !hasPastContext &&
+    !isCounted &&
+    tokens.some((token) => token.mention !== mention && !isObjectPrefix(token))
   );
 }
 
@@ -148,6 +194,10 @@ const CHECKS: Partial<Record<Intent, Check[]>> = {
     hasOtherSubject,
     describesThing,
     lacksPastContext,
+    statesObligation,
+    statesExcuse,
+    commentsOnNegatedName,
+    isLooselyRelated,
   ],
   completed: [modifiesUnrelatedNoun, namesOtherApp],
   record: [
@@ -158,7 +208,13 @@ const CHECKS: Partial<Record<Intent, Check[]>> = {
     lacksTrackingWords,
   ],
   omitted: [modifiesUnrelatedNoun, isObjectOfUnrelatedVerb, hasDistantNegation, describesSupply],
-  clear: [modifiesUnrelatedNoun, namesOtherApp, lacksTrackingWords, hasDistantNegation],
+  clear: [
+    modifiesUnrelatedNoun,
+    isObjectOfUnrelatedVerb,
+    namesOtherApp,
+    lacksTrackingWords,
+    hasDistantNegation,
+  ],
   fragment: [modifiesUnrelatedNoun, canBePlan],
 };
 

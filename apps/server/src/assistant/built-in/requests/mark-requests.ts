@@ -12,7 +12,7 @@ import type { ParsedClause, UserContext } from './parse-message';
 import { MAX_CANDIDATE_COUNT, type MarkRequest } from './user-request';
 
 /** Below this probability, the assistant asks before it writes. */
-const MIN_WRITE_PROBABILITY = 0.6;
+const MIN_WRITE_PROBABILITY = 0.5;
 /** The limit for a clause whose grammar alone suggests a report. */
 const MIN_PAST_REPORT_PROBABILITY = 0.35;
 
@@ -89,6 +89,7 @@ function createRequests(
   const isBareName =
     intent === 'fragment' &&
     dateSource === undefined &&
+    !clause.tokens.some(({ form, word }) => form === 'past' || word === 'yes') &&
     statements.flatMap(({ mentions }) => mentions).length === 1;
   return statement.mentions
     .flatMap((mention) => splitPluralMention(mention, clause))

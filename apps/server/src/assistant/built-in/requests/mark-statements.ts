@@ -70,9 +70,13 @@ function amendStatement(statement: Statement, clause: ParsedClause): Statement {
     statement.intent === 'plan' &&
     containsPhrase(clause.tokens, AFTER_ALL_MARKERS)
   )
-    return overridden;
-  const isRetraction = statement.intent === 'alreadyMarked' || clause.link === 'CORRECTION';
-  if (intent === 'omitted' && isRetraction) return { ...overridden, intent: 'clear' };
+    return { ...overridden, isConfirmed: true };
+  const isRetraction =
+    statement.intent === 'alreadyMarked' ||
+    statement.clause.tokens.some(({ word }) => /^(tick|mark|tapp)(ed|ing)$/.test(word)) ||
+    clause.link === 'CORRECTION';
+  if (intent === 'omitted' && isRetraction)
+    return { ...overridden, intent: 'clear', isConfirmed: true };
   if (
     intent === 'record' ||
     intent === 'completed' ||
@@ -126,7 +130,10 @@ function applyLeadingClause(
   const isOverriding = OVERRIDING_INTENTS.has(intent) && isConfident(leadingClause);
   const isOpen = NEUTRAL_INTENTS.has(statement.intent) || statement.intent === 'omitted';
   if (isOverriding && isOpen) return { ...statement, intent, intentClause: leadingClause };
-  const isAgreed = isMarkIntent(intent) && intent !== 'fragment' && isMarkIntent(statement.intent);
+  const isAgreed =
+    isMarkIntent(intent) &&
+    intent !== 'fragment' &&
+    /^(performed|completed|record)$/.test(statement.intent);
   return isAgreed ? { ...statement, isConfirmed: true } : statement;
 }
 

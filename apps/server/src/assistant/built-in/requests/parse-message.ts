@@ -2,7 +2,7 @@ import type { HabitOutline } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { annotateTokens } from '../entities/annotate';
 import { applyDateExclusions } from '../entities/date-exclusions';
-import type { Calendar } from '../entities/entity';
+import { listSchedules, type Calendar } from '../entities/entity';
 import { listTrackedMentions, type HabitMention } from '../entities/habit-mentions';
 import { createHabitProfile } from '../entities/habit-profile';
 import { isObjectPrefix } from '../entities/habit-scoring';
@@ -82,6 +82,9 @@ function chooseIntent(
   hasHabit: boolean,
 ): Intent {
   const [intent] = [...probabilities].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
+  const isScheduledCommand =
+    /^(add|create|track)$/.test(tokens[0]?.word ?? '') && listSchedules(tokens).length > 0;
+  if (intent === 'other' && isScheduledCommand) return 'add';
   if (intent !== 'other' || !hasHabit) return intent;
   const alternative = isQuestion(tokens) ? 'summary' : 'performed';
   return (probabilities.get(alternative) ?? 0) >= MIN_ALTERNATIVE_PROBABILITY

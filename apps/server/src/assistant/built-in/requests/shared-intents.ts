@@ -1,5 +1,6 @@
 import { getWordList } from '../data/word-lists';
 import { listDates } from '../entities/entity';
+import { isQuestion } from '../intents/clause-shape';
 import { isMarkIntent, type Intent } from '../intents/intent';
 import type { ParsedClause } from './parse-message';
 
@@ -22,11 +23,11 @@ function startsWithHabit({ tokens }: ParsedClause): boolean {
 
 /** True for a habit with no predicate of its own: "gym", "French from Monday to Friday". */
 function isListMember({ intent, tokens }: ParsedClause): boolean {
-  if (!tokens.some(({ mention }) => mention)) return false;
+  if (!tokens.some(({ mention }) => mention) || tokens.at(-1)?.word === 'yes') return false;
   const isBare = tokens.every(({ mention, entity, partOfSpeech, word, form }) =>
     mention
       ? form !== 'past' && word !== 'read'
-      : (entity ?? (partOfSpeech === 'ADP' || word === 'my' || word === 'the')),
+      : (entity ?? (partOfSpeech === 'ADP' || /^(my|the|both)$/.test(word))),
   );
   return intent === 'fragment' || (intent === 'performed' && isBare);
 }
@@ -59,6 +60,16 @@ function isHeading({ intent, tokens }: ParsedClause): boolean {
   );
 }
 
+/** True for a question that the user answers at once: "Yoga? Done." */
+function isRhetorical(clause: ParsedClause, next: ParsedClause | undefined): boolean {
+  if (clause.intent !== 'summary' || next === undefined || next.mentions.length > 0) return false;
+  const isConditional = next.tokens.some(({ word }) => word === 'if' || word === '?');
+  const isAnswer =
+    /^(completed|rest|slip)$/.test(next.intent) ||
+    (next.intent === 'record' && !isQuestion(clause.tokens));
+  return clause.mentions.length > 0 && isAnswer && !isConditional;
+}
+
 function resolveClause(
   clause: ParsedClause,
   previous: ParsedClause | undefined,
@@ -78,6 +89,9 @@ function resolveClause(
   const isContinuation =
     previous !== undefined &&
     LIST_LINKS.has(clause.link) &&
+    (isMarkIntent(previous.intent) ||
+      previous.tokens.some(({ mention }) => mention) ||
+      clause.link === 'and') &&
     (!INERT_INTENTS.has(previous.intent) || (clause.link === 'and' && previous.intent === 'other'));
   const startsNewList = clause.link === ',' && isStated && listEnd.link === 'and';
   if (isContinuation && !startsNewList) return copyIntent(clause, previous);
@@ -88,7 +102,10 @@ function resolveClause(
 export function shareIntents(clauses: readonly ParsedClause[]): ParsedClause[] {
   const results: ParsedClause[] = [];
   for (const [index, clause] of clauses.entries()) {
-    results.push(resolveClause(clause, results.at(-1), findListEnd(clauses, index)));
+    const resolvedClause = resolveClause(clause, results.at(-1), findListEnd(clauses, index));
+    results.push(
+      isRhetorical(clause, clauses[index + 1]) ? { ...clause, intent: 'fragment' } : resolvedClause,
+    );
   }
   return results;
 }

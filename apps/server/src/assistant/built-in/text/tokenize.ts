@@ -102,7 +102,19 @@ export function createToken({ word, start, end }: Word): Token {
   const number = parseNumber(word);
   // "Five" and "5" share a stem, so that either matches a habit's name.
   const numberStem = number && !number.isOrdinal ? String(number.value) : undefined;
-  return { word, start, end, stem: numberStem ?? stem, form, partOfSpeech, number };
+  // Every token has every field, because V8 reads and copies objects of one shape much faster.
+  return {
+    word,
+    start,
+    end,
+    stem: numberStem ?? stem,
+    form,
+    partOfSpeech,
+    number,
+    isLiteral: false,
+    entity: undefined,
+    mention: undefined,
+  };
 }
 
 /** Appends `token`, merging "twenty first" into one number and dropping a stammered repeat. */
