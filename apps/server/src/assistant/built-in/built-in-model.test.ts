@@ -44,6 +44,14 @@ describe('marks', () => {
   });
 });
 
+test.each([
+  ['I avoided sugar', ['No sugar done Wed 10']],
+  ['I ate sugar', []],
+])('for a build habit named as a ban, "%s" gives %j', async (message, expectedCalls) => {
+  const dialogue = openDialogue([buildRecord({ name: 'No sugar', kind: 'build' })]);
+  expect((await dialogue.send(message)).calls).toEqual(expectedCalls);
+});
+
 describe('a recogniser’s transcript', () => {
   test.each([
     ['um so i uh flossed three days ago', ['Floss done Sun 7']],

@@ -6,7 +6,7 @@ import { findSchedule, parseBareNewHabit, parseNewHabit } from '../requests/add-
 import { resolveMarkDays, type MarkDays } from '../requests/mark-dates';
 import { listHabitNames } from '../requests/mark-requests';
 import { hasDate } from '../requests/mark-statements';
-import type { ParsedMessage, UserContext } from '../requests/parse-message';
+import type { ParsedMessage, UserContext } from '../requests/parsed-message';
 import type {
   AddRequest,
   MarkRequest,

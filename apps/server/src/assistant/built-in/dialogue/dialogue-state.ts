@@ -1,6 +1,6 @@
 import type { ChatMessage } from '@habit/core';
 import * as z from 'zod';
-import type { UserContext } from '../requests/parse-message';
+import type { UserContext } from '../requests/parsed-message';
 import { userRequestSchema, type UserRequest } from '../requests/user-request';
 
 /** Keeps the serialised state below `MAX_DIALOGUE_STATE_LENGTH`. */

@@ -5,7 +5,7 @@ import { resolveMarkDays } from '../requests/mark-dates';
 import { listHabitNames } from '../requests/mark-requests';
 import { hasDate } from '../requests/mark-statements';
 import { getIntentForState } from '../requests/mark-states';
-import type { ParsedMessage, UserContext } from '../requests/parse-message';
+import type { ParsedMessage, UserContext } from '../requests/parsed-message';
 import { findRange, listSummaryRequests } from '../requests/summary-requests';
 import type { MarkRequest, SummaryRequest, UserRequest } from '../requests/user-request';
 import { containsPhrase } from '../text/phrases';

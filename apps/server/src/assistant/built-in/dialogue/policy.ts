@@ -27,7 +27,7 @@ export interface Question {
 }
 
 /** What to do about one request: call tools, ask a question, or explain why neither is possible. */
-export type Decision =
+type Decision =
   | { type: 'call'; invocations: ToolInvocation[] }
   | { type: 'ask'; question: Question }
   | { type: 'decline'; text: string };

@@ -1,7 +1,7 @@
 import { getWordList } from '../data/word-lists';
 import { listDates } from '../entities/entity';
 import { isMarkIntent, type Intent, type MarkIntent } from '../intents/intent';
-import type { ParsedMessage } from '../requests/parse-message';
+import type { ParsedMessage } from '../requests/parsed-message';
 import { containsPhrase, matchPhrase } from '../text/phrases';
 import { isPunctuation } from '../text/token';
 

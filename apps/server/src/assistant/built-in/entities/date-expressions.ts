@@ -3,7 +3,8 @@ import { getWordList } from '../data/word-lists';
 import { containsPhrase, matchPhrase } from '../text/phrases';
 import { getWordAt, isPunctuation, type Token } from '../text/token';
 import { matchDateTerm, type DateTerm } from './date-grammar';
-import { maskEntities, type Calendar, type DateValue } from './entity';
+import { maskEntities } from './entity';
+import type { Calendar, DateValue } from '../text/annotations';
 import { getLatestDayOfMonth, getLatestWeekday } from './past-days';
 import type { GrammarMatch } from './token-grammar';
 

@@ -8,11 +8,11 @@ import {
   type DayRange,
 } from '@habit/core';
 import type { Token } from '../text/token';
-import type { Calendar, DateValue } from './entity';
+import type { Calendar, DateValue } from '../text/annotations';
 import {
   getLatestDayOfMonth,
   getLatestWeekday,
-  getMonthRange,
+  getPastMonthRange,
   getNamedMonthRange,
   getWeekendRange,
   getWeekRange,
@@ -136,7 +136,7 @@ const CALENDAR_DATE_RULES: Rule[] = [
   ],
   [
     'the? last day of last month',
-    (calendar) => createDay(calendar, getMonthRange(calendar.today, 1).endDay),
+    (calendar) => createDay(calendar, getPastMonthRange(calendar.today, 1).endDay),
   ],
   ['the? first day of <month>', (calendar, month) => resolveMonthDay(calendar, month, 1)],
   ['the? first day of this|the month', (calendar) => resolveDayOfMonth(calendar, 1)],
@@ -144,7 +144,7 @@ const CALENDAR_DATE_RULES: Rule[] = [
   ['the <ordinal> of this|the month', resolveDayOfMonth],
   [
     'the <ordinal> of last month',
-    (calendar, day) => createDay(calendar, getMonthRange(calendar.today, 1).startDay + day - 1),
+    (calendar, day) => createDay(calendar, getPastMonthRange(calendar.today, 1).startDay + day - 1),
   ],
   ['<weekday> ,? the? <ordinal>', (calendar, _, day) => resolveDayOfMonth(calendar, day)],
   [
@@ -197,8 +197,8 @@ const PERIOD_RULES: Rule[] = [
     (calendar) => createPeriod(calendar, getWeekendRange(calendar.today)),
   ],
   ['last weekend', (calendar) => createPeriod(calendar, getWeekendRange(calendar.today - 2))],
-  ['this|my month', (calendar) => createPeriod(calendar, getMonthRange(calendar.today, 0))],
-  ['last month', (calendar) => createPeriod(calendar, getMonthRange(calendar.today, 1))],
+  ['this|my month', (calendar) => createPeriod(calendar, getPastMonthRange(calendar.today, 0))],
+  ['last month', (calendar) => createPeriod(calendar, getPastMonthRange(calendar.today, 1))],
   [
     '<monthName>',
     (calendar, month) => createPeriod(calendar, getNamedMonthRange(calendar.today, month)),

@@ -1,31 +1,8 @@
-import type { DayNumber, HabitOutline, ReportTarget, WeekStart } from '@habit/core';
+import type { ReportTarget } from '@habit/core';
+import type { DateValue, EntityValue, Schedule } from '../text/annotations';
 import type { Token } from '../text/token';
 
-export interface Calendar {
-  today: DayNumber;
-  weekStart: WeekStart;
-}
-
-export interface DateValue {
-  /** Ascending. Empty for "the other day" and "soon". */
-  days: DayNumber[];
-  /** A `period` ("last week") contains the days meant, but need not equal them. */
-  precision: 'exact' | 'period' | 'future';
-  /** Present when only weekday names were used, so that the date can also be read as a schedule. */
-  weekdays?: number[];
-}
-
-export type Schedule = Pick<HabitOutline, 'scheduleType' | 'weekdays' | 'timesPerWeek'>;
-
-export type EntityValue =
-  | { type: 'date'; date: DateValue }
-  /** `schedule` is null for one that the app cannot represent, such as "monthly". */
-  | { type: 'schedule'; schedule: Schedule | null }
-  | { type: 'target'; target: ReportTarget };
-
-export type Entity = EntityValue & { sourceTokens: Token[] };
-
-export interface EntityMatch {
+interface EntityMatch {
   value: EntityValue;
   /** Exclusive. */
   endIndex: number;

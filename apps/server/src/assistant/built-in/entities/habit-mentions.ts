@@ -1,4 +1,3 @@
-import type { HabitOutline } from '@habit/core';
 import { readMappings } from '../data/data-file';
 import { getWordList } from '../data/word-lists';
 import { isPunctuation, type Token } from '../text/token';
@@ -6,16 +5,8 @@ import { createToken } from '../text/tokenize';
 import { isPerson } from '../text/word-classes';
 import { findActivityTerms, type ActivityTerm } from './activities';
 import { isContentWord, type HabitProfile } from './habit-profile';
-import { scoreHabit, type HabitMatch, type MatchQuality } from './habit-scoring';
-
-/** A reference to an activity. All of its tokens share one object. */
-export interface HabitMention {
-  /** Several habits when the reference is ambiguous, none when the user tracks no such habit. */
-  candidates: HabitOutline[];
-  quality: MatchQuality;
-  /** True when the mention includes the negation in a name such as "No sugar". */
-  isNegated: boolean;
-}
+import { scoreHabit, type HabitMatch } from './habit-scoring';
+import type { HabitMention } from '../text/annotations';
 
 /** Habits whose scores differ by less than this are equally likely. */
 const AMBIGUITY_MARGIN = 0.15;

@@ -4,13 +4,7 @@ import { isPerson } from '../text/word-classes';
 import { isIdiom, type ActivityTerm } from './activities';
 import { unmaskEntities } from './entity';
 import { isContentWord, isGenericWord, type HabitProfile } from './habit-profile';
-
-/**
- * - `name`: the habit's own words or a synonym.
- * - `related`: a related phrase, such as "latte" for "Coffee".
- * - `partial`: part of the name, which could mean something else.
- */
-export type MatchQuality = 'name' | 'related' | 'partial';
+import type { MatchQuality } from '../text/annotations';
 
 export interface HabitMatch {
   profile: HabitProfile;

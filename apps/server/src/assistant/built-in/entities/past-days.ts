@@ -8,7 +8,7 @@ import {
   type DayNumber,
   type DayRange,
 } from '@habit/core';
-import type { Calendar } from './entity';
+import type { Calendar } from '../text/annotations';
 
 /** A date without a year that is at most this many days ahead is read as a future date. */
 const MAX_FUTURE_DAY_COUNT = 120;
@@ -39,7 +39,7 @@ export function getWeekRange({ today, weekStart }: Calendar, weeksAgo: number): 
   return { startDay, endDay: startDay + DAYS_PER_WEEK - 1 };
 }
 
-export function getMonthRange(today: DayNumber, monthsAgo: number): DayRange {
+export function getPastMonthRange(today: DayNumber, monthsAgo: number): DayRange {
   const { year, month } = getDateParts(today);
   return {
     startDay: createDayNumber(year, month - monthsAgo, 1),
@@ -49,7 +49,7 @@ export function getMonthRange(today: DayNumber, monthsAgo: number): DayRange {
 
 /** Returns the latest `month` (1 to 12) that has begun by `today`. */
 export function getNamedMonthRange(today: DayNumber, month: number): DayRange {
-  return getMonthRange(today, (getDateParts(today).month - month + 12) % 12);
+  return getPastMonthRange(today, (getDateParts(today).month - month + 12) % 12);
 }
 
 /** Returns the latest weekend that has begun by `latestDay`. */

@@ -3,7 +3,8 @@ import { getWordList } from '../data/word-lists';
 import { matchPhrase } from '../text/phrases';
 import { getWordAt, type Token } from '../text/token';
 import { createToken } from '../text/tokenize';
-import { maskEntities, type Schedule } from './entity';
+import { maskEntities } from './entity';
+import type { Schedule } from '../text/annotations';
 import { createGrammar, type GrammarMatch } from './token-grammar';
 
 export const DAILY: Schedule = { scheduleType: 'daily' };

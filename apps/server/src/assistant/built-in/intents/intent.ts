@@ -18,7 +18,7 @@ export const MARK_INTENTS = [
 ] as const;
 
 /** Intents that are answered with fixed text. */
-export const REMARK_INTENTS = [
+const REMARK_INTENTS = [
   'plan',
   /** A request to leave the record alone. */
   'hold',

@@ -125,6 +125,26 @@ function isBarrier(token: Token | undefined): boolean {
   return token === undefined || isPunctuation(token) || NAME_BARRIERS.has(token.word);
 }
 
+/** The tagger favours familiar words, but adjoining content words are part of the name too. */
+function extendRange(
+  tokens: readonly Token[],
+  { startIndex, endIndex }: IndexRange,
+  isContentWord: (token: Token | undefined) => boolean,
+): IndexRange {
+  const previous = tokens[startIndex - 1];
+  if (isContentWord(previous) || isSameMention(previous, tokens[startIndex])) {
+    return extendRange(tokens, { startIndex: startIndex - 1, endIndex }, isContentWord);
+  }
+  const nextTokens = tokens.slice(endIndex, endIndex + 3);
+  const offset = nextTokens.findIndex((token) => isContentWord(token) || isNameNoun(token));
+  const isLinked =
+    offset > 0 &&
+    NAME_LINK_PATTERN.test(joinWords(nextTokens.slice(0, offset))) &&
+    !TIME_OF_DAY_PATTERN.test(nextTokens[offset]?.word ?? '');
+  if (offset !== 0 && !isLinked) return { startIndex, endIndex };
+  return extendRange(tokens, { startIndex, endIndex: endIndex + offset + 1 }, isContentWord);
+}
+
 function getConfidence(
   tokens: readonly Token[],
   { startIndex, endIndex }: IndexRange,
@@ -153,29 +173,18 @@ export function trainNameTagger(sentences: readonly TaggedSentence[]): NameTagge
 
   return (tokens) => {
     const probabilities = extractAllFeatures(tokens).map((features, index) =>
-      isBarrier(tokens[index]) ? 0 : (classify(features).get(true) ?? 0),
+      // A word before "it" is a verb that refers to the name: "I want to eat it daily".
+      isBarrier(tokens[index]) ||
+      (tokens[index + 1]?.word === 'it' && tokens[index]?.partOfSpeech === 'VERB')
+        ? 0
+        : (classify(features).get(true) ?? 0),
     );
     const range = findLikeliestRange(probabilities) ?? findOnlyRange(tokens.map(isContentWord));
     if (range === null) return null;
-    // The tagger favours familiar words, but an adjoining content word is part of the name too.
-    let { startIndex, endIndex } = range;
-    while (
-      isContentWord(tokens[startIndex - 1]) ||
-      isSameMention(tokens[startIndex - 1], tokens[startIndex])
-    )
-      startIndex -= 1;
-    for (;;) {
-      const offset = tokens
-        .slice(endIndex, endIndex + 3)
-        .findIndex((token) => isContentWord(token) || isNameNoun(token));
-      const linkWords = joinWords(tokens.slice(endIndex, endIndex + offset));
-      if (offset === -1 || (offset > 0 && !NAME_LINK_PATTERN.test(linkWords))) break;
-      if (offset > 0 && TIME_OF_DAY_PATTERN.test(tokens[endIndex + offset]?.word ?? '')) break;
-      endIndex += offset + 1;
-    }
+    const nameRange = extendRange(tokens, range, isContentWord);
     return {
-      tokens: tokens.slice(startIndex, endIndex),
-      confidence: getConfidence(tokens, { startIndex, endIndex }, probabilities, isContentWord),
+      tokens: tokens.slice(nameRange.startIndex, nameRange.endIndex),
+      confidence: getConfidence(tokens, nameRange, probabilities, isContentWord),
     };
   };
 }

@@ -9,7 +9,7 @@ import {
   type ReplyContext,
 } from './wording';
 
-export type MarkSet = Extract<ToolOutcome, { type: 'markSet' }>;
+type MarkSet = Extract<ToolOutcome, { type: 'markSet' }>;
 
 export function listMarkOutcomes(outcomes: readonly ToolOutcome[]): MarkSet[] {
   return outcomes.filter((outcome) => outcome.type === 'markSet');

@@ -7,7 +7,7 @@ import {
   type HabitSummary,
   type SummaryDayState,
 } from '@habit/core';
-import { getMonthRange, getWeekRange } from '../entities/past-days';
+import { getPastMonthRange, getWeekRange } from '../entities/past-days';
 import { formatDayName, formatWhen, type ReplyContext } from './wording';
 
 /** Returns undefined for a day that the summary does not cover. */
@@ -58,8 +58,8 @@ export function describeRange(range: DayRange, context: ReplyContext): string {
   const namedRanges: [string, DayRange][] = [
     ['this week', getWeekRange(context, 0)],
     ['last week', getWeekRange(context, 1)],
-    ['this month', getMonthRange(today, 0)],
-    ['last month', getMonthRange(today, 1)],
+    ['this month', getPastMonthRange(today, 0)],
+    ['last month', getPastMonthRange(today, 1)],
   ];
   const name = namedRanges.find(
     ([, { startDay, endDay }]) =>

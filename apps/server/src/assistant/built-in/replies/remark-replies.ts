@@ -1,7 +1,7 @@
 import { getWordList } from '../data/word-lists';
 import { listDates } from '../entities/entity';
 import { isMarkIntent, isRemarkIntent, type RemarkIntent } from '../intents/intent';
-import type { ParsedMessage } from '../requests/parse-message';
+import type { ParsedMessage } from '../requests/parsed-message';
 import { containsPhrase } from '../text/phrases';
 import type { ReplyContext } from './wording';
 

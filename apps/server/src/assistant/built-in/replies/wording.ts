@@ -12,7 +12,7 @@ import {
   type ReportTarget,
 } from '@habit/core';
 import type { AssistantChannel } from '../../assistant-model';
-import type { UserContext } from '../requests/parse-message';
+import type { UserContext } from '../requests/parsed-message';
 
 export interface ReplyContext extends UserContext {
   channel: AssistantChannel;

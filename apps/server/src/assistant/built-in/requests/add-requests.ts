@@ -1,15 +1,16 @@
-import { habitNameSchema, type HabitKind } from '@habit/core';
+import type { HabitKind } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { findActivityTerms, isUsuallyBroken } from '../entities/activities';
-import { listDates, listSchedules, type Schedule } from '../entities/entity';
+import { listDates, listSchedules } from '../entities/entity';
+import type { Schedule } from '../text/annotations';
 import { createWeekdaySchedule, DAILY } from '../entities/schedules';
 import type { LanguageModel } from '../intents/language-model';
-import type { NameSpan } from '../intents/name-tagger';
 import { containsPhrase, matchPhrase } from '../text/phrases';
 import type { Token } from '../text/token';
 import { createToken, tokenize } from '../text/tokenize';
-import type { ParsedClause, ParsedMessage } from './parse-message';
+import type { ParsedClause, ParsedMessage } from './parsed-message';
 import type { AddRequest } from './user-request';
+import { findNameSpan, formatName } from './habit-names';
 
 const MIN_ADD_PROBABILITY = 0.7;
 /** The limit when the message also has a schedule, or states a wish to start or quit. */
@@ -19,53 +20,13 @@ const MIN_NAME_CONFIDENCE = 0.55;
 const BREAK_MARKERS = getWordList('breakMarkers');
 const HABIT_MARKERS = getWordList('habitMarkers');
 const OTHER_APP_MARKERS = getWordList('otherAppMarkers');
-const NON_INITIAL_WORDS = getWordList('nonInitialNameWords');
-const NON_FINAL_WORDS = getWordList('nonFinalNameWords');
 const ADD_VERBS = getWordList('addVerbs');
 const BREAK_NAME_WORDS = new Set(['less', 'fewer', 'free']);
 const BUILD_MARKERS = getWordList('buildMarkers');
 const BREAK_NAME_PREFIXES = getWordList('breakNamePrefixes');
-const QUOTED_TEXT_PATTERN = /["“]([^"”]+)["”]|(?<![\p{L}])['‘]([^'’]+)['’](?![\p{L}])/u;
 
 /** The name tagger expects a request, so a bare name is tagged as if it followed this word. */
 const ADD_TOKEN = createToken({ word: 'add', start: 0, end: 0 });
-
-function findQuotedSpan(tokens: readonly Token[], text: string): NameSpan | null {
-  const match = QUOTED_TEXT_PATTERN.exec(text);
-  if (match === null) return null;
-  const quotedTokens = tokens.filter(
-    ({ start, end }) => start > match.index && end < match.index + match[0].length,
-  );
-  return quotedTokens.length === 0 ? null : { tokens: quotedTokens, confidence: 1 };
-}
-
-/** Removes words that cannot begin or end a name. */
-function trimName(tokens: readonly Token[]): Token[] {
-  const startIndex = tokens.findIndex(
-    (token) => token !== ADD_TOKEN && !NON_INITIAL_WORDS.has(token.word),
-  );
-  const endIndex = tokens.findLastIndex(
-    ({ word }, index) =>
-      !NON_FINAL_WORDS.has(word) && !(word === 'down' && tokens[index - 1]?.word !== 'wind'),
-  );
-  return startIndex === -1 ? [] : tokens.slice(startIndex, endIndex + 1);
-}
-
-/** Returns the user's own spelling of `nameTokens`, with a capital letter, if it is a valid name. */
-function formatName(nameTokens: readonly Token[], text: string): string | null {
-  const source = nameTokens
-    .map(({ start, end }, index) => {
-      const previous = nameTokens[index - 1];
-      if (previous === undefined) return text.slice(start, end);
-      // A contraction gives two tokens with the same offsets.
-      if (previous.start === start) return '';
-      const gap = previous.end <= start ? text.slice(previous.end, start) : ' ';
-      return (gap.length <= 1 ? gap : ' ') + text.slice(start, end);
-    })
-    .join('');
-  const name = text === text.toUpperCase() ? source.toLowerCase() : source;
-  return habitNameSchema.safeParse(name.charAt(0).toUpperCase() + name.slice(1)).data ?? null;
-}
 
 /** Returns the kind that the user states, if any. */
 function findStatedKind(
@@ -108,8 +69,8 @@ export function parseNewHabit(
   text: string,
   model: LanguageModel,
 ): AddRequest {
-  const span = findQuotedSpan(tokens, text) ?? model.findName(tokens);
-  const nameTokens = trimName(span?.tokens ?? []);
+  const span = findNameSpan(tokens, text, model.findName);
+  const nameTokens = span?.tokens ?? [];
   const schedule = findSchedule(tokens);
   const statedKind = findStatedKind(tokens, nameTokens);
   const isKindInferred =
@@ -156,30 +117,30 @@ function parseHabitList(clauses: readonly ParsedClause[], text: string, model: L
   });
 }
 
-/** False for "add milk to the list" and "start a game of chess", which may be meant for another app. */
+/** False for "add milk to the list" and "start a game of chess", which may be for another app. */
 function isAboutHabits(tokens: readonly Token[], { name }: AddRequest): boolean {
   const nameTokens = tokenize(name ?? '');
   const otherTokens = tokens.filter(({ word }) => !nameTokens.some((token) => token.word === word));
   if (containsPhrase(otherTokens, HABIT_MARKERS)) return true;
-  if (containsPhrase(otherTokens, OTHER_APP_MARKERS)) return false;
-  if (
-    containsPhrase(nameTokens, OTHER_APP_MARKERS) &&
-    !findActivityTerms(nameTokens).some(({ synonymOf }) => synonymOf.length > 0)
-  )
-    return false;
-  const isNamedByVerb = containsPhrase(otherTokens, ADD_VERBS) || tokens[0]?.word === 'new';
-  if (!isNamedByVerb) return false;
-  if (findSchedule(tokens) !== undefined || findStatedKind(tokens, nameTokens) === 'break')
-    return true;
-  const isActivity =
-    nameTokens[0]?.form === 'gerund' ||
-    findActivityTerms(nameTokens).some(
-      (term) => term.synonymOf.length > 0 && !isUsuallyBroken(term),
-    );
-  const isTracking =
-    otherTokens.slice(0, -1).some(({ stem }) => stem === 'track') ||
-    otherTokens.at(-1)?.word === 'tracking';
-  return isTracking || (isActivity && otherTokens.some(({ word }) => word === 'add'));
+  const activities = findActivityTerms(nameTokens).filter(({ synonymOf }) => synonymOf.length > 0);
+  const isForOtherApp = containsPhrase(
+    activities.length > 0 ? otherTokens : tokens,
+    OTHER_APP_MARKERS,
+  );
+  const hasVerb = containsPhrase(otherTokens, ADD_VERBS) || tokens[0]?.word === 'new';
+  if (isForOtherApp || !hasVerb) return false;
+  const isActivity = nameTokens[0]?.form === 'gerund' || !activities.every(isUsuallyBroken);
+  // The last word of "skip this track" is a noun.
+  const isTracking = otherTokens.some(
+    ({ stem, word }, index) =>
+      stem === 'track' && (word === 'tracking' || index < otherTokens.length - 1),
+  );
+  return (
+    isTracking ||
+    findSchedule(tokens) !== undefined ||
+    findStatedKind(tokens, nameTokens) === 'break' ||
+    (isActivity && otherTokens.some(({ word }) => word === 'add'))
+  );
 }
 
 /** Returns the habits that `message` asks to add. */

@@ -1,10 +1,11 @@
 import { getWeekday, MAX_TOOL_CALLS_PER_TURN, type DayNumber } from '@habit/core';
 import { getWordList } from '../data/word-lists';
-import { listDates, listSchedules, unmaskEntities, type DateValue } from '../entities/entity';
+import { listDates, listSchedules, unmaskEntities } from '../entities/entity';
+import type { DateValue } from '../text/annotations';
 import { isMarkIntent, type Intent } from '../intents/intent';
 import { containsPhrase, joinWords } from '../text/phrases';
 import { hasDate, type Statement } from './mark-statements';
-import type { ParsedClause } from './parse-message';
+import type { ParsedClause } from './parsed-message';
 
 export interface MarkDays {
   days: DayNumber[];
@@ -13,9 +14,6 @@ export interface MarkDays {
 
 const PRESENT_MARKERS = getWordList('presentMarkers');
 const WHOLE_PERIOD_MARKERS = getWordList('wholePeriodMarkers');
-
-/** For these intents, a period such as "last week" means every day of it. */
-const WHOLE_PERIOD_INTENTS = new Set<Intent>(['rest']);
 
 function isFuture(clause: ParsedClause): boolean {
   return listDates(clause.tokens).some(({ precision }) => precision === 'future');
@@ -55,14 +53,11 @@ function findLaterDateSource(clause: ParsedClause, laterClauses: readonly Parsed
 function findEarlierDateSource(clause: ParsedClause, earlierClauses: readonly ParsedClause[]) {
   const source = earlierClauses.findLast(hasDate);
   if (source === undefined || (isFuture(source) && clause.intent === 'performed')) return undefined;
-  // "Slept badly last night but I ran" is about this morning.
+  // "Slept badly last night but I ran" and "rough week but I ran" are about today.
+  const isContrast = clause.link === 'but' && source.mentions.length === 0;
   const isAboutLastNight = joinWords(unmaskEntities(source.tokens)).includes('last night');
-  if (isAboutLastNight && clause.link === 'but' && source.mentions.length === 0) return undefined;
-  const isBackground = listDates(source.tokens).some(({ precision }) => precision === 'period');
-  return isBackground &&
-    source.mentions.length === 0 &&
-    clause.intent === 'performed' &&
-    clause.link === 'but'
+  const isAboutPeriod = listDates(source.tokens).some(({ precision }) => precision === 'period');
+  return isContrast && (isAboutLastNight || (isAboutPeriod && clause.intent === 'performed'))
     ? undefined
     : source;
 }
@@ -123,7 +118,7 @@ export function resolveMarkDays(
   if (dates.length === 0) return { days: schedule ? [] : [today], areDaysExact: !schedule };
 
   const isWholePeriod =
-    WHOLE_PERIOD_INTENTS.has(intent) ||
+    intent === 'rest' ||
     containsPhrase(unmaskEntities(tokens), WHOLE_PERIOD_MARKERS) ||
     (!!schedule && schedule.scheduleType !== 'weeklyCount');
   const days = [...new Set(dates.flatMap((date) => date.days))]

@@ -1,6 +1,7 @@
 import { getWordList } from '../data/word-lists';
 import { unmaskEntities } from '../entities/entity';
-import { isTracked, type HabitMention } from '../entities/habit-mentions';
+import { isTracked } from '../entities/habit-mentions';
+import type { HabitMention } from '../text/annotations';
 import { isObjectPrefix } from '../entities/habit-scoring';
 import { isVerb } from '../intents/clause-shape';
 import type { Intent } from '../intents/intent';
@@ -71,6 +72,11 @@ function hasOtherSubject({ tokens }: MentionContext): boolean {
     !subjectTokens.some(({ word, mention }) => mention ?? /^(i|we)$/.test(word)) &&
     !REPORT_SUBJECTS.has(subject.word)
   );
+}
+
+/** "My phone died", as against "my phone streak died". */
+function hasThingVerb({ after }: MentionContext): boolean {
+  return THING_VERBS.has(after[0]?.word ?? '');
 }
 
 /** "The water was cold", "my phone died". Not "yoga was great" or "the dog got walked". */
@@ -215,6 +221,7 @@ const CHECKS: Partial<Record<Intent, Check[]>> = {
     lacksTrackingWords,
     hasDistantNegation,
   ],
+  slip: [hasThingVerb],
   fragment: [modifiesUnrelatedNoun, canBePlan],
 };
 

@@ -1,6 +1,6 @@
 import type { HabitKind, HabitOutline } from '@habit/core';
 import { getWordList } from '../data/word-lists';
-import type { HabitMention } from '../entities/habit-mentions';
+import type { HabitMention } from '../text/annotations';
 import { isPastReport } from '../intents/clause-shape';
 import { isMarkIntent, MARK_INTENTS, type MarkIntent } from '../intents/intent';
 import { containsPhrase } from '../text/phrases';
@@ -8,7 +8,7 @@ import { isDoubtful } from './mark-doubts';
 import { findDateSource, resolveMarkDays } from './mark-dates';
 import { hasDate, listStatements, type Statement } from './mark-statements';
 import { getMarkOutcome } from './mark-states';
-import type { ParsedClause, UserContext } from './parse-message';
+import type { ParsedClause, UserContext } from './parsed-message';
 import { MAX_CANDIDATE_COUNT, type MarkRequest } from './user-request';
 
 /** Below this probability, the assistant asks before it writes. */
@@ -73,51 +73,83 @@ function splitPluralMention(mention: HabitMention, { tokens }: ParsedClause): Ha
   return mention.candidates.map((habit) => ({ ...mention, candidates: [habit] }));
 }
 
+/** True for a message that is only a habit's name. */
+function isBareName({ intent, clause }: Statement, statements: readonly Statement[]): boolean {
+  return (
+    intent === 'fragment' &&
+    !clause.tokens.some(({ form, word }) => form === 'past' || word === 'yes') &&
+    statements.flatMap(({ mentions }) => mentions).length === 1
+  );
+}
+
+/** True when the classifier is sure enough of `intent`, or another clause supports it. */
+function isLikely(
+  statement: Statement,
+  statements: readonly Statement[],
+  intent: MarkIntent,
+  habit: HabitOutline,
+  isNegated: boolean,
+): boolean {
+  const { intentClause, isConfirmed } = statement;
+  const isPlainReport = intent === 'performed' && isPastReport(intentClause.tokens);
+  const minProbability = isPlainReport ? MIN_PAST_REPORT_PROBABILITY : MIN_WRITE_PROBABILITY;
+  // The members of one list share their probabilities, and do not support each other.
+  const isCorroborated = statements.some(
+    (other) =>
+      other.intentClause.probabilities !== intentClause.probabilities &&
+      other.intent === intent &&
+      other.mentions[0]?.candidates[0] === habit,
+  );
+  return (
+    isConfirmed ||
+    isCorroborated ||
+    getOutcomeProbability(intentClause, intent, habit.kind, isNegated) >= minProbability
+  );
+}
+
+/** For a build habit called "No phone", using the phone is a miss and avoiding it is done. */
+function invertForAvoidance(
+  intent: MarkIntent,
+  habit: HabitOutline,
+  isNegated: boolean,
+): MarkIntent {
+  if (habit.kind !== 'build' || !/^(no|avoid|quit|stop)\b/i.test(habit.name)) return intent;
+  if (intent === 'omitted' && !isNegated) return 'kept';
+  return intent === 'performed' && !isNegated ? 'omitted' : intent;
+}
+
 function createRequests(
   statement: Statement,
   statements: readonly Statement[],
   clauses: readonly ParsedClause[],
   { today }: UserContext,
 ): MarkRequest[] {
-  const { intent, intentClause, clause } = statement;
+  const { intent, clause } = statement;
   if (!isMarkIntent(intent)) return [];
   const dateSource = findDateSource(statement, clauses);
   const markDays = resolveMarkDays(dateSource ? [dateSource, clause] : [clause], intent, today);
   if (markDays === null) return [];
-  const isPlainReport = intent === 'performed' && isPastReport(intentClause.tokens);
-  const minProbability = isPlainReport ? MIN_PAST_REPORT_PROBABILITY : MIN_WRITE_PROBABILITY;
-  const isBareName =
-    intent === 'fragment' &&
-    dateSource === undefined &&
-    !clause.tokens.some(({ form, word }) => form === 'past' || word === 'yes') &&
-    statements.flatMap(({ mentions }) => mentions).length === 1;
-  return statement.mentions
-    .flatMap((mention) => splitPluralMention(mention, clause))
-    .map((mention) => {
-      const candidates = narrowCandidates(mention, statement, statements);
-      const { isNegated, quality } = mention;
-      const kind = candidates[0]?.kind ?? 'build';
-      const isLikely =
-        getOutcomeProbability(intentClause, intent, kind, isNegated) >= minProbability;
-      const isCorroborated = statements.some(
-        (other) =>
-          other.intentClause.probabilities !== intentClause.probabilities &&
-          other.intent === intent &&
-          other.mentions[0]?.candidates[0] === candidates[0],
-      );
-      return {
-        type: 'mark',
-        habitNames: listHabitNames(candidates),
-        intent,
-        isNegated,
-        ...markDays,
-        isCertain:
-          (quality !== 'partial' || candidates !== mention.candidates) &&
-          !isBareName &&
-          !isDoubtful(statement, mention) &&
-          (isLikely || isCorroborated || statement.isConfirmed),
-      };
-    });
+  const isStated = dateSource !== undefined || !isBareName(statement, statements);
+  const mentions = statement.mentions.flatMap((mention) => splitPluralMention(mention, clause));
+  return mentions.flatMap<MarkRequest>((mention) => {
+    const candidates = narrowCandidates(mention, statement, statements);
+    const [habit] = candidates;
+    if (habit === undefined) return [];
+    const { isNegated } = mention;
+    const isIdentified = mention.quality !== 'partial' || candidates !== mention.candidates;
+    return {
+      type: 'mark',
+      habitNames: listHabitNames(candidates),
+      intent: candidates.length === 1 ? invertForAvoidance(intent, habit, isNegated) : intent,
+      isNegated,
+      ...markDays,
+      isCertain:
+        isStated &&
+        isIdentified &&
+        !isDoubtful(statement, mention) &&
+        isLikely(statement, statements, intent, habit, isNegated),
+    };
+  });
 }
 
 /** Keeps one request per habit and day: by priority, then certainty, then the later one. */
@@ -158,7 +190,7 @@ export function findUnnamedMarkRequest(
       isMarkIntent(intent) &&
       intent !== 'fragment' &&
       intent !== 'omitted' &&
-      (intent !== 'performed' || tokens.some(({ mention }) => mention)) &&
+      (intent !== 'performed' || tokens.some(({ mention, word }) => mention ?? word === 'DATE')) &&
       (probabilities.get(intent) ?? 0) >= MIN_WRITE_PROBABILITY / 2,
   );
   if (clause === undefined || !isMarkIntent(clause.intent)) return null;

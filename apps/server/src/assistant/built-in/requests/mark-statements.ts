@@ -1,9 +1,9 @@
 import { getWordList } from '../data/word-lists';
 import { listDates } from '../entities/entity';
-import type { HabitMention } from '../entities/habit-mentions';
+import type { HabitMention } from '../text/annotations';
 import { isMarkIntent, type Intent } from '../intents/intent';
 import { containsPhrase, joinWords } from '../text/phrases';
-import type { ParsedClause } from './parse-message';
+import type { ParsedClause } from './parsed-message';
 
 /** What a message says about some habits, after the clauses that refer back to them are applied. */
 export interface Statement {
@@ -21,6 +21,7 @@ const PRONOUNS = getWordList('pronouns');
 const RETRACTIONS = getWordList('retractions');
 const AFTER_ALL_MARKERS = getWordList('afterAllMarkers');
 const AFFIRMATIONS = new Set(['yes', 'yep', 'yup', 'yeah']);
+const MARKING_VERBS = new Set(['ticked', 'ticking', 'marked', 'marking', 'tapped', 'tapping']);
 const MOVE_MARKERS = getWordList('moveMarkers');
 const OVERRIDING_INTENTS = new Set<Intent>(['rest', 'clear', 'slip', 'kept']);
 const NEUTRAL_INTENTS = new Set<Intent>([
@@ -46,53 +47,82 @@ function isConfident({ intent, probabilities }: ParsedClause): boolean {
   return (probabilities.get(intent) ?? 0) >= MIN_OVERRIDE_PROBABILITY;
 }
 
-/** Returns `statement` as amended by a later `clause` that names no habit. */
-function amendStatement(statement: Statement, clause: ParsedClause): Statement {
-  const { intent } = clause;
-  const overridden = { ...statement, intent, intentClause: clause };
-  if (statement.intent === 'fragment' && AFFIRMATIONS.has(joinWords(clause.tokens)))
-    return { ...statement, intent: 'completed', isConfirmed: true };
-  if (intent === 'hold' || containsPhrase(clause.tokens, RETRACTIONS)) {
-    return statement.intent === 'rest' ? statement : { ...overridden, intent: 'hold' };
-  }
-  const isInstruction = intent === 'rest' || intent === 'clear';
-  if (!isConfident(clause) || (statement.intent === 'otherPerson' && !isInstruction))
-    return statement;
+function overrideIntent(
+  statement: Statement,
+  clause: ParsedClause,
+  intent = clause.intent,
+): Statement {
+  return { ...statement, intent, intentClause: clause };
+}
+
+function confirm(statement: Statement): Statement {
+  return { ...statement, isConfirmed: true };
+}
+
+/** Applies "…, make it a rest day", unless the clause is an aside: "ran, but slipped on the ice". */
+function applyLaterState(statement: Statement, clause: ParsedClause): Statement {
   const isBuildHabit = statement.mentions[0]?.candidates[0]?.kind === 'build';
-  if (OVERRIDING_INTENTS.has(intent)) {
-    const isAside = isBuildHabit
-      ? intent === 'slip'
-      : intent === 'kept' && statement.intent === 'performed';
-    return isAside ? statement : overridden;
-  }
-  if (
-    intent === 'performed' &&
-    statement.intent === 'plan' &&
-    containsPhrase(clause.tokens, AFTER_ALL_MARKERS)
-  )
-    return { ...overridden, isConfirmed: true };
+  const isAside = isBuildHabit
+    ? clause.intent === 'slip'
+    : clause.intent === 'kept' && statement.intent === 'performed';
+  return isAside ? statement : overrideIntent(statement, clause);
+}
+
+/** Applies "…, but I didn't", which clears a mark that the user says is already there. */
+function applyLaterDenial(statement: Statement, clause: ParsedClause): Statement {
   const isRetraction =
     statement.intent === 'alreadyMarked' ||
-    statement.clause.tokens.some(({ word }) => /^(tick|mark|tapp)(ed|ing)$/.test(word)) ||
-    clause.link === 'CORRECTION';
-  if (intent === 'omitted' && isRetraction)
-    return { ...overridden, intent: 'clear', isConfirmed: true };
-  if (
-    intent === 'record' ||
-    intent === 'completed' ||
-    (intent === 'add' && statement.intent === 'performed')
-  ) {
-    const isAfterAll =
-      intent === 'completed' &&
-      (statement.intent === 'plan' ||
-        (statement.intent === 'omitted' && clause.tokens.some(({ word }) => word === 'done')) ||
-        clause.link === 'CORRECTION');
-    if (NEUTRAL_INTENTS.has(statement.intent) || isAfterAll)
-      return { ...overridden, isConfirmed: true };
-    // "Log it" does not make a doubtful rest day or removal any likelier.
-    return { ...statement, isConfirmed: !/^(rest|clear)$/.test(statement.intent) };
+    clause.link === 'CORRECTION' ||
+    containsPhrase(statement.clause.tokens, MARKING_VERBS);
+  return isRetraction ? confirm(overrideIntent(statement, clause, 'clear')) : statement;
+}
+
+/** Applies "…, log it" and "…, I did it". */
+function applyLaterRequest(statement: Statement, clause: ParsedClause): Statement {
+  const isContradiction =
+    statement.intent === 'plan' ||
+    clause.link === 'CORRECTION' ||
+    (statement.intent === 'omitted' && clause.tokens.some(({ word }) => word === 'done'));
+  if (NEUTRAL_INTENTS.has(statement.intent) || (clause.intent === 'completed' && isContradiction)) {
+    return confirm(overrideIntent(statement, clause));
   }
-  return statement;
+  // "Log it" does not make a doubtful rest day or removal any likelier.
+  return statement.intent === 'rest' || statement.intent === 'clear'
+    ? statement
+    : confirm(statement);
+}
+
+/** Returns `statement` as amended by a later `clause` that names no habit. */
+function amendStatement(statement: Statement, clause: ParsedClause): Statement {
+  const { intent, tokens } = clause;
+  if (statement.intent === 'fragment' && AFFIRMATIONS.has(joinWords(tokens))) {
+    return confirm({ ...statement, intent: 'completed' });
+  }
+  if (intent === 'hold' || containsPhrase(tokens, RETRACTIONS)) {
+    // In "rest day, don't count it", the second clause explains the first.
+    return statement.intent === 'rest' ? statement : overrideIntent(statement, clause, 'hold');
+  }
+  if (!isConfident(clause)) return statement;
+  if (intent === 'rest' || intent === 'clear') return applyLaterState(statement, clause);
+  if (statement.intent === 'otherPerson') return statement;
+  switch (intent) {
+    case 'slip':
+    case 'kept':
+      return applyLaterState(statement, clause);
+    case 'omitted':
+      return applyLaterDenial(statement, clause);
+    case 'record':
+    case 'completed':
+      return applyLaterRequest(statement, clause);
+    case 'add':
+      return statement.intent === 'performed' ? confirm(statement) : statement;
+    case 'performed': {
+      const isAfterAll = statement.intent === 'plan' && containsPhrase(tokens, AFTER_ALL_MARKERS);
+      return isAfterAll ? confirm(overrideIntent(statement, clause)) : statement;
+    }
+    default:
+      return statement;
+  }
 }
 
 /** True for "rest day Tuesday" after "walked Monday", which is a second mark for the same habit. */
@@ -114,10 +144,6 @@ function isMoved(statement: Statement, clause: ParsedClause): boolean {
     containsPhrase(clause.tokens, MOVE_MARKERS) &&
     !clause.tokens.some(({ word }) => word === 'not')
   );
-}
-
-function toPerformed(statement: Statement): Statement {
-  return { ...statement, intent: 'performed', isConfirmed: true };
 }
 
 /** Applies a state that precedes its habit: "Rest day today, no gym". */
@@ -153,44 +179,49 @@ function isExplanation(statements: readonly Statement[], clause: ParsedClause): 
   return clause.intent === 'clear' && statements.some(({ intent }) => intent === 'clear');
 }
 
-/** Returns one statement per clause that names a habit, amended by the clauses around it. */
-export function listStatements(clauses: readonly ParsedClause[]): Statement[] {
-  const statements: Statement[] = [];
-  for (const [index, clause] of clauses.entries()) {
-    const last = statements.at(-1);
-    if (clause.mentions.length > 0) {
-      const isReplacement = clause.link === 'CORRECTION' && last?.intent === clause.intent;
-      if (isReplacement) statements.pop();
-      else if (last && isMoved(last, clause))
-        statements.splice(-1, 1, { ...last, intent: 'clear', isConfirmed: true });
-      const previous = clauses[index - 1];
-      const leadingClause = last === undefined ? previous : undefined;
-      const statement = createStatement(clause, clause.mentions);
-      statements.push(
-        last && isMoved(last, clause)
-          ? toPerformed(statement)
-          : applyLeadingClause(statement, leadingClause),
-      );
-    } else if (last !== undefined && !clause.tokens.some(({ mention }) => mention)) {
-      if (hasDate(clause) && isMoved(last, clause)) {
-        statements.splice(
-          -1,
-          1,
-          { ...last, intent: 'clear', isConfirmed: true },
-          toPerformed(createStatement(clause, last.mentions)),
-        );
-      } else if (isSeparateMark(last, clause)) {
-        const intentClause = clause.intent === 'fragment' ? last.intentClause : clause;
-        statements.push({
-          ...createStatement(clause, last.mentions),
-          intent: intentClause.intent,
-          intentClause,
-        });
-      } else if (!isExplanation(statements, clause)) {
-        const referents = statements.splice(-countReferents(statements, clause));
-        statements.push(...referents.map((statement) => amendStatement(statement, clause)));
-      }
-    }
+/** Returns the last statement cleared, and the one that `clause` puts in its place. */
+function createMove(last: Statement, clause: ParsedClause): Statement[] {
+  const mentions = clause.mentions.length > 0 ? clause.mentions : last.mentions;
+  return [
+    confirm({ ...last, intent: 'clear' }),
+    confirm({ ...createStatement(clause, mentions), intent: 'performed' }),
+  ];
+}
+
+/** Returns `statements` extended or amended by `clause`. */
+function applyClause(
+  statements: readonly Statement[],
+  clause: ParsedClause,
+  previous: ParsedClause | undefined,
+): readonly Statement[] {
+  const last = statements.at(-1);
+  const earlierStatements = statements.slice(0, -1);
+  if (clause.mentions.length > 0) {
+    const statement = createStatement(clause, clause.mentions);
+    if (last === undefined) return [applyLeadingClause(statement, previous)];
+    if (isMoved(last, clause)) return [...earlierStatements, ...createMove(last, clause)];
+    const isReplacement = clause.link === 'CORRECTION' && last.intent === clause.intent;
+    return [...(isReplacement ? earlierStatements : statements), statement];
   }
-  return statements;
+  const isAboutOtherActivity = clause.tokens.some(({ mention }) => mention);
+  if (last === undefined || isAboutOtherActivity) return statements;
+  if (hasDate(clause) && isMoved(last, clause))
+    return [...earlierStatements, ...createMove(last, clause)];
+  if (isSeparateMark(last, clause)) {
+    const intentClause = clause.intent === 'fragment' ? last.intentClause : clause;
+    return [...statements, overrideIntent(createStatement(clause, last.mentions), intentClause)];
+  }
+  if (isExplanation(statements, clause)) return statements;
+  const firstReferentIndex = statements.length - countReferents(statements, clause);
+  return statements.map((statement, index) =>
+    index < firstReferentIndex ? statement : amendStatement(statement, clause),
+  );
+}
+
+/** Returns one statement per clause that names a habit, amended by the clauses around it. */
+export function listStatements(clauses: readonly ParsedClause[]): readonly Statement[] {
+  return clauses.reduce<readonly Statement[]>(
+    (statements, clause, index) => applyClause(statements, clause, clauses[index - 1]),
+    [],
+  );
 }

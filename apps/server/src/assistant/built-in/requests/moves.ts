@@ -1,7 +1,7 @@
 import { listTrackedMentions } from '../entities/habit-mentions';
 import type { Intent } from '../intents/intent';
 import type { Token } from '../text/token';
-import type { ParsedClause } from './parse-message';
+import type { ParsedClause } from './parsed-message';
 
 /**
  * Rewrites "move Monday's walk to Tuesday" and "change today's run to a swim" as two clauses: one

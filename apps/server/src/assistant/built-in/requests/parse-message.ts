@@ -1,9 +1,9 @@
-import type { HabitOutline } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { annotateTokens } from '../entities/annotate';
 import { applyDateExclusions } from '../entities/date-exclusions';
-import { listSchedules, type Calendar } from '../entities/entity';
-import { listTrackedMentions, type HabitMention } from '../entities/habit-mentions';
+import { listSchedules } from '../entities/entity';
+import type { HabitMention } from '../text/annotations';
+import { listTrackedMentions } from '../entities/habit-mentions';
 import { createHabitProfile } from '../entities/habit-profile';
 import { isObjectPrefix } from '../entities/habit-scoring';
 import { applySelfCorrections } from '../entities/self-corrections';
@@ -18,24 +18,7 @@ import type { Token } from '../text/token';
 import { tokenize } from '../text/tokenize';
 import { expandMove } from './moves';
 import { shareIntents } from './shared-intents';
-
-export interface UserContext extends Calendar {
-  habits: readonly HabitOutline[];
-}
-
-export interface ParsedClause extends Clause {
-  intent: Intent;
-  probabilities: ReadonlyMap<Intent, number>;
-  /** The user's habits that the clause is about. */
-  mentions: HabitMention[];
-}
-
-export interface ParsedMessage {
-  text: string;
-  /** All tokens, with separators and after self-corrections. */
-  tokens: Token[];
-  clauses: ParsedClause[];
-}
+import type { ParsedClause, ParsedMessage, UserContext } from './parsed-message';
 
 const MIN_ALTERNATIVE_PROBABILITY = 0.15;
 

@@ -2,7 +2,7 @@ import { getWordList } from '../data/word-lists';
 import { listDates } from '../entities/entity';
 import { isQuestion } from '../intents/clause-shape';
 import { isMarkIntent, type Intent } from '../intents/intent';
-import type { ParsedClause } from './parse-message';
+import type { ParsedClause } from './parsed-message';
 
 const DETERMINERS = getWordList('determiners');
 const LIST_LINKS = new Set(['and', ',', 'then', 'also']);

@@ -4,7 +4,7 @@ import { listDates } from '../entities/entity';
 import { containsPhrase } from '../text/phrases';
 import type { Token } from '../text/token';
 import { listHabitNames } from './mark-requests';
-import type { ParsedClause } from './parse-message';
+import type { ParsedClause } from './parsed-message';
 import { SUMMARY_TOPICS, type SummaryRequest, type SummaryTopic } from './user-request';
 
 const ALL_HABITS = getWordList('allHabits');

@@ -43,6 +43,26 @@ function isNearHomophone(word: string, candidate: string): boolean {
   );
 }
 
+/** Joins two words that the user's habit name has as one: "pickle ball". */
+function joinCompounds(tokens: readonly Token[], habitStems: ReadonlySet<string>): Token[] {
+  const results: Token[] = [];
+  for (const token of tokens) {
+    const previous = results.at(-1);
+    const word = `${previous?.word}${token.word}`;
+    if (
+      previous !== undefined &&
+      previous.word.length > 2 &&
+      token.word.length > 1 &&
+      habitStems.has(analyseWord(word).stem)
+    ) {
+      results[results.length - 1] = createToken({ word, start: previous.start, end: token.end });
+    } else {
+      results.push(token);
+    }
+  }
+  return results;
+}
+
 function listInflections(word: string): string[] {
   const root = word.replace(/e$/, '');
   return [word, `${root}ed`, `${root}ing`];
@@ -63,6 +83,10 @@ export function createSpellingCorrector(vocabulary: readonly string[]): Spelling
     if (partOfSpeech !== 'UNKNOWN') {
       return habitWords.find((candidate) => isNearHomophone(word, candidate)) ?? word;
     }
+    const fullWord = habitWords.find(
+      (candidate) => word.length > MIN_WORD_LENGTH && candidate.startsWith(word),
+    );
+    if (fullWord !== undefined) return fullWord;
     let best = { word, cost: Infinity };
     for (const candidate of [...habitWords, ...candidates]) {
       const cost = getTypoCost(word, candidate);
@@ -71,8 +95,9 @@ export function createSpellingCorrector(vocabulary: readonly string[]): Spelling
     return best.word;
   }
 
-  return (tokens, habitWords) => {
+  return (messageTokens, habitWords) => {
     const habitStems = new Set(habitWords.map((word) => analyseWord(word).stem));
+    const tokens = joinCompounds(messageTokens, habitStems);
     const inflectedHabitWords = habitWords.flatMap(listInflections);
     const unfamiliarTokens = tokens
       .filter(({ partOfSpeech }) => /UNKNOWN|NOUN|VERB|ADJ|PROPN/.test(partOfSpeech))

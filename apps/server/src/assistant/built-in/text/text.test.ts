@@ -65,6 +65,8 @@ describe('spelling', () => {
     ['corrects a vocabulary word', 'yesterdya', [], 'yesterday'],
     ['corrects an inflected habit word', 'wlaked', ['walk'], 'walked'],
     ['corrects a real word that sounds like a habit', 'desert', ['dessert'], 'dessert'],
+    ['completes a shortened habit word', 'medit', ['meditate'], 'meditate'],
+    ['joins a compound', 'pickle ball', ['pickleball'], 'pickleball'],
     ['keeps a real word that only looks like a habit', 'wall', ['walk'], 'wall'],
     ['keeps an unknown word that is like no other', 'kombucha', ['walk'], 'kombucha'],
   ])('%s', (_, text, habitWords, expectedWord) => {

@@ -1,5 +1,4 @@
-import type { Entity } from '../entities/entity';
-import type { HabitMention } from '../entities/habit-mentions';
+import type { EntityValue, HabitMention } from './annotations';
 
 export interface WordAnalysis {
   /** Equal for all inflections of a word: "swam" and "swimming" both give "swim". */
@@ -19,7 +18,7 @@ export interface Token extends WordAnalysis {
   number?: { value: number; isOrdinal: boolean };
   /** True inside the exact name of a user's habit, where no date or clause boundary is found. */
   isLiteral?: boolean;
-  entity?: Entity;
+  entity?: EntityValue & { sourceTokens: Token[] };
   mention?: HabitMention;
 }
 
