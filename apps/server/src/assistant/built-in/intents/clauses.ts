@@ -18,7 +18,9 @@ const STATE_WORDS = getWordList('stateWords');
 
 /** After these words, a conjunction is an adverb and a clause opener continues its clause. */
 const INCOMPLETE_ENDINGS = new Set(
-  'i you to is was am are were have had please just can could would will us me do did'.split(' '),
+  'what how where why else i you to is was am are were have had please just can could would will us me do did'.split(
+    ' ',
+  ),
 );
 
 function isSeparator(tokens: readonly Token[], index: number, token: Token): boolean {

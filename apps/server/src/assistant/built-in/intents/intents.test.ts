@@ -19,6 +19,7 @@ describe('splitClauses', () => {
     ['I walked, but did not swim', ['i walked', 'did not swim']],
     ['clear my swim I never went', ['clear my swim', 'i never went']],
     ['walked monday swam tuesday', ['walked DATE', 'swam DATE']],
+    ['what can you do', ['what can you do']],
     ['yesterday I swam', ['DATE i swam']],
     ['delete the swim I logged', ['delete the swim i logged']],
     ['how many times have I swum', ['how many times have i swum']],
