@@ -7,3 +7,4 @@ export * from './required-context';
 export * from './services-context';
 export * from './use-api-client';
 export * from './use-is-online';
+export * from './use-timestamp';

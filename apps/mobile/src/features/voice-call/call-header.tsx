@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../services';
+import { useTimestamp } from '../../services';
 import { spacing, Text } from '../../ui';
 import type { ActiveCallState } from './call-state';
 
@@ -16,15 +16,9 @@ const STATUS_LABELS: Record<ActiveStatus, string> = {
 
 /** Shows the time since it mounted, as m:ss. */
 function ElapsedTime() {
-  const { clock } = useServices();
-  const [elapsedSeconds, setElapsedSeconds] = useState(0);
-  useEffect(() => {
-    const startTime = clock.getTimestamp();
-    const updateTime = () =>
-      setElapsedSeconds(Math.round((clock.getTimestamp() - startTime) / 1000));
-    const timer = setInterval(updateTime, 1000);
-    return () => clearInterval(timer);
-  }, [clock]);
+  const timestamp = useTimestamp(1000);
+  const [startTimestamp] = useState(timestamp);
+  const elapsedSeconds = Math.round((timestamp - startTimestamp) / 1000);
   return ` · ${Math.floor(elapsedSeconds / 60)}:${String(elapsedSeconds % 60).padStart(2, '0')}`;
 }
 
