@@ -1,7 +1,6 @@
 import type { Habit } from '@habit/core';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { ColorDot, fontFamilies, spacing, Text } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { ColorDot, fontFamilies, spacing, Text, useAnnouncement } from '../../ui';
 
 interface PromptHeadingProps {
   habit: Habit;
@@ -16,9 +15,7 @@ interface PromptHeadingProps {
 export function PromptHeading({ habit, dateLabel, counter, title, message }: PromptHeadingProps) {
   const subject = dateLabel === undefined ? habit.name : `${habit.name} · ${dateLabel}`;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${subject}. ${title}`);
-  }, [subject, title]);
+  useAnnouncement(`${subject}. ${title}`);
 
   return (
     <View style={styles.heading}>
