@@ -6,8 +6,14 @@ async function dragHabit(page, habitId, targetHabitId) {
   const handle = page.getByTestId(`drag-handle-${habitId}`);
   await handle.hover();
   const target = await page.getByTestId(`drag-handle-${targetHabitId}`).boundingBox();
-  await page.mouse.down();
-  await expect.poll(async () => (await handle.boundingBox()).width).toBeGreaterThan(target.width);
+  // The list ignores a press until it has measured its rows.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handle.boundingBox()).width, { timeout: 5000 })
+      .toBeGreaterThan(target.width);
+  }).toPass();
   await page.mouse.move(target.x + target.width / 2, target.y + target.height * 0.75, {
     steps: 20,
   });
