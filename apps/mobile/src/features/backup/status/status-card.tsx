@@ -72,7 +72,7 @@ export function StatusCard() {
         <View style={[styles.iconCircle, { backgroundColor }]}>
           <Icon size={24} color={isUpToDate ? getHabitColor('green') : colors.text} />
         </View>
-        <View aria-live="polite" style={styles.labels}>
+        <View aria-live="polite" collapsable={false} style={styles.labels}>
           <Text variant="headline">{status.title}</Text>
           <Text variant="footnote" color="textSecondary">
             {status.detail}
