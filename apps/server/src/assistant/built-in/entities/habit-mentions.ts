@@ -14,6 +14,7 @@ const AMBIGUITY_MARGIN = 0.15;
 const HOMOPHONES = readMappings('vocabulary/homophones.txt');
 const SHARED_NAME_WORDS = getWordList('sharedNameWords');
 const TIME_OF_DAY_PATTERN = /^(morning|afternoon|evening|night)$/;
+const ABSTINENCE_WORDS = getWordList('abstinenceWords');
 const CONJUNCTIONS = getWordList('conjunctions');
 const NAME_NEGATORS = getWordList('nameNegators');
 
@@ -56,7 +57,9 @@ function assignTrackedMentions(
   const mention: HabitMention = {
     candidates: rivals.map(({ profile }) => profile.habit),
     quality: best.quality,
-    isNegated: best.tokens.some(({ word }) => NAME_NEGATORS.has(word)),
+    isNegated: best.tokens.some(
+      ({ word }) => NAME_NEGATORS.has(word) || ABSTINENCE_WORDS.has(word),
+    ),
   };
   for (const token of best.tokens) token.mention = mention;
   const remainingMatches = matches.filter((match) => !rivals.includes(match));

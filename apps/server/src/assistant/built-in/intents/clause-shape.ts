@@ -12,7 +12,7 @@ const MARKED_CLASS_PATTERN =
 /** Verbs of these classes, such as "clear" and "mark", are tagged as other words out of context. */
 const COMMAND_CLASS_PATTERN = /^(recording|removal|creation|display|publishing|commerce)$/;
 
-export function isVerb(token: Token, index: number): boolean {
+function isVerb(token: Token, index: number): boolean {
   if (token.form !== 'base' || token.partOfSpeech === 'VERB' || token.partOfSpeech === 'AUX')
     return true;
   return index === 0 && !token.mention && COMMAND_CLASS_PATTERN.test(getWordClass(token) ?? '');

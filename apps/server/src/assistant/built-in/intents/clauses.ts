@@ -17,11 +17,7 @@ const CLAUSE_OPENERS = getWordList('clauseOpeners');
 const STATE_WORDS = getWordList('stateWords');
 
 /** After these words, a conjunction is an adverb and a clause opener continues its clause. */
-const INCOMPLETE_ENDINGS = new Set(
-  'what how where why else i you to is was am are were have had please just can could would will us me do did'.split(
-    ' ',
-  ),
-);
+const INCOMPLETE_ENDINGS = getWordList('incompleteEndings');
 
 function isSeparator(tokens: readonly Token[], index: number, token: Token): boolean {
   if (token.isLiteral) return false;

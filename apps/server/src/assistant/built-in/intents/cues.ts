@@ -28,7 +28,7 @@ function getStemmedList(name: string): Set<string> {
 }
 
 const CUES = CUED_INTENTS.map((intent) => [intent, getStemmedList(`${intent}Cues`)] as const);
-const VETOES = (['performed', 'record', 'report'] as const).map(
+const VETOES = (['add', 'performed', 'clear', 'record', 'report'] as const).map(
   (intent) => [intent, getStemmedList(`${intent}Vetoes`)] as const,
 );
 
@@ -45,8 +45,8 @@ function startsWithOtherWord([first, ...others]: readonly Token[]): boolean {
 }
 
 /**
- * Rules out each intent that has no cue in `tokens`, or a veto. A linear model can
- * be confident about a sentence unlike any that it has seen, and these intents overwrite marks.
+ * Rules out each intent for which `tokens` has no cue, or has a veto. A linear model can be
+ * confident about a sentence unlike any that it has seen.
  */
 export function requireCues(
   probabilities: ReadonlyMap<Intent, number>,

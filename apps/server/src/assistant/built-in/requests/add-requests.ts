@@ -22,6 +22,7 @@ const HABIT_MARKERS = getWordList('habitMarkers');
 const OTHER_APP_MARKERS = getWordList('otherAppMarkers');
 const ADD_VERBS = getWordList('addVerbs');
 const BREAK_NAME_WORDS = new Set(['less', 'fewer', 'free']);
+const CALENDAR_VERBS = new Set(['set up', 'schedule']);
 const BUILD_MARKERS = getWordList('buildMarkers');
 const BREAK_NAME_PREFIXES = getWordList('breakNamePrefixes');
 
@@ -121,15 +122,20 @@ function parseHabitList(clauses: readonly ParsedClause[], text: string, model: L
 function isAboutHabits(tokens: readonly Token[], { name }: AddRequest): boolean {
   const nameTokens = tokenize(name ?? '');
   const otherTokens = tokens.filter(({ word }) => !nameTokens.some((token) => token.word === word));
-  if (containsPhrase(otherTokens, HABIT_MARKERS)) return true;
   const activities = findActivityTerms(nameTokens).filter(({ synonymOf }) => synonymOf.length > 0);
   const isForOtherApp = containsPhrase(
     activities.length > 0 ? otherTokens : tokens,
     OTHER_APP_MARKERS,
   );
-  const hasVerb = containsPhrase(otherTokens, ADD_VERBS) || tokens[0]?.word === 'new';
+  const hasVerb =
+    containsPhrase(otherTokens, ADD_VERBS) || otherTokens.some(({ word }) => word === 'new');
+  const hasSchedule = findSchedule(tokens) !== undefined;
+  const isBreak = findStatedKind(tokens, nameTokens) === 'break';
+  if (containsPhrase(otherTokens, HABIT_MARKERS)) return hasVerb || hasSchedule || isBreak;
   if (isForOtherApp || !hasVerb) return false;
-  const isActivity = nameTokens[0]?.form === 'gerund' || !activities.every(isUsuallyBroken);
+  const isActivity =
+    nameTokens[0]?.form === 'gerund' ||
+    activities.some((term) => !isUsuallyBroken(term) && term.tokens.at(-1) === nameTokens.at(-1));
   // The last word of "skip this track" is a noun.
   const isTracking = otherTokens.some(
     ({ stem, word }, index) =>
@@ -137,8 +143,10 @@ function isAboutHabits(tokens: readonly Token[], { name }: AddRequest): boolean 
   );
   return (
     isTracking ||
-    findSchedule(tokens) !== undefined ||
-    findStatedKind(tokens, nameTokens) === 'break' ||
+    // "Set up" and "schedule" are also what people say to a calendar.
+    (hasSchedule &&
+      (activities.length > 0 || isActivity || !containsPhrase(otherTokens, CALENDAR_VERBS))) ||
+    isBreak ||
     (isActivity && otherTokens.some(({ word }) => word === 'add'))
   );
 }

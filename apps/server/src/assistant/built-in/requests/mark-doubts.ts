@@ -3,7 +3,6 @@ import { unmaskEntities } from '../entities/entity';
 import { isTracked } from '../entities/habit-mentions';
 import type { HabitMention } from '../text/annotations';
 import { isObjectPrefix } from '../entities/habit-scoring';
-import { isVerb } from '../intents/clause-shape';
 import type { Intent } from '../intents/intent';
 import { containsPhrase, joinWords } from '../text/phrases';
 import type { Token } from '../text/token';
@@ -40,6 +39,7 @@ const OBLIGATIONS = new Set([
   'should',
   'must',
 ]);
+const PAST_CONTEXT_WORDS = getWordList('pastContextWords');
 const OTHER_APP_MARKERS = getWordList('otherAppMarkers');
 const SETTING_PREPOSITIONS = getWordList('settingPrepositions');
 
@@ -64,9 +64,13 @@ function isObjectOfUnrelatedVerb({ before }: MentionContext): boolean {
 /** "Next door were shouting", "the cleaner cleaned the house". */
 function hasOtherSubject({ tokens }: MentionContext): boolean {
   const verbIndex = tokens.findIndex(isFiniteVerb);
-  const subject = tokens[verbIndex - 1];
+  // In "prices at the shop rose", the subject is the noun before the preposition.
+  const isQualified =
+    verbIndex > 2 && tokens[1]?.partOfSpeech === 'ADP' && tokens[0]?.partOfSpeech === 'NOUN';
+  const subjectIndex = isQualified ? 0 : verbIndex - 1;
+  const subject = tokens[subjectIndex];
   if (subject === undefined || subject.mention || hasWord(tokens, /^me$/)) return false;
-  const subjectTokens = tokens.slice(0, verbIndex);
+  const subjectTokens = tokens.slice(0, subjectIndex);
   return (
     (isPerson(subject) || /NOUN|PROPN|UNKNOWN/.test(subject.partOfSpeech)) &&
     !subjectTokens.some(({ word, mention }) => mention ?? /^(i|we)$/.test(word)) &&
@@ -90,16 +94,13 @@ function describesThing({ before, after }: MentionContext): boolean {
   );
 }
 
-/** "Play guitar music", "it is a long walk", "cheap phone deals". */
-function lacksPastContext({ tokens, before }: MentionContext): boolean {
-  const hasPastWord = tokens.some(({ form }) => form === 'past');
-  if (hasPastWord || hasWord(tokens, /^(DATE|was|read|cut|put|just|my|again)$/)) return false;
-  const isCounted = before.length > 0 && before.slice(0, 1).every(isObjectPrefix);
-  return (
-    !isCounted &&
-    (before[0]?.partOfSpeech === 'ADJ' ||
-      tokens.some((token, index) => isVerb(token, index) && token.form === 'base'))
-  );
+/** "Play guitar music", "it is a long walk", "cheap phone deals". Not "two lattes". */
+function lacksPastContext({ tokens, before, after }: MentionContext): boolean {
+  if (tokens.some(({ form }) => form === 'past') || containsPhrase(tokens, PAST_CONTEXT_WORDS))
+    return false;
+  const isCounted = before[0] !== undefined && isObjectPrefix(before[0]);
+  const isNameOnly = before.length === 0 && after.length <= 1;
+  return !isCounted && !isNameOnly;
 }
 
 /** "Have to read tonight". */
@@ -183,6 +184,15 @@ function lacksTrackingWords({ tokens }: MentionContext): boolean {
   );
 }
 
+/** "Sink empty" describes a thing, and does not ask to empty a day. */
+function describesEmptyThing({ mention, after, before }: MentionContext): boolean {
+  return (
+    mention.quality === 'related' &&
+    before.every(isObjectPrefix) &&
+    hasWord(after, /^(empty|clear|blank)$/)
+  );
+}
+
 /** "Log something for German". */
 function leavesStateOpen({ tokens }: MentionContext): boolean {
   return hasWord(tokens, /^something$/);
@@ -216,6 +226,7 @@ const CHECKS: Partial<Record<Intent, Check[]>> = {
   omitted: [modifiesUnrelatedNoun, isObjectOfUnrelatedVerb, hasDistantNegation, describesSupply],
   clear: [
     modifiesUnrelatedNoun,
+    describesEmptyThing,
     isObjectOfUnrelatedVerb,
     namesOtherApp,
     lacksTrackingWords,

@@ -36,6 +36,6 @@ export interface HabitMention {
   /** Several habits when the reference is ambiguous, none when the user tracks no such habit. */
   candidates: HabitOutline[];
   quality: MatchQuality;
-  /** True when the mention includes the negation in a name such as "No sugar". */
+  /** True when the mention means abstaining: the whole of "No sugar", or "sober". */
   isNegated: boolean;
 }
