@@ -11,7 +11,7 @@ import {
 } from '@habit/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useRef } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useCalendarContext, useStoreState } from '../../store';
@@ -27,6 +27,7 @@ import {
   UnsavedChangesGuard,
 } from '../../ui';
 import { ColorPicker } from './color-picker';
+import { HabitActions } from './habit-actions';
 import { KindPicker } from './kind-picker';
 import { SchedulePicker } from './schedule-picker';
 import { ScheduleWarning } from './schedule-warning';
@@ -38,11 +39,9 @@ interface HabitFormProps {
   record?: HabitRecord;
   /** Returns false when the draft was not stored, which keeps the form open. */
   onSave: (draft: HabitDraft) => boolean;
-  /** Draws extra actions. `returnToBoard` leaves without asking about unsaved changes. */
-  renderActions?: (returnToBoard: () => void) => ReactNode;
 }
 
-export function HabitForm({ title, initialDraft, record, onSave, renderActions }: HabitFormProps) {
+export function HabitForm({ title, initialDraft, record, onSave }: HabitFormProps) {
   const router = useRouter();
   const context = useCalendarContext();
   const data = useStoreState((state) => state.data);
@@ -125,7 +124,7 @@ export function HabitForm({ title, initialDraft, record, onSave, renderActions }
         />
       </ListSection>
       <FieldError message={errors.createdAt?.message} />
-      {renderActions?.(returnToBoard)}
+      {record && <HabitActions record={record} onFinished={returnToBoard} />}
       <UnsavedChangesGuard hasChanges={isDirty} canLeave={() => isFinishedRef.current} />
     </Screen>
   );
