@@ -43,6 +43,7 @@ export async function findAccessibilityViolations(page: Page) {
 export const test = base.extend<{ textScale: number }>({
   /** Stands in for the system's text size. */
   textScale: [1, { option: true }],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
   baseURL: async ({}, use) => use(process.env.PREVIEW_URL),
   // An uncaught error in the page fails the test.
   page: async ({ page, textScale }, use) => {
