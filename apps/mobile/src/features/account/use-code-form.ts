@@ -1,27 +1,16 @@
 import { SIGN_IN_CODE_LENGTH } from '@habit/core';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { useIsOnline, useServices } from '../../services';
+import { useState } from 'react';
+import { useIsOnline, useTimestamp } from '../../services';
 import { hasErrorCode } from './account-errors';
 import { useAccountStore } from './account-provider';
 import { getCodeStatus, getResendDelaySeconds, type CodeRequest } from './code-request';
-
-/** Returns the clock's time, refreshed every second. */
-function useTimestamp(): number {
-  const { clock } = useServices();
-  const [timestamp, setTimestamp] = useState(() => clock.getTimestamp());
-  useEffect(() => {
-    const timer = setInterval(() => setTimestamp(clock.getTimestamp()), 1000);
-    return () => clearInterval(timer);
-  }, [clock]);
-  return timestamp;
-}
 
 /** The state of the code screen. A complete code is submitted as soon as it is entered. */
 export function useCodeForm(codeRequest: CodeRequest, onSignedIn: () => void) {
   const store = useAccountStore();
   const isOnline = useIsOnline();
-  const timestamp = useTimestamp();
+  const timestamp = useTimestamp(1000);
   const [code, setCode] = useState('');
 
   const verification = useMutation({
