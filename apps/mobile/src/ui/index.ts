@@ -1,6 +1,7 @@
 export * from './button';
 export * from './card';
 export * from './cell-glyph';
+export * from './chevron';
 export * from './chip';
 export * from './color-dot';
 export * from './date-row';
@@ -11,6 +12,7 @@ export * from './icon-button';
 export * from './icon';
 export * from './list-row';
 export * from './notice';
+export * from './page-heading';
 export * from './progress-bar';
 export * from './screen-header';
 export * from './screen';

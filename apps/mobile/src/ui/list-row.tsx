@@ -1,8 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { Chevron } from './chevron';
 import type { IconComponent } from './icon';
-import { getMirrorStyle } from './icon-button';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
@@ -45,11 +44,7 @@ export function ListRow(props: ListRowProps) {
         )}
       </View>
       {accessory}
-      {onPress && accessory === undefined && (
-        <View style={getMirrorStyle()}>
-          <ChevronRight size={18} color={colors.textSecondary} />
-        </View>
-      )}
+      {onPress && accessory === undefined && <Chevron />}
     </>
   );
   if (onPress === undefined) return <View style={styles.row}>{content}</View>;

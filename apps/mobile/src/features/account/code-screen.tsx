@@ -13,6 +13,7 @@ import {
   FieldError,
   fontFamilies,
   Notice,
+  PageHeading,
   Screen,
   spacing,
   Text,
@@ -22,7 +23,6 @@ import { PrivacyNotice, RequestNotice } from './account-notices';
 import { useAccountStore } from './account-provider';
 import { CodeField } from './code-field';
 import type { CodeRequest } from './code-request';
-import { SignInHeading } from './sign-in-heading';
 import { useCodeForm } from './use-code-form';
 
 /** The email screen and this one. */
@@ -90,11 +90,11 @@ function CodeForm({ codeRequest }: { codeRequest: CodeRequest }) {
 
   return (
     <Screen>
-      <SignInHeading title="Check your email">
+      <PageHeading title="Check your email">
         We sent {form.isResent ? 'a new' : 'a six-digit'} code to{' '}
         <Text style={styles.email}>{codeRequest.email}</Text>. It works once, for{' '}
         {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
-      </SignInHeading>
+      </PageHeading>
       <CodeField
         // A new code remounts the field, which focuses it again.
         key={codeRequest.sentAt}

@@ -4,11 +4,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useIsFocused, useRouter } from 'expo-router';
 import { Controller, useForm } from 'react-hook-form';
 import { useIsOnline, useServices } from '../../services';
-import { Button, Screen, Section, TextField } from '../../ui';
+import { Button, PageHeading, Screen, Section, TextField } from '../../ui';
 import { PrivacyNotice, RequestNotice } from './account-notices';
 import { useAccountStore } from './account-provider';
 import { getResendDelaySeconds } from './code-request';
-import { SignInHeading } from './sign-in-heading';
 
 /** The first step of signing in. `initialEmail` is the address of an expired session. */
 export function EmailScreen({ initialEmail = '' }: { initialEmail?: string }) {
@@ -52,11 +51,11 @@ export function EmailScreen({ initialEmail = '' }: { initialEmail?: string }) {
         />
       }
     >
-      <SignInHeading title={initialEmail ? 'Sign in again' : 'Sign in'}>
+      <PageHeading title={initialEmail ? 'Sign in again' : 'Sign in'}>
         {initialEmail
           ? 'Your session has ended. We’ll email you a new code.'
           : 'We’ll email you a code, so there’s no password. If you’re new, this creates your account.'}
-      </SignInHeading>
+      </PageHeading>
       <Section title="Email address">
         <Controller
           control={form.control}

@@ -7,20 +7,18 @@ import {
   type CalendarContext,
   type HabitRecord,
 } from '@habit/core';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
+  Chevron,
   ColorDot,
-  getMirrorStyle,
   MIN_TOUCH_TARGET,
   spacing,
   Text,
   Touchable,
-  useTheme,
 } from '../../ui';
 import { useOpenHabit } from '../board/use-open-habit';
 import { formatMonthRange } from '../habit-detail/format-history';
@@ -47,7 +45,6 @@ interface ArchivedHabitCardProps {
 export const ArchivedHabitCard = memo(function ArchivedHabitCard(props: ArchivedHabitCardProps) {
   const { record, context } = props;
   const { habit } = record;
-  const { colors } = useTheme();
   const openHabit = useOpenHabit(habit.id);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const closeDialog = () => setIsConfirmingDelete(false);
@@ -70,9 +67,7 @@ export const ArchivedHabitCard = memo(function ArchivedHabitCard(props: Archived
             {period}
           </Text>
         </View>
-        <View style={getMirrorStyle()}>
-          <ChevronRight size={18} color={colors.textSecondary} />
-        </View>
+        <Chevron />
       </Touchable>
       <HistoryGrid record={record} context={context} />
       <Text variant="caption" color="textSecondary">

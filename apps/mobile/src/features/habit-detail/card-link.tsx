@@ -1,18 +1,14 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
-import { getMirrorStyle, MIN_TOUCH_TARGET, spacing, Text, Touchable, useTheme } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { Chevron, MIN_TOUCH_TARGET, spacing, Text, Touchable } from '../../ui';
 
 /** A link opposite a card's title. Its touch target extends into the card's padding. */
 export function CardLink({ label, onPress }: { label: string; onPress: () => void }) {
-  const { colors } = useTheme();
   return (
     <Touchable onPress={() => onPress()} style={styles.link}>
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
-      <View style={getMirrorStyle()}>
-        <ChevronRight size={16} color={colors.textSecondary} />
-      </View>
+      <Chevron size={16} />
     </Touchable>
   );
 }
