@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { createRequiredContext } from '../services';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -57,9 +57,12 @@ export function ToastOutlet({ bottom }: { bottom: number }) {
   return (
     <View role="status" style={[styles.toast, { bottom, backgroundColor: colors.primary }]}>
       {toast.tone === 'error' && <CircleAlert size={20} color={colors.onPrimary} />}
-      <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.5} style={styles.message}>
-        {toast.message}
-      </Text>
+      {/* A tap dismisses the toast, which can cover a control. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={hideToast} style={styles.message}>
+        <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.5}>
+          {toast.message}
+        </Text>
+      </Pressable>
       {action && (
         <Touchable
           style={styles.action}

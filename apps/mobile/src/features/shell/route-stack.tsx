@@ -1,5 +1,7 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import { radius, useTheme, type Palette } from '../../ui';
+import { useNavigationState } from 'expo-router/react-navigation';
+import { useEffect, useRef } from 'react';
+import { radius, useTheme, useToast, type Palette } from '../../ui';
 
 const SLIDE_UP_ROUTES = new Set(['habits/new', 'habits/[habitId]/edit', 'call']);
 
@@ -16,8 +18,21 @@ function getRouteOptions(routeName: string, colors: Palette): NativeStackNavigat
   return SLIDE_UP_ROUTES.has(routeName) ? { animation: 'slide_from_bottom' } : {};
 }
 
+/** A toast follows the user back from a finished task, but not into a newly opened route. */
+function useToastDismissalOnPush(): void {
+  const { hideToast } = useToast();
+  // The root navigator has one route, whose nested state is the stack's.
+  const routeCount = useNavigationState(({ routes }) => routes[0]?.state?.routes.length ?? 1);
+  const previousCountRef = useRef(routeCount);
+  useEffect(() => {
+    if (routeCount > previousCountRef.current) hideToast();
+    previousCountRef.current = routeCount;
+  }, [hideToast, routeCount]);
+}
+
 export function RouteStack() {
   const { colors } = useTheme();
+  useToastDismissalOnPush();
   return (
     <Stack
       screenOptions={({ route }) => ({
