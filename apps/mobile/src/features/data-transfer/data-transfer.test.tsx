@@ -108,9 +108,19 @@ describe('restore', () => {
     const app = await renderApp();
     await press('Restore or import');
 
-    await restoreBackup(app);
+    await pickBackupFile(app.services, BACKUP_TEXT);
+    await press('Restore');
 
     expect(screen.getByLabelText('Swim, Tuesday 12 January, done')).toBeOnTheScreen();
+  });
+
+  test('a phone without habits goes from Settings to the restored Board', async () => {
+    const app = await renderApp({ url: '/settings' });
+    await pickBackupFile(app.services, BACKUP_TEXT);
+
+    await press('Restore');
+
+    expect(app.getPathname()).toBe('/');
   });
 
   test('a double tap on Replace keeps the earlier data for undo', async () => {
@@ -139,7 +149,8 @@ describe('restore', () => {
   });
 
   test('the reminder moves to the time in the backup', async () => {
-    const buildData = (reminderTime) => buildUserData([], { reminderOn: true, reminderTime });
+    const buildData = (reminderTime) =>
+      buildUserData(PHONE_DATA.records, { reminderOn: true, reminderTime });
     const app = await renderSettings({ data: buildData('20:00') });
 
     await restoreBackup(app, serializeBackup(buildData('07:30')));

@@ -8,11 +8,12 @@ import { useStoreState } from '../../../store';
 import { Button, ListRow, Separator, Sheet, Text, useGoBack } from '../../../ui';
 import { ButtonStack } from '../../data-transfer/button-stack';
 import { DataComparison } from '../../data-transfer/data-summary-tile';
+import { useRestoreBackup } from '../../data-transfer/use-restore-backup';
 import { useBackupController } from '../backup-context';
 import type { BackupController, RestoreCandidate } from '../backup-controller';
 import { FailureNotice } from '../failure-notice';
 import type { ConflictResolution } from '../write-backup';
-import { getSavedTimestamp, useRemoteRestore } from './use-remote-restore';
+import { createRestoreRequest, getSavedTimestamp, useRemoteRestore } from './use-remote-restore';
 
 function parseCandidate(
   controller: BackupController,
@@ -30,10 +31,17 @@ function ConflictChoices({ file }: { file: RemoteFile }) {
   const controller = useBackupController();
   const goBack = useGoBack();
   const openRestorePreview = useRemoteRestore('replace');
-  const hasHabits = useStoreState(({ data }) => data.records.length > 0);
+  const hasSpareCopy = useStoreState(({ undoCopy }) => undoCopy !== null);
+  const { hasHabits, restoreBackup } = useRestoreBackup();
   const candidate = useMemo(() => parseCandidate(controller, file), [controller, file]);
   const [isConfirming, setIsConfirming] = useState(false);
   const isReadable = !(candidate instanceof FileError);
+
+  /** This sheet already compares both sides, so only a phone with data to lose is asked again. */
+  function restoreCandidate(readableCandidate: RestoreCandidate) {
+    if (hasHabits || hasSpareCopy) openRestorePreview(readableCandidate);
+    else restoreBackup(createRestoreRequest(controller, readableCandidate));
+  }
 
   function resolveConflict(choice: ConflictResolution['choice']) {
     // A second tap finds the conflict already cleared.
@@ -79,7 +87,7 @@ function ConflictChoices({ file }: { file: RemoteFile }) {
               icon={CloudDownload}
               label="Restore it"
               description="Bring the backup onto this phone"
-              onPress={() => openRestorePreview(candidate)}
+              onPress={() => restoreCandidate(candidate)}
             />
             <Separator />
           </>
