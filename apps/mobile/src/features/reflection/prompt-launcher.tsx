@@ -2,6 +2,7 @@ import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../services';
 import { usePromptScheduler } from './prompt-scheduler';
+import { useOrphanedDraftCleanup } from './use-answer-draft';
 
 const PROMPT_SHEET_PATHNAME = '/sheets/prompts';
 
@@ -11,6 +12,7 @@ export function PromptLauncher() {
   const { lifecycle } = useServices();
   const router = useRouter();
   const pathname = usePathname();
+  useOrphanedDraftCleanup();
 
   const openSheetIfDue = useEffectEvent(() => {
     // A sheet that is still open from the previous day serves this app open too.

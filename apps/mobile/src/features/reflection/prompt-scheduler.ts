@@ -30,7 +30,10 @@ class PromptScheduler {
     const { today } = this.store.getState();
     if (today === this.lastOpenDay) return;
     this.lastOpenDay = today;
-    this.isSheetDue = this.getFirstStep() !== null;
+    const firstStep = this.getFirstStep();
+    this.isSheetDue = firstStep !== null;
+    // Otherwise a later import or edit could create a miss in it, and offer a break weeks late.
+    if (firstStep?.type !== 'breakOffer') this.absenceTracker.clearAbsence();
   }
 
   /** Returns true at most once per app open, and only while a step remains. */

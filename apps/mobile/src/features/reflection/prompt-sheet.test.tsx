@@ -298,6 +298,30 @@ describe('the break offer', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  test('leaves out the day of the last visit when it is marked', async () => {
+    await returnAfterAbsence();
+
+    expect(screen.getByText(/^Were you on a break, 14 – 17 January/)).toBeOnTheScreen();
+  });
+
+  test('includes the day of the last visit when it is a miss', async () => {
+    const { services } = await renderApp({ data: buildData('dd') });
+
+    await resumeApp(services, '2027-01-18T09:00:00Z');
+
+    expect(screen.getByText(/^Were you on a break, 13 – 17 January/)).toBeOnTheScreen();
+  });
+
+  test('is not made for an absence whose misses arrive with later data', async () => {
+    const { services } = await renderApp();
+    await resumeApp(services, '2027-01-18T09:00:00Z');
+    screen.unmount();
+
+    await renderApp({ services, data: buildData('dd') });
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
   test('gives way to the prompts when declined', async () => {
     await returnAfterAbsence();
 

@@ -51,19 +51,31 @@ export function getMissStep(
   };
 }
 
-/** Returns the break offer if `absence` left a build habit with a miss, or else the first prompt. */
+/**
+ * Returns the days of `absence` to offer as a break, or null when it left no build habit with a
+ * miss. Its first day is that of the last visit, which is left out unless it has a miss.
+ */
+function getBreakRange(
+  data: UserData,
+  context: CalendarContext,
+  absence: DayRange,
+): DayRange | null {
+  const missDays = listActiveRecords(data)
+    .filter(({ habit }) => habit.kind === 'build')
+    .flatMap((record) => listMissDays(record, absence, context));
+  if (missDays.length === 0) return null;
+  const { startDay, endDay } = absence;
+  return missDays.includes(startDay) ? absence : { startDay: startDay + 1, endDay };
+}
+
+/** Returns the break offer if one is useful after `absence`, or else the first prompt. */
 export function getFirstStep(
   data: UserData,
   context: CalendarContext,
   absence: DayRange | null,
 ): PromptStep | null {
-  const isBreakUseful =
-    absence !== null &&
-    listActiveRecords(data).some(
-      (record) =>
-        record.habit.kind === 'build' && listMissDays(record, absence, context).length > 0,
-    );
-  return isBreakUseful ? { type: 'breakOffer', absence } : getMissStep(data, context, 0);
+  const range = absence && getBreakRange(data, context, absence);
+  return range === null ? getMissStep(data, context, 0) : { type: 'breakOffer', absence: range };
 }
 
 /** Returns the summary of the run that `missDay` ended, or null when it ended none. */

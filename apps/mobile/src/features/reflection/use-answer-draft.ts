@@ -1,7 +1,9 @@
 import { reflectionTagSchema, type Miss, type ReflectionAnswer } from '@habit/core';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import * as z from 'zod';
 import { createDeviceValue, useServices } from '../../services';
+import type { KeyValueStorage } from '../../services/device-services';
+import { useStoreState } from '../../store';
 
 const draftSchema = z
   .object({
@@ -10,6 +12,10 @@ const draftSchema = z
     answer: z.object({ tags: z.array(reflectionTagSchema), note: z.string() }),
   })
   .nullable();
+
+function createStoredDraft(deviceStorage: KeyValueStorage) {
+  return createDeviceValue(deviceStorage, 'answerDraft', draftSchema, null);
+}
 
 export interface AnswerDraft {
   read(): ReflectionAnswer | null;
@@ -24,7 +30,7 @@ export interface AnswerDraft {
 export function useAnswerDraft({ habitId, day }: Miss): AnswerDraft {
   const { deviceStorage } = useServices();
   return useMemo(() => {
-    const storedDraft = createDeviceValue(deviceStorage, 'answerDraft', draftSchema, null);
+    const storedDraft = createStoredDraft(deviceStorage);
     function read() {
       const draft = storedDraft.read();
       return draft?.habitId === habitId && draft.day === day ? draft.answer : null;
@@ -37,4 +43,15 @@ export function useAnswerDraft({ habitId, day }: Miss): AnswerDraft {
       },
     };
   }, [day, deviceStorage, habitId]);
+}
+
+/** Erases the draft, whose note is private, once a deletion or a restore has removed its habit. */
+export function useOrphanedDraftCleanup(): void {
+  const { deviceStorage } = useServices();
+  const habitIds = useStoreState(({ data }) => data.records.map(({ habit }) => habit.id));
+  useEffect(() => {
+    const storedDraft = createStoredDraft(deviceStorage);
+    const draft = storedDraft.read();
+    if (draft !== null && !habitIds.includes(draft.habitId)) storedDraft.write(null);
+  }, [deviceStorage, habitIds]);
 }
