@@ -1,4 +1,10 @@
-import { getPrimaryState, listActiveRecords, type Habit, type HabitColor } from '@habit/core';
+import {
+  getPrimaryState,
+  listActiveRecords,
+  normalizeHabitName,
+  type Habit,
+  type HabitColor,
+} from '@habit/core';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
@@ -16,6 +22,8 @@ import {
 } from '../../../ui';
 import { useChatSession } from '../conversation-provider';
 import { PILL_ICON_SIZE } from '../entries/receipt-pill';
+
+const NEW_HABIT_NAMES = ['yoga', 'swimming', 'running'];
 
 interface ExampleProps {
   text: string;
@@ -52,9 +60,10 @@ function MarkExample({ habit: { name, kind, color } }: { habit: Habit }) {
 /** Fills an empty chat with examples that use the user's own habits. */
 export function ChatWelcome() {
   const { getHabitColor } = useTheme();
-  const [firstHabit, secondHabit = firstHabit] = useStoreState(({ data }) =>
-    listActiveRecords(data).map(({ habit }) => habit),
-  );
+  const habits = useStoreState(({ data }) => listActiveRecords(data).map(({ habit }) => habit));
+  const [firstHabit, secondHabit = firstHabit] = habits;
+  const takenNames = habits.map(({ name }) => normalizeHabitName(name));
+  const newHabitName = NEW_HABIT_NAMES.find((name) => !takenNames.includes(name));
   return (
     <View style={styles.welcome}>
       <Text variant="sheetTitle" role="heading" align="center">
@@ -71,11 +80,13 @@ export function ChatWelcome() {
           icon={<Flame size={PILL_ICON_SIZE} color={getHabitColor(secondHabit.color)} />}
         />
       )}
-      <Example
-        text="Add yoga three times a week"
-        color="purple"
-        icon={<CirclePlus size={PILL_ICON_SIZE} color={getHabitColor('purple')} />}
-      />
+      {newHabitName !== undefined && (
+        <Example
+          text={`Add ${newHabitName} three times a week`}
+          color="purple"
+          icon={<CirclePlus size={PILL_ICON_SIZE} color={getHabitColor('purple')} />}
+        />
+      )}
     </View>
   );
 }

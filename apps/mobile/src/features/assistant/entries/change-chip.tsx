@@ -1,10 +1,12 @@
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Trash from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { AccessibilityInfo } from 'react-native';
-import { useCalendarContext } from '../../../store';
+import { useCalendarContext, useRecord } from '../../../store';
 import { CellGlyph, useTheme, useToast } from '../../../ui';
 import { useConversation } from '../conversation-provider';
 import type { ChangeEntry } from '../conversation/conversation-entry';
+import type { Change } from '../tools/changes';
 import { formatChange } from './format-change';
 import { PILL_ICON_SIZE, ReceiptPill } from './receipt-pill';
 
@@ -13,18 +15,18 @@ const SUPERSEDED_MESSAGES = {
   habit: 'That habit has changed since. To delete it, open it and choose Edit.',
 };
 
-function ChangeIcon({ entry: { change, isUndone } }: { entry: ChangeEntry }) {
-  const { colors, getHabitColor } = useTheme();
+function ChangeIcon({ change }: { change: Change }) {
+  const { getHabitColor } = useTheme();
   const { color } = change.habit;
-  if (isUndone) return <Undo2 size={PILL_ICON_SIZE} color={colors.textSecondary} />;
   if (change.type === 'habit')
     return <CirclePlus size={PILL_ICON_SIZE} color={getHabitColor(color)} />;
   return <CellGlyph state={change.state} color={color} size={PILL_ICON_SIZE} />;
 }
 
-/** Confirms a committed change and offers to undo it. */
+/** Confirms a committed change, under the habit's current name and colour, and offers to undo it. */
 export function ChangeChip({ entry }: { entry: ChangeEntry }) {
-  const { change, isUndone } = entry;
+  const currentHabit = useRecord(entry.change.habit.id)?.habit;
+  const change = { ...entry.change, habit: currentHabit ?? entry.change.habit };
   const conversation = useConversation();
   const context = useCalendarContext();
   const { colors, getHabitTint } = useTheme();
@@ -38,13 +40,21 @@ export function ChangeChip({ entry }: { entry: ChangeEntry }) {
     if (result === 'superseded') showToast({ message: SUPERSEDED_MESSAGES[change.type] });
   }
 
+  const isVoid = entry.isUndone || currentHabit === undefined;
+  const [VoidIcon, voidReason] = entry.isUndone ? [Undo2, 'Undone'] : [Trash, 'Deleted'];
   return (
     <ReceiptPill
-      icon={<ChangeIcon entry={entry} />}
+      icon={
+        isVoid ? (
+          <VoidIcon size={PILL_ICON_SIZE} color={colors.textSecondary} />
+        ) : (
+          <ChangeIcon change={change} />
+        )
+      }
       label={formatChange(change, context)}
-      backgroundColor={isUndone ? colors.fill : getHabitTint(change.habit.color)}
+      backgroundColor={isVoid ? colors.fill : getHabitTint(change.habit.color)}
       action={{ label: 'Undo', onPress: undoChange }}
-      isUndone={isUndone}
+      voidReason={isVoid ? voidReason : undefined}
     />
   );
 }

@@ -9,26 +9,33 @@ interface ReceiptPillProps {
   label: string;
   backgroundColor: string;
   action: { label: string; onPress: () => void };
-  /** Strikes `label` through and replaces `action`. */
-  isUndone?: boolean;
+  /** Why the receipt no longer holds, such as "Undone". It strikes `label` and replaces `action`. */
+  voidReason?: string;
 }
 
 /** The shape of every tool's confirmation: an icon, what happened and one action. */
-export function ReceiptPill({ icon, label, backgroundColor, action, isUndone }: ReceiptPillProps) {
+export function ReceiptPill({
+  icon,
+  label,
+  backgroundColor,
+  action,
+  voidReason,
+}: ReceiptPillProps) {
+  const isVoid = voidReason !== undefined;
   return (
     <View style={[styles.pill, { backgroundColor }]}>
       {icon}
       <Text
         variant="label"
-        color={isUndone ? 'textSecondary' : 'text'}
-        style={[styles.label, isUndone && styles.undoneLabel]}
+        color={isVoid ? 'textSecondary' : 'text'}
+        style={[styles.label, isVoid && styles.voidLabel]}
       >
         {label}
       </Text>
-      {isUndone ? (
+      {isVoid ? (
         <View style={styles.action}>
           <Text variant="label" color="textSecondary">
-            Undone
+            {voidReason}
           </Text>
         </View>
       ) : (
@@ -56,7 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   label: { flexShrink: 1, paddingStart: spacing.sm, paddingVertical: spacing.sm },
-  undoneLabel: { textDecorationLine: 'line-through' },
+  voidLabel: { textDecorationLine: 'line-through' },
   action: {
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
