@@ -9,6 +9,13 @@ interface DeleteHabitDialogProps {
   onClose: () => void;
 }
 
+function describeLoss(markCount: number, reflectionCount: number): string {
+  const marks = formatCount(markCount, 'mark');
+  const reflections = formatCount(reflectionCount, 'reflection');
+  if (markCount === 0 && reflectionCount === 0) return 'It has no marks or reflections yet.';
+  return `Its ${marks} and ${reflections} go too.`;
+}
+
 /** Deletes a habit once the user has typed its name. */
 export function DeleteHabitDialog({ record, onDeleted, onClose }: DeleteHabitDialogProps) {
   const store = useHabitStore();
@@ -28,7 +35,7 @@ export function DeleteHabitDialog({ record, onDeleted, onClose }: DeleteHabitDia
   return (
     <Dialog
       title={`Delete ${name}?`}
-      message={`Its ${formatCount(markCount, 'mark')} and ${formatCount(reflectionCount, 'reflection')} go too. This can’t be undone.`}
+      message={`${describeLoss(markCount, reflectionCount)} This can’t be undone.`}
       confirmButton={{
         label: 'Delete for good',
         variant: 'danger',

@@ -2,12 +2,12 @@ import { listArchivedRecords } from '@habit/core';
 import { useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Coffee from 'lucide-react-native/icons/coffee';
 import Download from 'lucide-react-native/icons/download';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useServices } from '../../services';
 import { useHabitStore, useSettings, useStoreState } from '../../store';
 import { ListRow, ListSection, Screen } from '../../ui';
@@ -61,7 +61,11 @@ function HabitsSection() {
         label="Reorder habits"
         onPress={() => router.navigate('/reorder')}
       />
-      <ListRow icon={Coffee} label="Take a break" onPress={() => router.navigate('/take-break')} />
+      <ListRow
+        icon={TreePalm}
+        label="Take a break"
+        onPress={() => router.navigate('/take-break')}
+      />
       <ListRow
         icon={Archive}
         label="Archive"
