@@ -13,6 +13,8 @@ import { CELL_HEIGHT } from './board-layout';
 import { getDayLabel } from './board-page';
 
 const MARK_SPRING = { damping: 13, stiffness: 320, mass: 0.7 };
+/** Shorter than the 500 ms after which a Board row recognises a long press. */
+const MAX_PRESS_MS = 420;
 
 interface DayCellProps {
   habitName: string;
@@ -57,6 +59,9 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
       role="button"
       aria-label={label}
       onPress={() => onPress(day)}
+      // A long press belongs to the row. With a handler for it, its release is not a press.
+      onLongPress={() => undefined}
+      delayLongPress={MAX_PRESS_MS}
       style={({ pressed }) => [styles.cell, pressed && { backgroundColor: colors.fill }]}
     >
       {glyph}
