@@ -3,7 +3,7 @@ export * from './cell-state';
 export * from './day-progress';
 export * from './due-days';
 export * from './format-statistics';
-export * from './runs';
+export type { Run } from './runs';
 export * from './statistics';
 export * from './trend';
 export * from './weeks';

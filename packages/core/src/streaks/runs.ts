@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, getStartOfWeek, type DayNumber } from '../calendar';
+import { DAYS_PER_WEEK, getStartOfWeek, type DayNumber, type DayRange } from '../calendar';
 import { isWeeklyHabit, type HabitRecord } from '../habits';
 import type { CalendarContext } from './calendar-context';
 import { getDayOutcome, getDueRule } from './due-days';
@@ -16,16 +16,27 @@ export interface Run {
   missDay: DayNumber | null;
 }
 
-/** Returns the habit's runs, oldest first. */
-export function listRuns(record: HabitRecord, { today, weekStart }: CalendarContext): Run[] {
+/**
+ * Returns `earlierRuns` extended by the days, or weeks, that start within `range`.
+ *
+ * @param range - For a weekly habit, `range.startDay` is a week's first day or precedes the habit.
+ */
+export function extendRuns(
+  earlierRuns: readonly Run[],
+  record: HabitRecord,
+  { today, weekStart }: CalendarContext,
+  range: DayRange,
+): Run[] {
   const rule = getDueRule(record.habit);
   const isWeekly = isWeeklyHabit(record.habit);
   const periodLength = isWeekly ? DAYS_PER_WEEK : 1;
-  const firstDay = isWeekly ? getStartOfWeek(rule.startDay, weekStart) : rule.startDay;
-  const runs: Run[] = [];
-  let currentRun: Run | null = null;
+  const habitStartDay = isWeekly ? getStartOfWeek(rule.startDay, weekStart) : rule.startDay;
+  const firstDay = Math.max(habitStartDay, range.startDay);
+  const lastRun = earlierRuns.at(-1);
+  let currentRun: Run | null = lastRun?.missDay === null ? { ...lastRun } : null;
+  const runs = currentRun === null ? [...earlierRuns] : [...earlierRuns.slice(0, -1), currentRun];
 
-  for (let startDay = firstDay; startDay <= today; startDay += periodLength) {
+  for (let startDay = firstDay; startDay <= range.endDay; startDay += periodLength) {
     const endDay = startDay + periodLength - 1;
     const outcome = isWeekly
       ? getWeekResult(record, startDay, today).outcome
@@ -44,4 +55,9 @@ export function listRuns(record: HabitRecord, { today, weekStart }: CalendarCont
     }
   }
   return runs;
+}
+
+/** Returns the habit's runs, oldest first. */
+export function listRuns(record: HabitRecord, context: CalendarContext): Run[] {
+  return extendRuns([], record, context, { startDay: -Infinity, endDay: context.today });
 }

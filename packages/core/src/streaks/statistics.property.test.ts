@@ -2,9 +2,15 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { contextArbitrary, recordArbitrary } from '../../../../test/support/arbitraries';
 import { listDays } from '../calendar';
-import { getStartDay, isWeeklyHabit, replaceMark, sliceMarkHistory } from '../habits';
+import {
+  getPrimaryState,
+  getStartDay,
+  isWeeklyHabit,
+  replaceMark,
+  sliceMarkHistory,
+} from '../habits';
 import { getCellState, isMissDay } from './cell-state';
-import { computeHabitStatistics } from './statistics';
+import { computeHabitStatistics, getHabitStatistics } from './statistics';
 
 const listPastDays = (record, { today }) =>
   listDays({ startDay: getStartDay(record.habit), endDay: today });
@@ -83,4 +89,37 @@ test('the week start affects only weekly habits', () => {
       computeHabitStatistics(record, { today, weekStart: 1 }),
     );
   });
+});
+
+test('cached statistics equal computed ones through any marks and changes of date', () => {
+  const stepArbitrary = fc.record({
+    offset: fc.nat(110),
+    state: fc.constantFrom('primary', 'rest', 'clear'),
+    nextContext: fc.option(contextArbitrary, { freq: 2 }),
+  });
+
+  fc.assert(
+    fc.property(
+      recordArbitrary,
+      contextArbitrary,
+      fc.array(stepArbitrary),
+      (record, context, steps) => {
+        for (const { offset, state, nextContext } of steps) {
+          const { habit } = record;
+          const markState = state === 'rest' ? state : getPrimaryState(habit.kind);
+          const mark = state === 'clear' ? null : { state: markState, source: 'tap', updatedAt: 0 };
+          record = {
+            ...record,
+            marks: replaceMark(record.marks, getStartDay(habit) + offset, mark),
+          };
+          context = nextContext ?? context;
+
+          expect(getHabitStatistics(record, context)).toEqual(
+            computeHabitStatistics(record, context),
+          );
+        }
+      },
+    ),
+    { numRuns: 400 },
+  );
 });

@@ -1,4 +1,5 @@
 import { isWeeklyHabit, type Habit, type HabitRecord } from '../habits';
+import { listCachedRuns } from './cached-runs';
 import type { CalendarContext } from './calendar-context';
 import { listRuns, type Run } from './runs';
 import { getTrend, type Trend } from './trend';
@@ -19,11 +20,7 @@ export function getStreakUnit(habit: Pick<Habit, 'kind' | 'scheduleType'>): Stre
   return isWeeklyHabit(habit) ? 'week' : 'day';
 }
 
-export function computeHabitStatistics(
-  record: HabitRecord,
-  context: CalendarContext,
-): HabitStatistics {
-  const runs = listRuns(record, context);
+function summarizeRuns(record: HabitRecord, runs: Run[]): HabitStatistics {
   const runLengths = runs.map((run) => run.length);
   const lastRun = runs.at(-1);
   return {
@@ -37,6 +34,13 @@ export function computeHabitStatistics(
   };
 }
 
+export function computeHabitStatistics(
+  record: HabitRecord,
+  context: CalendarContext,
+): HabitStatistics {
+  return summarizeRuns(record, listRuns(record, context));
+}
+
 const cacheEntriesByRecord = new WeakMap<
   HabitRecord,
   CalendarContext & { statistics: HabitStatistics }
@@ -47,7 +51,7 @@ export function getHabitStatistics(record: HabitRecord, context: CalendarContext
   const { today, weekStart } = context;
   const entry = cacheEntriesByRecord.get(record);
   if (entry?.today === today && entry.weekStart === weekStart) return entry.statistics;
-  const statistics = computeHabitStatistics(record, context);
+  const statistics = summarizeRuns(record, listCachedRuns(record, context));
   cacheEntriesByRecord.set(record, { today, weekStart, statistics });
   return statistics;
 }
