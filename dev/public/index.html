@@ -18,6 +18,18 @@
       #root {
         display: flex;
       }
+      #root:empty::after {
+        content: 'Loading the preview. The first build can take a minute.';
+        margin: auto;
+        padding: 32px;
+        color: #888;
+        font: 15px system-ui;
+        text-align: center;
+      }
+      /* The element that measures the safe area: leave room for a status bar, as a phone does. */
+      div[style*='safe-area-inset-top'] {
+        padding-top: max(20px, env(safe-area-inset-top)) !important;
+      }
       /* A phone draws neither scroll bars nor a focus ring inside a field. */
       * {
         scrollbar-width: none;

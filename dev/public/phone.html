@@ -43,7 +43,7 @@
     <aside>
       <h1>Habit Board</h1>
       <fieldset>
-        <legend>Data (each choice keeps its own)</legend>
+        <legend>Each choice keeps its own data</legend>
         <label><input type="radio" name="profile" value="empty" /> Start empty</label>
         <label><input type="radio" name="profile" value="demo" /> Demo habits</label>
       </fieldset>
