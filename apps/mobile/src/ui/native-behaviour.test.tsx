@@ -4,7 +4,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { FieldError, Notice, Screen, Sheet, SwitchRow, ToastOutlet, ToastProvider } from '.';
 
-jest.mock('expo-router', () => ({ useIsFocused: () => true, useRouter: () => ({}) }));
+jest.mock('expo-router', () => ({
+  useIsFocused: () => true,
+  useNavigation: () => ({}),
+  useRouter: () => ({}),
+}));
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const KEYBOARD_HEIGHT = 336;
