@@ -10,6 +10,7 @@ import type { ParsedMessage, UserContext } from '../requests/parsed-message';
 import type {
   AddRequest,
   MarkRequest,
+  ReportRequest,
   SummaryRequest,
   UserRequest,
 } from '../requests/user-request';
@@ -184,6 +185,14 @@ function answerSummary(
   return habitLists.map((habitNames) => ({ ...request, habitNames }));
 }
 
+function answerReport(request: ReportRequest, message: ParsedMessage): UserRequest[] | null {
+  const isYes = request.target !== null && isAffirmation(message);
+  const target = listTargets(message.tokens).at(-1) ?? (isYes ? request.target : null);
+  const isAnswer =
+    isYes || hasOnlyDetails(message) || message.clauses.some(({ intent }) => intent === 'report');
+  return target !== null && isAnswer ? [{ type: 'report', target, isCertain: true }] : null;
+}
+
 /** Completes `request` with the answer in `message`, or returns null if the subject has changed. */
 export function applyAnswer(
   request: UserRequest,
@@ -199,11 +208,7 @@ export function applyAnswer(
       return answerAddition(request, subject, message, model);
     case 'summary':
       return answerSummary(request, message, context);
-    case 'report': {
-      const target = listTargets(message.tokens).at(-1);
-      const isAnswer =
-        hasOnlyDetails(message) || message.clauses.some(({ intent }) => intent === 'report');
-      return target !== undefined && isAnswer ? [{ type: 'report', target }] : null;
-    }
+    case 'report':
+      return answerReport(request, message);
   }
 }

@@ -16,7 +16,7 @@ import {
   type ReplyContext,
 } from '../replies/wording';
 import { getMarkOutcome } from '../requests/mark-states';
-import type { AddRequest, MarkRequest, UserRequest } from '../requests/user-request';
+import type { AddRequest, MarkRequest, ReportRequest, UserRequest } from '../requests/user-request';
 
 export interface Question {
   /** What the request lacks. `restOffer` offers a rest day in place of a miss. */
@@ -161,6 +161,20 @@ function decideAddition(
   );
 }
 
+function decideReport({ target, isCertain }: ReportRequest): Decision {
+  if (target === null) {
+    const targetNames = Object.values(TARGET_NAMES);
+    return ask('target', `Should I write it to ${formatAlternatives(targetNames)}?`, targetNames);
+  }
+  if (isCertain)
+    return { type: 'call', invocations: [{ name: 'writeReport', arguments: { target } }] };
+  return ask(
+    'confirmation',
+    `Should I write a summary of your habits to ${TARGET_NAMES[target]}?`,
+    YES_OR_NO,
+  );
+}
+
 /** Decides what to do about `request`. Nothing is written while a detail is missing or doubtful. */
 export function decide(request: UserRequest, context: ReplyContext): Decision {
   switch (request.type) {
@@ -178,12 +192,7 @@ export function decide(request: UserRequest, context: ReplyContext): Decision {
         ],
       };
     }
-    case 'report': {
-      const { target } = request;
-      if (target !== null)
-        return { type: 'call', invocations: [{ name: 'writeReport', arguments: { target } }] };
-      const targetNames = Object.values(TARGET_NAMES);
-      return ask('target', `Should I write it to ${formatAlternatives(targetNames)}?`, targetNames);
-    }
+    case 'report':
+      return decideReport(request);
   }
 }

@@ -34,9 +34,20 @@ function rankMatches(
   terms: readonly ActivityTerm[],
   profiles: readonly HabitProfile[],
 ): HabitMatch[] {
+  const reservedStems = new Set(
+    profiles.flatMap(({ keyStems }) => (keyStems.size === 1 ? [...keyStems] : [])),
+  );
   return profiles
-    .flatMap((profile) => scoreHabit(phrase, terms, profile) ?? [])
+    .flatMap((profile) => scoreHabit(phrase, terms, profile, reservedStems) ?? [])
     .sort((left, right) => right.score - left.score);
+}
+
+/** Returns the habits whose names have every matched word: "study" in "Bible study" and "Study for exam". */
+function listNamesakes(match: HabitMatch, profiles: readonly HabitProfile[]): HabitProfile[] {
+  if (match.isSpecific) return [];
+  return profiles.filter(({ nameTokens }) =>
+    match.tokens.every((token) => nameTokens.some(({ stem }) => stem === token.stem)),
+  );
 }
 
 /** Gives the best match its tokens, then repeats with the tokens that remain. */
@@ -55,14 +66,19 @@ function assignTrackedMentions(
       tokens.every((token) => best.tokens.includes(token)),
   );
   const mention: HabitMention = {
-    candidates: rivals.map(({ profile }) => profile.habit),
+    candidates: [
+      ...new Set([...rivals.map(({ profile }) => profile), ...listNamesakes(best, profiles)]),
+    ].map(({ habit }) => habit),
     quality: best.quality,
     isNegated: best.tokens.some(
       ({ word }) => NAME_NEGATORS.has(word) || ABSTINENCE_WORDS.has(word),
     ),
   };
   for (const token of best.tokens) token.mention = mention;
-  const remainingMatches = matches.filter((match) => !rivals.includes(match));
+  // The "studied" of "studied for my exam" does not also refer to "Bible study".
+  const remainingMatches = matches.filter(
+    (match) => !rivals.includes(match) && !listNamesakes(match, profiles).includes(best.profile),
+  );
   assignTrackedMentions(
     phrase,
     terms,

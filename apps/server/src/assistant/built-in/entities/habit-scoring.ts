@@ -1,4 +1,5 @@
 import { getWordList } from '../data/word-lists';
+import { containsPhrase } from '../text/phrases';
 import type { Token } from '../text/token';
 import { isPerson } from '../text/word-classes';
 import { isIdiom, type ActivityTerm } from './activities';
@@ -11,6 +12,8 @@ export interface HabitMatch {
   tokens: Token[];
   score: number;
   quality: MatchQuality;
+  /** True when the phrase has the whole name, a qualifying word, or a form such as "watered". */
+  isSpecific: boolean;
 }
 
 const WEIGHTS = {
@@ -25,6 +28,8 @@ const WEIGHTS = {
 const DETERMINERS = getWordList('determiners');
 const OPTIONAL_NAME_WORDS = new Set([...DETERMINERS, ...getWordList('nameNegators')]);
 const TRACKING_NOUNS = getWordList('trackingNouns');
+const EARLY_WORDS = getWordList('earlyWords');
+const LATE_WORDS = getWordList('lateWords');
 const QUANTIFIERS = getWordList('quantifiers');
 
 export function isObjectPrefix({ word, number }: Token): boolean {
@@ -81,6 +86,7 @@ function weighTokens(
   phrase: readonly Token[],
   terms: readonly ActivityTerm[],
   profile: HabitProfile,
+  reservedStems: ReadonlySet<string>,
 ): Map<Token, number> {
   const weights = new Map<Token, number>();
   for (const token of phrase) {
@@ -93,6 +99,9 @@ function weighTokens(
       (token.isLiteral || isContentWord(token) || profile.nameTokens.length === 1);
     const weight = isKeyWord ? WEIGHTS.keyWord : termWeight / Math.sqrt(term?.tokens.length ?? 1);
     const isSingleWord = term === undefined || term.tokens.length === 1;
+    const isReserved =
+      !isKeyWord && termWeight === WEIGHTS.related && reservedStems.has(token.stem);
+    if (isSingleWord && isReserved) continue;
     if (weight === 0 || (isSingleWord && hasOtherObject(phrase, token, terms, profile))) continue;
     weights.set(token, weight);
   }
@@ -116,19 +125,36 @@ function findAdjoiningTokens(
   });
 }
 
-/** Scores how well `phrase` names the habit of `profile`, ignoring tokens already in a mention. */
+/** True for "my morning skincare" and "Skincare AM", or "bedtime meds" and "Evening meds". */
+function sharesTimeOfDay(phrase: readonly Token[], { nameTokens }: HabitProfile): boolean {
+  const words = unmaskEntities(phrase);
+  const isMorningHabit =
+    containsPhrase(nameTokens, EARLY_WORDS) || nameTokens.some(({ word }) => word === 'am');
+  return isMorningHabit
+    ? containsPhrase(words, EARLY_WORDS)
+    : containsPhrase(nameTokens, LATE_WORDS) && containsPhrase(words, LATE_WORDS);
+}
+
+/**
+ * Scores how well `phrase` names the habit of `profile`, ignoring tokens already in a mention.
+ *
+ * @param reservedStems - Words that name some habit, and so do not count as merely related to another.
+ */
 export function scoreHabit(
   phrase: readonly Token[],
   terms: readonly ActivityTerm[],
   profile: HabitProfile,
+  reservedStems: ReadonlySet<string>,
 ): HabitMatch | null {
-  const weights = weighTokens(phrase, terms, profile);
+  const weights = weighTokens(phrase, terms, profile, reservedStems);
   const keyTokens = [...weights.keys()];
   if (keyTokens.every((token) => isSubject(phrase, token))) return null;
   const weightsByStem = new Map([...weights].map(([{ stem }, weight]) => [stem, weight]));
   // "This morning" is a date, but it also tells "Morning walk" from "Evening walk".
   const phraseStems = new Set(unmaskEntities(phrase).map(({ stem }) => stem));
-  const supportCount = [...profile.supportingStems].filter((stem) => phraseStems.has(stem)).length;
+  const supportCount =
+    [...profile.supportingStems].filter((stem) => phraseStems.has(stem)).length ||
+    Number(sharesTimeOfDay(phrase, profile));
   const hasAllKeyStems = [...profile.keyStems].every((stem) => weightsByStem.has(stem));
   const ownTerms = terms.filter(({ tokens }) => tokens.some((token) => weights.has(token)));
   const termWeight = Math.max(0, ...ownTerms.map((term) => getTermWeight(term, profile)));
@@ -164,5 +190,6 @@ export function scoreHabit(
       (isWholeName ? WEIGHTS.wholeName : 0) +
       (hasExactForm ? WEIGHTS.exactForm : 0),
     quality,
+    isSpecific: isWholeName || supportCount > 0 || hasExactForm,
   };
 }

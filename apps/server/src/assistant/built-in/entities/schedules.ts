@@ -148,7 +148,7 @@ export function restorePossessives(tokens: readonly Token[]): Token[] {
       return token;
     const isInSchedule =
       /^(on|and|every|,)$|days$/.test(getWordAt(tokens, index - 1)) ||
-      /days?$|^(starting|please|add|track)$/.test(next.word);
+      /days?$|^(starting|please|add|track|wait|sorry|make|scratch)$/.test(next.word);
     return isInSchedule ? token : createToken({ ...token, word: token.word.slice(0, -1) });
   });
 }

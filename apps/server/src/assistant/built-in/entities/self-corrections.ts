@@ -36,6 +36,10 @@ function getReplaceableType({ entity, mention }: Token): string | undefined {
   return mention === undefined ? entity?.type : 'habit';
 }
 
+function isCount(token: Token | undefined): boolean {
+  return token?.number !== undefined || /^(once|twice)$/.test(token?.word ?? '');
+}
+
 /** Returns the index after the entity or mention at `index` and any punctuation. */
 function skipReferent(tokens: readonly Token[], index: number): number {
   const mention = tokens.slice(index, index + 2).find((token) => token.mention)?.mention;
@@ -59,7 +63,10 @@ function findReplacement(
   const first = findCorrectedDate(tokens[startIndex], earlierTokens) ?? tokens[startIndex];
   const type = first && getReplaceableType(first);
   if (first === undefined || type === undefined) return null;
-  if (type === 'habit' && !marker.isStrong && !isRepeated) return null;
+  // "No" corrects a habit in "swim, no, gym", but negates it in "swim, no gym".
+  const isSetOff =
+    tokens[marker.endIndex - 1]?.word === ',' && tokens[marker.endIndex - 2]?.word === 'no';
+  if (type === 'habit' && !marker.isStrong && !isRepeated && !isSetOff) return null;
   const endIndex = first.mention
     ? tokens.findLastIndex(({ mention }) => mention === first.mention) + 1
     : startIndex + 1;
@@ -131,7 +138,7 @@ export function applySelfCorrections(tokens: readonly Token[]): Token[] {
     const replacement = marker && findReplacement(tokens, marker, results);
     const corrected = replacement && replaceLast(results, replacement.type, replacement.tokens);
     const hasReferent = results.some(({ entity, mention }) => entity ?? mention);
-    if (replacement?.type === 'schedule' && !corrected && results.at(-1)?.number) {
+    if (replacement?.type === 'schedule' && !corrected && isCount(results.at(-1))) {
       // "Two, no, three times a week" has no complete schedule to replace.
       results = [...results.slice(0, -1), ...replacement.tokens];
       nextIndex = replacement.endIndex;

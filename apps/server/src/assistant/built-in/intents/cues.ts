@@ -1,7 +1,6 @@
-import { getWordList } from '../data/word-lists';
 import { containsPhrase } from '../text/phrases';
 import type { Token } from '../text/token';
-import { analyseWord } from '../text/word-analysis';
+import { getStemmedList, toStems } from '../text/stemmed-lists';
 import type { Intent } from './intent';
 
 /** Intents that always show in a word. Each has a `…Cues` list in word-lists.txt. */
@@ -21,11 +20,6 @@ const CUED_INTENTS = [
 
 /** The other intents share the freed probability, but each at most doubles. */
 const MIN_TOTAL = 0.5;
-
-function getStemmedList(name: string): Set<string> {
-  const phrases = [...getWordList(name)].map((phrase) => phrase.split(' '));
-  return new Set(phrases.map((words) => words.map((word) => analyseWord(word).stem).join(' ')));
-}
 
 const CUES = CUED_INTENTS.map((intent) => [intent, getStemmedList(`${intent}Cues`)] as const);
 const VETOES = (['add', 'performed', 'clear', 'record', 'report'] as const).map(
@@ -52,7 +46,7 @@ export function requireCues(
   probabilities: ReadonlyMap<Intent, number>,
   tokens: readonly Token[],
 ): Map<Intent, number> {
-  const stems = tokens.map(({ stem }) => ({ word: stem }));
+  const stems = toStems(tokens);
   const results = new Map(probabilities);
   for (const [intent, cues] of CUES) {
     if (!containsPhrase(stems, cues)) results.set(intent, 0);

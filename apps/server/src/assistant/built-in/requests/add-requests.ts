@@ -8,6 +8,7 @@ import type { LanguageModel } from '../intents/language-model';
 import { containsPhrase, matchPhrase } from '../text/phrases';
 import type { Token } from '../text/token';
 import { createToken, tokenize } from '../text/tokenize';
+import { isBreakName, isNewHabitExplained } from './new-habit-evidence';
 import type { ParsedClause, ParsedMessage } from './parsed-message';
 import type { AddRequest } from './user-request';
 import { findNameSpan, formatName } from './habit-names';
@@ -22,7 +23,8 @@ const HABIT_MARKERS = getWordList('habitMarkers');
 const OTHER_APP_MARKERS = getWordList('otherAppMarkers');
 const ADD_VERBS = getWordList('addVerbs');
 const BREAK_NAME_WORDS = new Set(['less', 'fewer', 'free']);
-const CALENDAR_VERBS = new Set(['set up', 'schedule']);
+const TRACKING_MARKERS = getWordList('trackingMarkers');
+const CREATION_VERBS = new Set(['set up', 'create']);
 const BUILD_MARKERS = getWordList('buildMarkers');
 const BREAK_NAME_PREFIXES = getWordList('breakNamePrefixes');
 
@@ -43,12 +45,6 @@ function findStatedKind(
     containsPhrase(nameTokens, BREAK_NAME_WORDS) ||
     /^(no|not)$/.test(tokens[tokens.indexOf(nameTokens[0] ?? ADD_TOKEN) - 1]?.word ?? '');
   return isNegated ? 'break' : undefined;
-}
-
-/** True for "Vaping", and false for "Phone a friend". */
-function isBreakName(nameTokens: readonly Token[]): boolean {
-  const terms = findActivityTerms(nameTokens);
-  return terms.length > 0 && terms.every(isUsuallyBroken);
 }
 
 /** Returns the last and most specific schedule, null if it is unsupported, or undefined if none. */
@@ -85,7 +81,9 @@ export function parseNewHabit(
     kind,
     schedule: isUnsupported ? null : (schedule ?? DAILY),
     isCertain:
-      span !== null && span.confidence >= MIN_NAME_CONFIDENCE && !(isKindInferred && schedule),
+      span !== null &&
+      span.confidence >= MIN_NAME_CONFIDENCE &&
+      isNewHabitExplained({ tokens, nameTokens, statedKind, hasSchedule: schedule !== undefined }),
   };
 }
 
@@ -112,7 +110,7 @@ function parseHabitList(clauses: readonly ParsedClause[], text: string, model: L
     const hasSchedule = findSchedule(tokens) !== undefined;
     return {
       ...request,
-      kind: hasVerb || hasSchedule ? request.kind : firstRequest.kind,
+      kind: hasVerb || hasSchedule || request.kind === 'break' ? request.kind : firstRequest.kind,
       schedule: hasSchedule ? request.schedule : (findSchedule(laterTokens) ?? DAILY),
     };
   });
@@ -143,9 +141,11 @@ function isAboutHabits(tokens: readonly Token[], { name }: AddRequest): boolean 
   );
   return (
     isTracking ||
-    // "Set up" and "schedule" are also what people say to a calendar.
+    (hasSchedule && containsPhrase(otherTokens, TRACKING_MARKERS)) ||
+    // "Set up" and "create" are also what people say to a calendar.
     (hasSchedule &&
-      (activities.length > 0 || isActivity || !containsPhrase(otherTokens, CALENDAR_VERBS))) ||
+      (isActivity || activities.length > 0) &&
+      containsPhrase(otherTokens, CREATION_VERBS)) ||
     isBreak ||
     (isActivity && otherTokens.some(({ word }) => word === 'add'))
   );
@@ -172,8 +172,9 @@ export function listAddRequests(message: ParsedMessage, model: LanguageModel): A
       (probabilities.get('add') ?? 0) >= minProbability ||
       (hasResolution && intent === 'record' && mentions.length === 0),
   );
-  return (parseHabitList(clauses, text, model) ?? [request]).map((newHabit) => ({
-    ...newHabit,
-    isCertain: newHabit.isCertain && isRequested && isAboutHabits(tokens, newHabit),
-  }));
+  const newHabits = parseHabitList(clauses, text, model) ?? [request];
+  // One doubtful member can mean that the list is a single name: "rock and roll dancing".
+  const isCertain =
+    isRequested && newHabits.every((habit) => habit.isCertain && isAboutHabits(tokens, habit));
+  return newHabits.map((habit) => ({ ...habit, isCertain }));
 }

@@ -4,8 +4,9 @@ import type { HabitMention } from '../text/annotations';
 import { isPastReport } from '../intents/clause-shape';
 import { isMarkIntent, MARK_INTENTS, type MarkIntent } from '../intents/intent';
 import { containsPhrase } from '../text/phrases';
-import { isDoubtful } from './mark-doubts';
+import { deniesAbstention } from './mark-conflicts';
 import { findDateSource, resolveMarkDays } from './mark-dates';
+import { isMarkExplained } from './mark-evidence';
 import { hasDate, listStatements, type Statement } from './mark-statements';
 import { getMarkOutcome } from './mark-states';
 import type { ParsedClause, UserContext } from './parsed-message';
@@ -137,16 +138,21 @@ function createRequests(
     if (habit === undefined) return [];
     const { isNegated } = mention;
     const isIdentified = mention.quality !== 'partial' || candidates !== mention.candidates;
+    const isDeniedAbstention =
+      habit.kind === 'break' &&
+      /^(omitted|kept)$/.test(intent) &&
+      deniesAbstention(clause, mention);
+    const ownIntent = isDeniedAbstention ? 'slip' : invertForAvoidance(intent, habit, isNegated);
     return {
       type: 'mark',
       habitNames: listHabitNames(candidates),
-      intent: candidates.length === 1 ? invertForAvoidance(intent, habit, isNegated) : intent,
+      intent: candidates.length === 1 ? ownIntent : intent,
       isNegated,
       ...markDays,
       isCertain:
         isStated &&
         isIdentified &&
-        !isDoubtful(statement, mention) &&
+        isMarkExplained(statement, mention, statements, clauses) &&
         isLikely(statement, statements, intent, habit, isNegated),
     };
   });
@@ -158,13 +164,26 @@ function removeSupersededDays(requests: readonly MarkRequest[]): MarkRequest[] {
     (INTENT_PRIORITIES[request.intent] ?? 2) * 2 * requests.length +
     (request.isCertain ? requests.length : 0) +
     requests.indexOf(request);
-  return requests.flatMap((request) => {
-    const supersededDays = requests
-      .filter((other) => other.habitNames.join() === request.habitNames.join())
+  return requests.flatMap((request, index) => {
+    const rivals = requests.filter(
+      (other) => other.habitNames.join() === request.habitNames.join(),
+    );
+    const supersededDays = rivals
       .filter((other) => other.areDaysExact && getRank(other) > getRank(request))
       .flatMap(({ days }) => days);
     const days = request.days.filter((day) => !supersededDays.includes(day));
-    return days.length === 0 && supersededDays.length > 0 ? [] : [{ ...request, days }];
+    // A removal that outranks a later report of the same day leaves that report unexplained.
+    const isDisputed =
+      request.intent === 'clear' &&
+      rivals.some(
+        (other) =>
+          requests.indexOf(other) > index &&
+          other.isCertain &&
+          /^(performed|record)$/.test(other.intent) &&
+          other.days.some((day) => days.includes(day)),
+      );
+    if (days.length === 0 && supersededDays.length > 0) return [];
+    return { ...request, days, isCertain: request.isCertain && !isDisputed };
   });
 }
 

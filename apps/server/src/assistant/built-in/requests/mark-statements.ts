@@ -1,6 +1,7 @@
 import { getWordList } from '../data/word-lists';
 import { listDates } from '../entities/entity';
 import type { HabitMention } from '../text/annotations';
+import { isPastReport } from '../intents/clause-shape';
 import { isMarkIntent, type Intent } from '../intents/intent';
 import { containsPhrase, joinWords } from '../text/phrases';
 import type { ParsedClause } from './parsed-message';
@@ -21,7 +22,8 @@ const PRONOUNS = getWordList('pronouns');
 const RETRACTIONS = getWordList('retractions');
 const AFTER_ALL_MARKERS = getWordList('afterAllMarkers');
 const AFFIRMATIONS = new Set(['yes', 'yep', 'yup', 'yeah']);
-const MARKING_VERBS = new Set(['ticked', 'ticking', 'marked', 'marking', 'tapped', 'tapping']);
+const MARKING_VERBS = getWordList('markingVerbs');
+const MISSING_MARK_PHRASES = getWordList('missingMarkPhrases');
 const MOVE_MARKERS = getWordList('moveMarkers');
 const OVERRIDING_INTENTS = new Set<Intent>(['rest', 'clear', 'slip', 'kept']);
 const NEUTRAL_INTENTS = new Set<Intent>([
@@ -37,6 +39,16 @@ const MIN_OVERRIDE_PROBABILITY = 0.6;
 
 export function hasDate(clause: ParsedClause): boolean {
   return listDates(clause.tokens).length > 0;
+}
+
+/** True for "I took it" and "I did", whose object is a habit named earlier. */
+export function refersBack({ tokens }: ParsedClause): boolean {
+  return tokens.slice(-2).some(({ word }) => /^(it|them|did|went)$/.test(word));
+}
+
+/** True for "I never logged the gym" and "the board is missing my walk". */
+function reportsMissingMark({ tokens }: ParsedClause): boolean {
+  return containsPhrase(tokens, MISSING_MARK_PHRASES);
 }
 
 function createStatement(clause: ParsedClause, mentions: HabitMention[]): Statement {
@@ -101,6 +113,9 @@ function amendStatement(statement: Statement, clause: ParsedClause): Statement {
   if (intent === 'hold' || containsPhrase(tokens, RETRACTIONS)) {
     // In "rest day, don't count it", the second clause explains the first.
     return statement.intent === 'rest' ? statement : overrideIntent(statement, clause, 'hold');
+  }
+  if (isPastReport(tokens) && refersBack(clause) && reportsMissingMark(statement.clause)) {
+    return confirm(overrideIntent(statement, clause, 'performed'));
   }
   if (!isConfident(clause)) return statement;
   if (intent === 'rest' || intent === 'clear') return applyLaterState(statement, clause);

@@ -2,7 +2,7 @@ import type { DayState, HabitKind } from '@habit/core';
 import type { MarkIntent } from '../intents/intent';
 
 /** `miss` needs no mark, because an unmarked day is one. `unclear` needs a question. */
-type MarkOutcome = DayState | 'miss' | 'unclear';
+export type MarkOutcome = DayState | 'miss' | 'unclear';
 
 /** `negatedBreak` is a break habit that the user called by a name such as "No sugar". */
 const OUTCOMES: Record<MarkIntent, Record<HabitKind | 'negatedBreak', MarkOutcome>> = {

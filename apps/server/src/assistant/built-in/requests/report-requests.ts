@@ -1,11 +1,15 @@
 import type { ReportTarget } from '@habit/core';
-import { listTargets } from '../entities/entity';
+import { listTargets, unmaskEntities } from '../entities/entity';
 import { containsPhrase } from '../text/phrases';
+import { getStemmedList, toStems } from '../text/stemmed-lists';
 import { getWordAt } from '../text/token';
+import { isInformationQuestion, listUnknownTokens } from './known-words';
 import type { ParsedClause } from './parsed-message';
 import type { UserRequest } from './user-request';
 
 const MIN_REPORT_PROBABILITY = 0.6;
+const PROGRESS_REPORT_WORDS = getStemmedList('progressReportWords');
+const PROGRESS_NOUNS = getStemmedList('progressNouns');
 const REPORT_NOUNS = new Set(['report', 'summary']);
 
 function isReportClause({ intent, probabilities, tokens }: ParsedClause): boolean {
@@ -20,6 +24,15 @@ function isTelegraphic(clauses: readonly ParsedClause[]): boolean {
     clauses.some(({ intent, tokens }) => intent === 'fragment' && listTargets(tokens).length > 0) &&
     clauses.some(({ tokens }) => containsPhrase(tokens, REPORT_NOUNS))
   );
+}
+
+/** False for "push my changes to GitHub" and "I sent the report to Drive". */
+function isReportExplained({ tokens }: ParsedClause, clauses: readonly ParsedClause[]): boolean {
+  const stems = toStems(unmaskEntities(clauses.flatMap((clause) => clause.tokens)));
+  if (!containsPhrase(stems, PROGRESS_NOUNS)) return false;
+  const unknownTokens = listUnknownTokens(tokens, PROGRESS_REPORT_WORDS);
+  const isNarrative = tokens.slice(0, 2).some(({ form }) => form === 'past');
+  return unknownTokens.length === 0 && !isNarrative && !isInformationQuestion(tokens);
 }
 
 /** Leaves out the target in "not GitHub" and "instead of Drive". */
@@ -40,6 +53,7 @@ export function listReportRequests(clauses: readonly ParsedClause[]): UserReques
   );
   const targets = ownTargets.length > 0 ? ownTargets : listChosenTargets(clauses);
   const isChoice = targets.length > 1 && reportClause?.tokens.some(({ word }) => word === 'or');
-  if (targets.length === 0 || isChoice) return [{ type: 'report', target: null }];
-  return targets.map((target) => ({ type: 'report', target }));
+  const isCertain = reportClause === undefined || isReportExplained(reportClause, clauses);
+  if (targets.length === 0 || isChoice) return [{ type: 'report', target: null, isCertain }];
+  return targets.map((target) => ({ type: 'report', target, isCertain }));
 }

@@ -27,7 +27,7 @@ function isListMember({ intent, tokens }: ParsedClause): boolean {
   const isBare = tokens.every(({ mention, entity, partOfSpeech, word, form }) =>
     mention
       ? form !== 'past' && word !== 'read'
-      : (entity ?? (partOfSpeech === 'ADP' || /^(my|the|both)$/.test(word))),
+      : (entity ?? (partOfSpeech === 'ADP' || /^(my|the|both|please|too)$/.test(word))),
   );
   return intent === 'fragment' || (intent === 'performed' && isBare);
 }
@@ -70,6 +70,16 @@ function isRhetorical(clause: ParsedClause, next: ParsedClause | undefined): boo
   return clause.mentions.length > 0 && isAnswer && !isConditional;
 }
 
+/** True for the first clause of "piano Saturday, gym rest Sunday" and "piano, sugar slip". */
+function isSeparate(clause: ParsedClause, listEnd: ParsedClause): boolean {
+  const isBuildHabit = clause.mentions[0]?.candidates[0]?.kind === 'build';
+  const endsStatement = listEnd.link === ',' || listEnd.tokens.at(-1)?.word === 'DATE';
+  return (
+    (isBuildHabit && listEnd.intent === 'slip') ||
+    (listDates(clause.tokens).length > 0 && endsStatement)
+  );
+}
+
 function resolveClause(
   clause: ParsedClause,
   previous: ParsedClause | undefined,
@@ -95,7 +105,9 @@ function resolveClause(
     (!INERT_INTENTS.has(previous.intent) || (clause.link === 'and' && previous.intent === 'other'));
   const startsNewList = clause.link === ',' && isStated && listEnd.link === 'and';
   if (isContinuation && !startsNewList) return copyIntent(clause, previous);
-  return listEnd === undefined ? clause : copyIntent(clause, listEnd);
+  return listEnd === undefined || isSeparate(clause, listEnd)
+    ? clause
+    : copyIntent(clause, listEnd);
 }
 
 /** Gives each member of a list, such as "gym" in "untick walk and gym", the list's intent. */

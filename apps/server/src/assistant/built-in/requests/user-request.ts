@@ -73,6 +73,7 @@ const summaryRequestSchema = z.object({
 const reportRequestSchema = z.object({
   type: z.literal('report'),
   target: reportTargetSchema.nullable(),
+  isCertain: z.boolean(),
 });
 
 export const userRequestSchema = z.discriminatedUnion('type', [
@@ -86,5 +87,6 @@ export const userRequestSchema = z.discriminatedUnion('type', [
 export type UserRequest = z.infer<typeof userRequestSchema>;
 export type MarkRequest = z.infer<typeof markRequestSchema>;
 export type AddRequest = z.infer<typeof addRequestSchema>;
+export type ReportRequest = z.infer<typeof reportRequestSchema>;
 export type SummaryRequest = z.infer<typeof summaryRequestSchema>;
 export type SummaryTopic = SummaryRequest['topic'];

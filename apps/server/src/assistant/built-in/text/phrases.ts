@@ -32,6 +32,19 @@ export function containsPhrase(tokens: readonly Word[], phrases: Phrases): boole
   return tokens.some((_, index) => matchPhrase(tokens, index, phrases) > 0);
 }
 
+/** Returns the tokens outside every one of `phrases`. `words` gives the form of each token to match. */
+export function removePhrases<T extends Word>(
+  tokens: readonly T[],
+  phrases: Phrases,
+  words: readonly Word[] = tokens,
+): T[] {
+  let coveredEndIndex = 0;
+  return tokens.filter((_, index) => {
+    coveredEndIndex = Math.max(coveredEndIndex, index + matchPhrase(words, index, phrases));
+    return index >= coveredEndIndex;
+  });
+}
+
 export function joinWords(tokens: readonly Word[]): string {
   return tokens.map(({ word }) => word).join(' ');
 }
