@@ -34,3 +34,14 @@ export function getCellState(
   if (!isDueDay(getDueRule(record.habit), day)) return 'notDue';
   return isMissDay(record, day, context) ? 'miss' : 'clear';
 }
+
+/** `getCellState`, with `clean` for a break habit's past clear day, which adds to its streak. */
+export function getHistoryState(
+  record: HabitRecord,
+  day: DayNumber,
+  context: CalendarContext,
+): CellState | 'clean' {
+  const state = getCellState(record, day, context);
+  const isClean = state === 'clear' && record.habit.kind === 'break' && day < context.today;
+  return isClean ? 'clean' : state;
+}

@@ -1,7 +1,7 @@
 import {
   DAYS_PER_WEEK,
-  getCellState,
   getHistoryRange,
+  getHistoryState,
   type CalendarContext,
   type DayNumber,
   type DayRange,
@@ -44,11 +44,8 @@ function getGlyphKind(
   context: CalendarContext,
 ): GlyphKind | null {
   if (day < history.startDay || day > history.endDay) return 'untracked';
-  const state = getCellState(record, day, context);
-  if (state === 'notDue') return null;
-  return state === 'clear' && record.habit.kind === 'break' && day < context.today
-    ? 'clean'
-    : state;
+  const state = getHistoryState(record, day, context);
+  return state === 'notDue' ? null : state;
 }
 
 /** Returns one SVG path per kind of glyph, so that a grid is a few views however many days it has. */

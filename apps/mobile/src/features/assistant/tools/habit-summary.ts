@@ -1,7 +1,7 @@
 import {
   countMarks,
-  getCellState,
   getHabitStatistics,
+  getHistoryState,
   getPrimaryState,
   getStartDay,
   listDays,
@@ -10,26 +10,14 @@ import {
   SUMMARY_DAY_COUNT,
   toIsoDate,
   type CalendarContext,
-  type DayNumber,
   type HabitRecord,
   type HabitSummary,
-  type SummaryDayState,
 } from '@habit/core';
 import { toHabitOutline } from './habit-context';
 
 export function getStreakSummary(record: HabitRecord, context: CalendarContext) {
   const { currentStreak, bestRun, unit } = getHabitStatistics(record, context);
   return { currentStreak, bestRun, streakUnit: unit };
-}
-
-function getSummaryDayState(
-  record: HabitRecord,
-  day: DayNumber,
-  context: CalendarContext,
-): SummaryDayState {
-  const state = getCellState(record, day, context);
-  const isClean = state === 'clear' && record.habit.kind === 'break' && day < context.today;
-  return isClean ? 'clean' : state;
 }
 
 export function createHabitSummary(record: HabitRecord, context: CalendarContext): HabitSummary {
@@ -57,7 +45,7 @@ export function createHabitSummary(record: HabitRecord, context: CalendarContext
     recentDays: {
       firstDate: toIsoDate(startDay),
       states: listDays({ startDay, endDay: today }).map((day) =>
-        getSummaryDayState(record, day, context),
+        getHistoryState(record, day, context),
       ),
     },
   };
