@@ -120,7 +120,9 @@ function isKnownWording({ intent, clause }: Statement, mention: HabitMention): b
   const context = splitAtMention(tokens, mention);
   const vocabulary = VOCABULARIES[intent];
   if (vocabulary === undefined) {
-    const canBePlan = intent === 'fragment' && hasWord(unmaskEntities(tokens), /^tonight$/);
+    const canBePlan =
+      hasWord(unmaskEntities(tokens), /^tonight$/) &&
+      !tokens.some(({ form, word }) => form === 'past' || word === 'read');
     // "So much for no sugar" and "an alcohol-free beer" are not abstinence.
     const isComment = mention.isNegated && hasWord(context.before, /^(for|at|on|with|a|an)$/);
     return (

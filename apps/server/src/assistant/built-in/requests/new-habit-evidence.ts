@@ -15,6 +15,7 @@ interface NewHabitReading {
   hasSchedule: boolean;
 }
 
+const DETERMINERS = getWordList('determiners');
 const NAME_NEIGHBOURS = getWordList('nameNeighbours');
 const UNRESOLVED_SCHEDULE_WORDS = getWordList('unresolvedScheduleWords');
 const SCHEDULE_QUALIFIERS = getWordList('scheduleQualifiers');
@@ -73,7 +74,7 @@ function isNameComplete({ tokens, nameTokens }: NewHabitReading): boolean {
     !hasEarlierObject(tokens, startIndex) &&
     isPlausibleName(nameTokens) &&
     !nameTokens.at(-1)?.number?.isOrdinal &&
-    isNameBoundary(tokens[startIndex - 1]) &&
+    isNameBoundary(tokens.slice(0, startIndex).findLast(({ word }) => !DETERMINERS.has(word))) &&
     isNameBoundary(tokens[endIndex])
   );
 }
