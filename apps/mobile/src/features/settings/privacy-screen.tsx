@@ -69,8 +69,8 @@ export function PrivacyScreen() {
       <View style={styles.introduction}>
         <Text variant="sheetTitle">Your habits live on your phone</Text>
         <Text color="textSecondary">
-          There are no adverts and no tracking. The app sends nothing until you sign in or link a
-          backup.
+          There are no adverts and no tracking. The app sends none of your data until you sign in or
+          link a backup.
         </Text>
       </View>
       {TOPICS.map(({ icon: Icon, title, paragraphs }) => (
