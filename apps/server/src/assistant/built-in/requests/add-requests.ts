@@ -6,8 +6,9 @@ import type { Schedule } from '../text/annotations';
 import { createWeekdaySchedule, DAILY } from '../entities/schedules';
 import type { LanguageModel } from '../intents/language-model';
 import { containsPhrase, matchPhrase } from '../text/phrases';
-import type { Token } from '../text/token';
+import { getWordAt, isPunctuation, type Token } from '../text/token';
 import { createToken, tokenize } from '../text/tokenize';
+import { listContentTokens } from './known-words';
 import { isBreakName, isNewHabitExplained } from './new-habit-evidence';
 import type { ParsedClause, ParsedMessage } from './parsed-message';
 import type { AddRequest } from './user-request';
@@ -21,6 +22,7 @@ const MIN_NAME_CONFIDENCE = 0.55;
 const BREAK_MARKERS = getWordList('breakMarkers');
 const HABIT_MARKERS = getWordList('habitMarkers');
 const OTHER_APP_MARKERS = getWordList('otherAppMarkers');
+const OTHER_APP_OBJECTS = getWordList('otherAppObjects');
 const ADD_VERBS = getWordList('addVerbs');
 const BREAK_NAME_WORDS = new Set(['less', 'fewer', 'free']);
 const TRACKING_MARKERS = getWordList('trackingMarkers');
@@ -116,6 +118,20 @@ function parseHabitList(clauses: readonly ParsedClause[], text: string, model: L
   });
 }
 
+/** True for "add yoga", and false for "add a workout" and "add yoga to the brochure". */
+function isPlainAddCommand(otherTokens: readonly Token[], nameTokens: readonly Token[]): boolean {
+  const addIndex = otherTokens.findIndex(({ word }) => word === 'add');
+  if (addIndex === -1) return false;
+  const laterTokens = otherTokens.slice(addIndex + 1);
+  const endIndex = laterTokens.findIndex(isPunctuation);
+  const complement = endIndex === -1 ? laterTokens : laterTokens.slice(0, endIndex);
+  const isSingleItem = /^(a|an|another|the|this|that)$/.test(getWordAt(complement, 0));
+  const hasOtherNoun = listContentTokens(complement).some(
+    ({ word, partOfSpeech }) => /NOUN|PROPN|UNKNOWN/.test(partOfSpeech) && word !== 'list',
+  );
+  return !isSingleItem && !hasOtherNoun && !containsPhrase(nameTokens, OTHER_APP_OBJECTS);
+}
+
 /** False for "add milk to the list" and "start a game of chess", which may be for another app. */
 function isAboutHabits(tokens: readonly Token[], { name }: AddRequest): boolean {
   const nameTokens = tokenize(name ?? '');
@@ -132,7 +148,7 @@ function isAboutHabits(tokens: readonly Token[], { name }: AddRequest): boolean 
   if (containsPhrase(otherTokens, HABIT_MARKERS)) return hasVerb || hasSchedule || isBreak;
   if (isForOtherApp || !hasVerb) return false;
   const isActivity =
-    nameTokens[0]?.form === 'gerund' ||
+    (nameTokens.length === 1 && nameTokens[0]?.form === 'gerund') ||
     activities.some((term) => !isUsuallyBroken(term) && term.tokens.at(-1) === nameTokens.at(-1));
   // The last word of "skip this track" is a noun.
   const isTracking = otherTokens.some(
@@ -147,7 +163,7 @@ function isAboutHabits(tokens: readonly Token[], { name }: AddRequest): boolean 
       (isActivity || activities.length > 0) &&
       containsPhrase(otherTokens, CREATION_VERBS)) ||
     isBreak ||
-    (isActivity && otherTokens.some(({ word }) => word === 'add'))
+    (isActivity && isPlainAddCommand(otherTokens, nameTokens))
   );
 }
 

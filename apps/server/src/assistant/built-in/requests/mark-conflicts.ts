@@ -20,6 +20,8 @@ const NEGATORS = getWordList('negators');
 const NEGATED_OPINIONS = getWordList('negatedOpinions');
 const ABSTENTION_WORDS = getWordList('abstentionWords');
 const REQUEST_OPENERS = getWordList('requestOpeners');
+const DEFERRAL_PHRASES = getWordList('deferralPhrases');
+const FIGURATIVE_PHRASES = getWordList('figurativePhrases');
 
 /** True for "chess or piano" and "chess actually piano", where only one of the habits is meant. */
 export function hasRivalHabits({ intent, clause, mentions }: Statement): boolean {
@@ -44,6 +46,40 @@ export function isNotAsserted(clauses: readonly ParsedClause[]): boolean {
     getWordAt(openingTokens, 1) !== 'me' &&
     !isHabitName;
   return isDictation || clauses.some(({ tokens }) => containsPhrase(tokens, HEDGE_WORDS));
+}
+
+/** True when the message asks to postpone a change: "hold fire on piano". */
+export function isDeferred(clauses: readonly ParsedClause[]): boolean {
+  return clauses.some(({ tokens }) => containsPhrase(tokens, DEFERRAL_PHRASES));
+}
+
+/** True when `mention` is inside an idiom, which can span clauses: "home and dry". */
+export function isFigurative(mention: HabitMention, clauses: readonly ParsedClause[]): boolean {
+  const words = clauses.flatMap<Pick<Token, 'word' | 'mention'>>(({ link, tokens }) => [
+    { word: link },
+    ...tokens,
+  ]);
+  const literalWords = removePhrases(words, FIGURATIVE_PHRASES);
+  return words.some((word) => word.mention === mention && !literalWords.includes(word));
+}
+
+/** True for a later habit that only a related word supports, which can be an unlisted idiom. */
+export function isLooseAddition(
+  statement: Statement,
+  mention: HabitMention,
+  statements: readonly Statement[],
+): boolean {
+  const { clause, intent, isConfirmed } = statement;
+  // A date, an amount or "had a beer" shows that the word is meant literally.
+  const isLiteral =
+    hasDate(clause) || clause.tokens.some(({ number, word }) => number ?? word === 'had');
+  return (
+    statement !== statements[0] &&
+    intent === 'performed' &&
+    mention.quality === 'related' &&
+    !isConfirmed &&
+    !isLiteral
+  );
 }
 
 function countPhrases(tokens: readonly Token[], phrases: ReadonlySet<string>): number {

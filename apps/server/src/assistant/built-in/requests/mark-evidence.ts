@@ -9,10 +9,18 @@ import { getStemmedList } from '../text/stemmed-lists';
 import type { Token } from '../text/token';
 import { tokenize } from '../text/tokenize';
 import { getWordClass, isPerson } from '../text/word-classes';
-import { hasLeftoverDate, hasUnresolvedTime } from './date-conflicts';
+import { hasDoubtfulDate, hasLeftoverDate, hasUnresolvedTime } from './date-conflicts';
 import { meetsHabitConditions } from './habit-conditions';
 import { isInformationQuestion, listUnknownTokens } from './known-words';
-import { hasRivalHabits, isContradicted, isNotAsserted, isPolarityClear } from './mark-conflicts';
+import {
+  hasRivalHabits,
+  isContradicted,
+  isDeferred,
+  isFigurative,
+  isLooseAddition,
+  isNotAsserted,
+  isPolarityClear,
+} from './mark-conflicts';
 import type { Statement } from './mark-statements';
 import type { ParsedClause } from './parsed-message';
 import { isPerformanceReport, type MentionContext } from './report-forms';
@@ -172,9 +180,13 @@ export function isMarkExplained(
   );
   return (
     !isNotAsserted(clauses) &&
+    !isDeferred(clauses) &&
+    !isFigurative(mention, clauses) &&
+    !isLooseAddition(statement, mention, statements) &&
     refersToTracker(statement, clauses) &&
     !isContradicted(statement, mention, clauses) &&
     !hasLeftoverDate(statement, clauses) &&
+    !hasDoubtfulDate(statement, clauses) &&
     isClauseExplained(statement, mention) &&
     otherMembers.every((other) => other.mentions.every((each) => isClauseExplained(other, each)))
   );

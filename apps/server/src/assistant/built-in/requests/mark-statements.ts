@@ -82,10 +82,13 @@ function applyLaterState(statement: Statement, clause: ParsedClause): Statement 
 
 /** Applies "…, but I didn't", which clears a mark that the user says is already there. */
 function applyLaterDenial(statement: Statement, clause: ParsedClause): Statement {
+  if (statement.intent === 'hold' || reportsMissingMark(statement.clause)) return statement;
+  // "Ticked" reports an existing mark, and "ticking" does not.
+  const reportsMark = statement.clause.tokens.some(
+    ({ word, form }) => form === 'past' && MARKING_VERBS.has(word),
+  );
   const isRetraction =
-    statement.intent === 'alreadyMarked' ||
-    clause.link === 'CORRECTION' ||
-    containsPhrase(statement.clause.tokens, MARKING_VERBS);
+    statement.intent === 'alreadyMarked' || clause.link === 'CORRECTION' || reportsMark;
   return isRetraction ? confirm(overrideIntent(statement, clause, 'clear')) : statement;
 }
 

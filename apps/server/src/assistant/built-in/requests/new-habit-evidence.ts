@@ -53,6 +53,21 @@ function hasEarlierObject(tokens: readonly Token[], nameIndex: number): boolean 
   );
 }
 
+/** True for "add this to my party mix", where the name is the destination of "add". */
+function isDestination(tokens: readonly Token[], nameIndex: number): boolean {
+  return /\badd\b.* (to|into|onto|in|on) (my|the|our|this|that)$/.test(
+    joinWords(tokens.slice(0, nameIndex)),
+  );
+}
+
+/** True for "weekly shop on Saturdays" and "Sunday reset", whose first word can be in the name. */
+function hasSchedulePrefix({ tokens, nameTokens }: NewHabitReading, nameIndex: number): boolean {
+  if (tokens[nameIndex - 1]?.entity === undefined) return false;
+  const hasOtherSchedule = listSchedules(tokens).length + listDates(tokens).length > 1;
+  const isActivity = findActivityTerms(nameTokens).some(({ synonymOf }) => synonymOf.length > 0);
+  return hasOtherSchedule || !isActivity;
+}
+
 /** False for "Going", and for "French no Spanish", which has a correction in it. */
 function isPlausibleName(nameTokens: readonly Token[]): boolean {
   return (
@@ -63,7 +78,8 @@ function isPlausibleName(nameTokens: readonly Token[]): boolean {
 }
 
 /** False when the name stops in the middle of a phrase, or takes in a time of day. */
-function isNameComplete({ tokens, nameTokens }: NewHabitReading): boolean {
+function isNameComplete(reading: NewHabitReading): boolean {
+  const { tokens, nameTokens } = reading;
   const startIndex = tokens.findIndex((token) => nameTokens.includes(token));
   const endIndex = startIndex + nameTokens.length;
   const hasTime = nameTokens.some(
@@ -72,6 +88,8 @@ function isNameComplete({ tokens, nameTokens }: NewHabitReading): boolean {
   return (
     !hasTime &&
     !hasEarlierObject(tokens, startIndex) &&
+    !isDestination(tokens, startIndex) &&
+    !hasSchedulePrefix(reading, startIndex) &&
     isPlausibleName(nameTokens) &&
     !nameTokens.at(-1)?.number?.isOrdinal &&
     isNameBoundary(tokens.slice(0, startIndex).findLast(({ word }) => !DETERMINERS.has(word))) &&

@@ -55,6 +55,15 @@ describe('no mark is written', () => {
     ['a date that is only compared', 'Swam faster than on Monday'],
     ['two dates in one clause', 'Today I want to log chess for Monday'],
     ['a date that no mark uses', 'Played chess. Monday was awful'],
+    ['a day that has only a name', 'Swam on Founders Day'],
+    ['a date after a relative clause', 'Played a chess opening I like in chess yesterday'],
+    ['a date inside a relative clause', 'Swam at the pool that opened on Monday'],
+    ['a verb that is also a weekday', 'Sat and played piano'],
+    ['a noun that is also a weekday', 'Sun was out so I swam'],
+    ['a borrowed date beside an unused one', 'Monday was busy and I swam, Tuesday was awful'],
+    ['a denial after a request to wait', 'Wait before marking chess, I haven’t played'],
+    ['a denial of a mark that was never made', 'I haven’t ticked piano because I haven’t played'],
+    ['a postponed change', 'Mark piano done, actually hold fire'],
     ['a choice of habits', 'Mark chess or piano'],
     ['a later denial', 'Swam yesterday, no I didn’t'],
     ['an attempt that came to nothing', 'Went for a swim but it was cancelled'],
@@ -68,6 +77,17 @@ describe('no mark is written', () => {
     ['the opposite of a word in the name', 'Had a hot shower this morning'],
   ])('for %s', async (_, text) => {
     expect(await listWrites(text)).toEqual([]);
+  });
+});
+
+describe('a second habit is not marked', () => {
+  const records = ['Swim', 'Run', 'Clean'].map((name) => buildRecord({ name }));
+
+  test.each([
+    ['an idiom that spans clauses', 'Swam today and got up and running'],
+    ['a related word with no date or amount', 'Swam and mopped up'],
+  ])('for %s', async (_, text) => {
+    expect(await listWrites(text, records)).toEqual(['Swim done Wed 10']);
   });
 });
 
@@ -126,6 +146,12 @@ describe('no habit is added', () => {
     ['a past day in place of a schedule', 'Add tennis, I played on Monday'],
     ['a correction inside the name', 'Add French no Spanish every day'],
     ['a purpose with a break marker', 'Add meditation daily so I stress less'],
+    ['a destination after a pronoun', 'Add this to my party mix'],
+    ['a schedule word that can be in the name', 'New habit weekly budget on Sundays'],
+    ['an activity that only modifies a noun', 'Add cooking oil'],
+    ['a single item', 'Add a workout'],
+    ['an activity with another destination', 'Add yoga for the brochure'],
+    ['an object of another app', 'Add contact'],
     ['a withdrawal', 'Add flossing, actually no don’t'],
     ['a verb that other apps share', 'Start the dishwasher every night'],
   ])('for %s', async (_, text) => {
