@@ -8,6 +8,8 @@ export default defineConfig({
   globalSetup: path.join(__dirname, 'test/support/serve-preview.ts'),
   outputDir: path.join(__dirname, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: '75%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
