@@ -1,18 +1,15 @@
 import {
   getCellState,
-  getHabitStatistics,
-  isWeeklyHabit,
   listDays,
   type CalendarContext,
   type DayNumber,
-  type DayRange,
   type HabitRecord,
-  type Run,
 } from '@habit/core';
 import { StyleSheet, View } from 'react-native';
 import { WEEK_PADDING } from './board-layout';
 import { getPageRange } from './board-page';
 import { DayCell } from './day-cell';
+import { listHighlightedRuns } from './highlighted-runs';
 import { StartCaption } from './start-caption';
 import { StreakHighlight } from './streak-highlight';
 
@@ -24,14 +21,6 @@ interface WeekCellsProps {
   context: CalendarContext;
   pageIndex: number;
   onPressDay?: (day: DayNumber) => void;
-}
-
-/** A weekly habit's runs span whole weeks, so a strip would say nothing about its days. */
-function listHighlightedRuns(record: HabitRecord, context: CalendarContext, page: DayRange): Run[] {
-  if (isWeeklyHabit(record.habit)) return [];
-  return getHabitStatistics(record, context).runs.filter(
-    (run) => run.endDay >= page.startDay && run.startDay <= page.endDay,
-  );
 }
 
 export function WeekCells({ record, context, pageIndex, onPressDay }: WeekCellsProps) {

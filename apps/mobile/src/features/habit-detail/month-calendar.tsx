@@ -1,12 +1,10 @@
 import {
   DAYS_PER_WEEK,
   getCellState,
-  getHabitStatistics,
   getShortWeekdayName,
   getStartOfWeek,
   intersectRanges,
   isArchived,
-  isWeeklyHabit,
   listDays,
   listWeekdays,
   type CalendarContext,
@@ -19,6 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import { fontFamilies, spacing, Text } from '../../ui';
 import { CELL_HEIGHT, WEEK_PADDING } from '../board/board-layout';
 import { DayCell } from '../board/day-cell';
+import { listHighlightedRuns } from '../board/highlighted-runs';
 import { StreakHighlight } from '../board/streak-highlight';
 import { useCycleDay } from '../board/use-cycle-day';
 
@@ -44,9 +43,9 @@ export function MonthCalendar({ record, month, context }: MonthCalendarProps) {
   const { habit } = record;
   const cycleDay = useCycleDay(habit.id);
   const isInMonth = (day: DayNumber) => day >= month.startDay && day <= month.endDay;
-  const highlightedRanges = isWeeklyHabit(habit)
-    ? []
-    : getHabitStatistics(record, context).runs.flatMap((run) => intersectRanges(run, month) ?? []);
+  const highlightedRanges = listHighlightedRuns(record, context, month).flatMap(
+    (run) => intersectRanges(run, month) ?? [],
+  );
 
   function renderCell(day: DayNumber) {
     if (!isInMonth(day) || day > context.today) return <View key={day} style={styles.emptyCell} />;
