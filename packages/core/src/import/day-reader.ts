@@ -74,8 +74,8 @@ function selectReading(
   );
   if (exampleText === undefined) return bestReading;
 
-  const answer = candidates.find(({ order }) => order === dateOrder);
-  if (answer !== undefined) return answer;
+  const chosenReading = candidates.find(({ order }) => order === dateOrder);
+  if (chosenReading !== undefined) return chosenReading;
   throw new AmbiguousDatesError({
     exampleText,
     choices: candidates.flatMap(({ order, daysByText }) => {

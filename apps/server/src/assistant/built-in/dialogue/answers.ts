@@ -150,14 +150,18 @@ function answerAddition(
   const isRenaming = message.tokens.some(({ word }) => word === 'call' || word === 'name');
   if (subject === 'name' || isRenaming) {
     const hasVerb = isRenaming || message.clauses.some(({ intent }) => intent === 'add');
-    const answer = (hasVerb ? parseNewHabit : parseBareNewHabit)(
+    const parsedRequest = (hasVerb ? parseNewHabit : parseBareNewHabit)(
       message.tokens,
       message.text,
       model,
     );
-    const kind = request.kind === 'break' ? 'break' : answer.kind;
+    const kind = request.kind === 'break' ? 'break' : parsedRequest.kind;
     return [
-      { ...answer, kind, schedule: schedule === undefined ? request.schedule : answer.schedule },
+      {
+        ...parsedRequest,
+        kind,
+        schedule: schedule === undefined ? request.schedule : parsedRequest.schedule,
+      },
     ];
   }
   if (

@@ -21,11 +21,11 @@ const NAMED_DAY_PATTERN = /\bon (?!(a|the|my|rest) )([a-z]+ ){1,2}day\b/;
 
 /** True for "faster than on Monday" and "for Friday's exam", which do not date the habit. */
 function hasIncidentalDate(tokens: readonly Token[]): boolean {
-  const words = tokens.filter(({ word }) => word !== 'on');
-  return words.some(({ entity }, index) => {
+  const filteredTokens = tokens.filter(({ word }) => word !== 'on');
+  return filteredTokens.some(({ entity }, index) => {
     if (entity?.type !== 'date') return false;
-    const previousWord = getWordAt(words, index - 1);
-    const next = words[index + 1];
+    const previousWord = getWordAt(filteredTokens, index - 1);
+    const next = filteredTokens[index + 1];
     const isPossessive =
       next?.partOfSpeech === 'NOUN' && !next.mention && listContentTokens([next]).length > 0;
     return previousWord === 'than' || (isPossessive && /^(for|before|after)$/.test(previousWord));

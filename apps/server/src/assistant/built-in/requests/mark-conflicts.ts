@@ -55,12 +55,12 @@ export function isDeferred(clauses: readonly ParsedClause[]): boolean {
 
 /** True when `mention` is inside an idiom, which can span clauses: "home and dry". */
 export function isFigurative(mention: HabitMention, clauses: readonly ParsedClause[]): boolean {
-  const words = clauses.flatMap<Pick<Token, 'word' | 'mention'>>(({ link, tokens }) => [
+  const messageTokens = clauses.flatMap<Pick<Token, 'word' | 'mention'>>(({ link, tokens }) => [
     { word: link },
     ...tokens,
   ]);
-  const literalWords = removePhrases(words, FIGURATIVE_PHRASES);
-  return words.some((word) => word.mention === mention && !literalWords.includes(word));
+  const literalTokens = removePhrases(messageTokens, FIGURATIVE_PHRASES);
+  return messageTokens.some((token) => token.mention === mention && !literalTokens.includes(token));
 }
 
 /** True for a later habit that only a related word supports, which can be an unlisted idiom. */
