@@ -1,7 +1,9 @@
+import { once } from 'node:events';
 import { afterEach, expect, test, vi } from 'vitest';
 import * as z from 'zod';
 import { createApiClient } from './api-client';
 
+const JSON_HEADERS = { 'content-type': 'application/json; charset=utf-8' };
 const countSchema = z.object({ count: z.number() });
 
 function sendRequest(fetch, overrides = {}) {
@@ -18,6 +20,11 @@ function rejectOnAbort(_url, { signal }) {
   return new Promise((_resolve, reject) => {
     signal.addEventListener('abort', () => reject(new Error('fetch failed')));
   });
+}
+
+/** Like expo/fetch on Android, whose `text()` resolves with the part of the body that arrived. */
+function createTruncatedResponse(text) {
+  return { ok: true, status: 200, headers: new Headers(JSON_HEADERS), text };
 }
 
 afterEach(() => vi.useRealTimers());
@@ -76,6 +83,19 @@ test('reports a network failure as offline', async () => {
   const fetch = () => Promise.reject(new TypeError('Network request failed'));
 
   await expect(sendRequest(fetch)).rejects.toMatchObject({ kind: 'offline' });
+});
+
+test('reports a truncated JSON body as offline', async () => {
+  const fetch = async () => createTruncatedResponse(async () => '{"cou');
+
+  await expect(sendRequest(fetch)).rejects.toMatchObject({ kind: 'offline' });
+});
+
+test('reports a body that the timeout truncated as a timeout', async () => {
+  const fetch = async (_url, { signal }) =>
+    createTruncatedResponse(() => once(signal, 'abort').then(() => ''));
+
+  await expect(sendRequest(fetch, { timeoutMs: 1 })).rejects.toMatchObject({ kind: 'timeout' });
 });
 
 test('aborts a request after timeoutMs', async () => {

@@ -3,7 +3,7 @@ import type * as z from 'zod';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-/** `offline` means that no response arrived: the device has no network, or the server is down. */
+/** `offline` means that no complete response arrived: the network or the server is down. */
 type ApiErrorKind = 'offline' | 'timeout' | 'cancelled' | 'status' | 'invalidResponse';
 
 interface ApiErrorDetails {
@@ -56,12 +56,16 @@ interface ApiClientOptions {
   fetch: (url: string, init: RequestInit) => Promise<Response>;
 }
 
-/** Returns `text` itself when it is not JSON, which no response schema accepts. */
-function parseBody(text: string): unknown {
+/**
+ * Returns `text` itself when it is not JSON, which no response schema accepts. Throws when
+ * `response` declares JSON, because `text` was then truncated.
+ */
+function parseBody(response: Response, text: string): unknown {
   if (text === '') return undefined;
   try {
     return JSON.parse(text);
-  } catch {
+  } catch (error) {
+    if (response.headers.get('content-type')?.startsWith('application/json')) throw error;
     return text;
   }
 }
@@ -96,7 +100,10 @@ export function createApiClient({ baseUrl: serverUrl, fetch }: ApiClientOptions)
         },
         signal: controller.signal,
       });
-      return { response, text: await response.text() };
+      // On Android, `text()` resolves with a partial body after an abort or a lost connection.
+      const text = await response.text();
+      if (controller.signal.aborted) throw new Error('the request was aborted during its body');
+      return { response, body: parseBody(response, text) };
     } catch {
       // expo/fetch rejects an aborted request like any other, so the signals give the reason.
       if (signal?.aborted) throw new ApiError('cancelled');
@@ -110,8 +117,7 @@ export function createApiClient({ baseUrl: serverUrl, fetch }: ApiClientOptions)
   return {
     baseUrl,
     async sendRequest(request) {
-      const { response, text } = await fetchResponse(request);
-      const body = parseBody(text);
+      const { response, body } = await fetchResponse(request);
       if (!response.ok) throw createStatusError(response, body);
 
       const result = request.responseSchema.safeParse(body);
