@@ -39,6 +39,15 @@ describe.each(BACKUP_PROVIDERS)('in %s, a backup from another phone', (provider)
     await expectConflict(phone.controller.backUp());
   });
 
+  test('is not overwritten after a restore was backed up and then undone', async () => {
+    await phone.restoreBackup();
+    await phone.controller.backUp();
+    const restoredContent = remote.getFile(FILE_NAME);
+    phone.habitStore.undoReplacement();
+
+    await expectConflict(phone.controller.backUp(), restoredContent);
+  });
+
   test('is not overwritten by a phone that restored it and then deleted every habit', async () => {
     await phone.restoreBackup();
     phone.habitStore.deleteHabit('swim');
@@ -73,6 +82,14 @@ describe.each(BACKUP_PROVIDERS)('in %s, a backup from another phone', (provider)
 
   test('is replaced unasked once restored', async () => {
     await phone.restoreBackup();
+
+    expect(await phone.controller.backUp()).toBe('saved');
+  });
+
+  test('is replaced unasked once restored, also after an import was undone', async () => {
+    await phone.restoreBackup();
+    phone.habitStore.replaceData(WALK_DATA, 'import');
+    phone.habitStore.undoReplacement();
 
     expect(await phone.controller.backUp()).toBe('saved');
   });

@@ -137,7 +137,6 @@ export class BackupController {
   recordRestore({ data, version }: RestoreCandidate): void {
     this.state.setState({
       knownVersion: version,
-      isKnownVersionRestored: true,
       lastBackupAt: data.settings.lastBackupAt,
       hasChanges: false,
       isQueued: false,
@@ -208,7 +207,6 @@ export class BackupController {
     if (result.status === 'saved') {
       this.state.setState({
         knownVersion: result.version,
-        isKnownVersionRestored: false,
         lastBackupAt,
         hasChanges: hasContentChanged(data, this.habitStore.getState().data),
       });

@@ -15,7 +15,6 @@ const storedStateSchema = z.object({
   lastBackupAt: z.iso.datetime({ offset: true }).nullable().default(null),
   /** The remote version that this phone last wrote or restored, and so may replace unasked. */
   knownVersion: z.string().nullable().default(null),
-  isKnownVersionRestored: z.boolean().default(false),
   /** SHA-256 of the last upload. It identifies that file if the response never arrived. */
   uploadDigest: z.string().nullable().default(null),
 });

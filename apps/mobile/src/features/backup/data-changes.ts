@@ -7,7 +7,7 @@ import type { BackupState, BackupStateStore } from './backup-state';
 type LinkSettings = Pick<Settings, 'backupTarget' | 'backupPath' | 'lastBackupAt'>;
 
 const NO_LINK: LinkSettings = { backupTarget: 'none', backupPath: '', lastBackupAt: null };
-const NO_KNOWN_VERSION = { knownVersion: null, isKnownVersionRestored: false, uploadDigest: null };
+const NO_KNOWN_VERSION = { knownVersion: null, uploadDigest: null };
 
 /** Ignores the link settings, which every backup itself updates. */
 export function hasContentChanged(before: UserData, after: UserData): boolean {
@@ -45,15 +45,11 @@ export function connectHabitStore(state: BackupStateStore, habitStore: HabitStor
   if (isRecovered) state.setState({ ...NO_KNOWN_VERSION, hasChanges: true });
 
   const unsubscribeFromHabits = habitStore.state.subscribe((current, previous) => {
-    const { hasChanges, isKnownVersionRestored } = state.getState();
-    const isUndo =
-      current.undoCopy?.reason === 'undo' &&
-      current.undoCopy.generation !== previous.undoCopy?.generation;
-    // Once its restore is undone, this phone no longer holds what the remote backup holds.
-    if (isUndo && isKnownVersionRestored) {
-      state.setState(NO_KNOWN_VERSION);
-    }
-    if (!hasChanges && hasContentChanged(previous.data, current.data)) {
+    const isRestoreUndone =
+      previous.undoCopy?.reason === 'restore' && current.undoCopy?.reason === 'undo';
+    // The remote backup may hold the restored data, which this phone no longer shows.
+    if (isRestoreUndone) state.setState(NO_KNOWN_VERSION);
+    if (!state.getState().hasChanges && hasContentChanged(previous.data, current.data)) {
       state.setState({ hasChanges: true });
     }
   });

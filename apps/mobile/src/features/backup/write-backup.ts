@@ -54,7 +54,7 @@ async function inspectRemoteBackup({ target, state, cryptography, data, resoluti
   if (file === null) return { version: null, blockingFile: null };
   const isOwnUpload =
     hasHabits && (await computeDigest(cryptography, file.content)) === uploadDigest;
-  if (isOwnUpload) state.setState({ knownVersion: file.version, isKnownVersionRestored: false });
+  if (isOwnUpload) state.setState({ knownVersion: file.version });
   return { version: file.version, blockingFile: isOwnUpload ? null : file };
 }
 
