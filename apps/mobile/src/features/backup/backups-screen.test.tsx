@@ -207,6 +207,45 @@ describe('backing up', () => {
   });
 });
 
+describe('restoring', () => {
+  /** Opens Backups from Settings and presses Restore. `finishDownload` delivers the backup. */
+  async function startDownload() {
+    const app = await openBackups({ url: '/settings', responses: buildRemoteBackup(SWIM_BACKUP) });
+    const { fetch } = app.services.server;
+    const respond = fetch.getMockImplementation();
+    let resumeRequest;
+    await press(/^Backups/);
+    fetch.mockImplementationOnce(async (...request) => {
+      await new Promise((resolve) => (resumeRequest = resolve));
+      return respond(...request);
+    });
+    await press('Restore');
+
+    async function finishDownload() {
+      resumeRequest();
+      await advanceTime(1);
+    }
+    return { ...app, finishDownload };
+  }
+
+  test('opens the preview when the download finishes', async () => {
+    const { getPathname, finishDownload } = await startDownload();
+
+    await finishDownload();
+
+    expect(getPathname()).toBe('/sheets/restore');
+  });
+
+  test('opens no preview after the user has left the screen', async () => {
+    const { getPathname, finishDownload } = await startDownload();
+    await press('Back');
+
+    await finishDownload();
+
+    expect(getPathname()).toBe('/settings');
+  });
+});
+
 describe('a backup from another phone', () => {
   async function openConflict(content = SWIM_BACKUP) {
     const app = await openBackups({ responses: buildRemoteBackup(content) });

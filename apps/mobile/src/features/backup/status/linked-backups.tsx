@@ -1,4 +1,5 @@
 import type { BackupLocation } from '@habit/core';
+import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Folder from 'lucide-react-native/icons/folder';
@@ -53,6 +54,7 @@ export function LinkedBackups({ location }: { location: BackupLocation }) {
   const controller = useBackupController();
   const authorization = useAuthorization();
   const openRestorePreview = useRemoteRestore();
+  const download = useMutation({ mutationFn: () => controller.downloadBackup() });
   const { activity, conflict, isAutomatic, ...state } = useBackupState((current) => current);
   const failure = authorization.failure ?? state.failure;
   const isBusy = activity !== null || authorization.isPending;
@@ -79,9 +81,13 @@ export function LinkedBackups({ location }: { location: BackupLocation }) {
     if (outcome === 'empty') showToast({ message: 'Nothing to back up yet. Add a habit first.' });
   }
 
-  async function restoreBackup() {
-    const candidate = await controller.downloadBackup();
-    if (candidate !== null) openRestorePreview(candidate);
+  // A callback passed to `mutate` does not run after the screen has closed.
+  function restoreBackup() {
+    download.mutate(undefined, {
+      onSuccess(candidate) {
+        if (candidate !== null) openRestorePreview(candidate);
+      },
+    });
   }
 
   return (
@@ -115,12 +121,7 @@ export function LinkedBackups({ location }: { location: BackupLocation }) {
       {/* Between the two actions that can fail, so that it is in view at any text size. */}
       {failure && <FailureNotice failure={failure} action={remedy && actionsByRemedy[remedy]} />}
       <ListSection>
-        <ListRow
-          label="Restore"
-          icon={CloudDownload}
-          isDisabled={isBusy}
-          onPress={() => void restoreBackup()}
-        />
+        <ListRow label="Restore" icon={CloudDownload} isDisabled={isBusy} onPress={restoreBackup} />
         <UnlinkRow providerName={providerName} isDisabled={isBusy} />
       </ListSection>
     </>
