@@ -83,6 +83,19 @@ describe('chat', () => {
     expect(getLastRequestBody(services).messages.at(-1)).toEqual({ role: 'user', text: 'Yes' });
   });
 
+  test('withdraws the suggested replies after a habit is archived', async () => {
+    const { services } = await openSignedIn();
+    respondOnce(services, 200, { text: 'Was that today?', suggestedReplies: ['Yes', 'No'] });
+    await sendMessage();
+    await navigateTo('/habits/walk/edit');
+
+    await press(/^Archive/);
+    await navigateTo('/assistant');
+
+    expect(screen.getByText('Was that today?')).toBeOnTheScreen();
+    expect(screen.queryByText('Yes')).toBeNull();
+  });
+
   test('shows a typing indicator while it waits', async () => {
     const { services } = await openSignedIn();
     stallOnce(services);

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStoreState } from '../../../store';
 import { Chip, spacing } from '../../../ui';
 import { useConversationEntries } from '../conversation-provider';
+import { listCurrentReplies } from '../conversation/conversation-entry';
 
 const DEFAULT_SUGGESTIONS = ['How was my week?', 'Write a summary'];
 
@@ -15,7 +16,7 @@ interface SuggestionsProps {
 export function Suggestions({ isDisabled, onSelect }: SuggestionsProps) {
   const lastEntry = useConversationEntries().at(-1);
   const hasHabits = useStoreState(({ data }) => listActiveRecords(data).length > 0);
-  const replies = lastEntry?.type === 'assistant' ? lastEntry.suggestedReplies : [];
+  const replies = useStoreState(({ data }) => listCurrentReplies(lastEntry, data));
   if (replies.length === 0 && !hasHabits) return null;
 
   const suggestions = replies.length > 0 ? replies : DEFAULT_SUGGESTIONS;

@@ -12,6 +12,7 @@ import { undoChange, type UndoResult } from '../tools/changes';
 import { createHabitContext } from '../tools/habit-context';
 import { runToolCall, type ToolDependencies } from '../tools/run-tool-call';
 import {
+  listActiveHabitNames,
   mergeEntries,
   type ChangeEntry,
   type ConversationEntry,
@@ -53,7 +54,8 @@ export class Conversation {
   /** Shows `turn`, runs its tool calls in order, and returns their results. */
   async applyTurn(turn: AssistantTurn): Promise<ToolResult[]> {
     const { text, toolCalls, suggestedReplies = [] } = turn;
-    if (text !== '') this.appendEntry({ type: 'assistant', text, suggestedReplies });
+    const habitNames = listActiveHabitNames(this.dependencies.store.getState().data);
+    if (text !== '') this.appendEntry({ type: 'assistant', text, suggestedReplies, habitNames });
 
     const messagesBeforeRun = this.messages;
     const results: ToolResult[] = [];
