@@ -2,8 +2,8 @@ import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createDriveErrorBody } from '../../dev/stand-ins/google/drive-responses';
 import { createDriveDirectory } from '../support/remote-directory';
 import { createApi, createTarget, setUpServer } from './backup-fixtures';
+import { FILE_NAME } from './phone-data';
 
-const FILE_NAME = 'backup.json';
 const getServer = setUpServer();
 let remote;
 let account;

@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createGithubDirectory } from '../support/remote-directory';
 import { createTarget, setUpServer } from './backup-fixtures';
+import { FILE_NAME } from './phone-data';
 
-const FILE_NAME = 'backup.json';
 const getServer = setUpServer();
 let remote;
 let target;

@@ -1,12 +1,12 @@
-import { MILLISECONDS_PER_DAY, parseBackup, toDayNumber } from '@habit/core';
+import { MILLISECONDS_PER_DAY, parseBackup } from '@habit/core';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { scheduleBackups } from '../../apps/mobile/src/features/backup/schedule-backups';
 import { buildRecord, buildUserData } from '../support/builders';
 import { createGithubDirectory } from '../support/remote-directory';
 import { setUpServer } from './backup-fixtures';
+import { FILE_NAME, markToday, TODAY } from './phone-data';
 import { createLinkedPhone, NOW } from './test-phone';
 
-const TODAY = toDayNumber('2026-06-10');
 const IDLE_MS = 5000;
 const getServer = setUpServer();
 let remote;
@@ -57,12 +57,8 @@ function setElapsedTime(elapsedMs) {
   phone.services.clock.getTimestamp = () => Date.parse(NOW) + elapsedMs;
 }
 
-function changeData() {
-  phone.habitStore.setMarks([{ habitId: 'walk', day: TODAY, state: 'done', source: 'tap' }]);
-}
-
 function makeBackupDue() {
-  changeData();
+  markToday(phone);
   setElapsedTime(MILLISECONDS_PER_DAY);
 }
 
@@ -87,7 +83,7 @@ test('counts a changed setting as changed data', async () => {
 });
 
 test('backs up at most daily', async () => {
-  changeData();
+  markToday(phone);
   setElapsedTime(MILLISECONDS_PER_DAY - 1);
 
   expect(await startSchedule().countBackupsAfterResume()).toBe(0);
@@ -127,7 +123,7 @@ test('stays silent about a failure that only needs time', async () => {
 
 test('asks for attention once when another phone has written', async () => {
   makeBackupDue();
-  remote.setFile('backup.json', 'theirs');
+  remote.setFile(FILE_NAME, 'theirs');
   const schedule = startSchedule();
 
   await schedule.countBackupsAfterResume();
@@ -151,14 +147,12 @@ test('runs one backup on reconnecting, however many were requested offline', asy
 test('sends the current data when a queued backup runs after a restart', async () => {
   phone.controller.state.setState({ isOnline: false, isAutomatic: false });
   await phone.controller.backUp();
-  changeData();
+  markToday(phone);
   phone = phone.restart();
 
   await startSchedule().countBackupsAfterResume();
 
-  expect(parseBackup(remote.getFile('backup.json'), TODAY).records).toEqual(
-    phone.getData().records,
-  );
+  expect(parseBackup(remote.getFile(FILE_NAME), TODAY).records).toEqual(phone.getData().records);
 });
 
 test('keeps a backup queued while the server does not answer', async () => {

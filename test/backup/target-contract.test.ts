@@ -2,8 +2,8 @@ import { BACKUP_PROVIDERS, MAX_FILE_BYTES } from '@habit/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { CREATE_REMOTE_DIRECTORY } from '../support/remote-directory';
 import { createTarget, setUpServer } from './backup-fixtures';
+import { FILE_NAME } from './phone-data';
 
-const FILE_NAME = 'backup.json';
 const getServer = setUpServer();
 
 describe.each(BACKUP_PROVIDERS)('the %s target', (provider) => {

@@ -7,7 +7,7 @@ const JSON_HEADERS = { 'content-type': 'application/json; charset=utf-8' };
 const countSchema = z.object({ count: z.number() });
 
 function sendRequest(fetch, overrides = {}) {
-  const client = createApiClient({ baseUrl: 'https://api.example.com/', fetch });
+  const client = createApiClient({ baseUrl: 'https://api.example.com', fetch });
   return client.sendRequest({
     method: 'POST',
     path: '/v1/counts',
@@ -32,7 +32,7 @@ afterEach(() => vi.useRealTimers());
 test('sends the body as JSON with the bearer token', async () => {
   const fetch = vi.fn(async () => Response.json({ count: 1 }));
 
-  await sendRequest(fetch, { body: { name: 'Walk' }, sessionToken: 'token' });
+  await sendRequest(fetch, { body: { name: 'Walk' }, bearerToken: 'token' });
 
   expect(fetch).toHaveBeenCalledWith(
     'https://api.example.com/v1/counts',

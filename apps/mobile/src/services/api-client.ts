@@ -31,12 +31,12 @@ export class ApiError extends Error {
 }
 
 interface ApiRequest<Result> {
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  method: 'GET' | 'POST' | 'DELETE';
   /** Starts with a slash. */
   path: string;
   body?: unknown;
-  sessionToken?: string;
-  headers?: Record<string, string>;
+  /** The account's session token, or a backup provider's access token. */
+  bearerToken?: string;
   /** Covers the whole exchange, the response body included. */
   timeoutMs?: number;
   signal?: AbortSignal;
@@ -52,6 +52,7 @@ export interface ApiClient {
 }
 
 interface ApiClientOptions {
+  /** Without a trailing slash, as `parseServerUrl` returns it. */
   baseUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
 }
@@ -79,11 +80,9 @@ function createStatusError(response: Response, body: unknown): ApiError {
 }
 
 /** Creates the HTTP client that every backend service of the app uses. */
-export function createApiClient({ baseUrl: serverUrl, fetch }: ApiClientOptions): ApiClient {
-  const baseUrl = serverUrl.replace(/\/+$/, '');
-
+export function createApiClient({ baseUrl, fetch }: ApiClientOptions): ApiClient {
   async function fetchResponse(request: ApiRequest<unknown>) {
-    const { method, path, body, sessionToken, timeoutMs = DEFAULT_TIMEOUT_MS, signal } = request;
+    const { method, path, body, bearerToken, timeoutMs = DEFAULT_TIMEOUT_MS, signal } = request;
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
     const timer = setTimeout(abortRequest, timeoutMs);
@@ -95,8 +94,7 @@ export function createApiClient({ baseUrl: serverUrl, fetch }: ApiClientOptions)
         body: JSON.stringify(body),
         headers: {
           ...(body !== undefined && { 'content-type': 'application/json' }),
-          ...(sessionToken !== undefined && { authorization: `Bearer ${sessionToken}` }),
-          ...request.headers,
+          ...(bearerToken !== undefined && { authorization: `Bearer ${bearerToken}` }),
         },
         signal: controller.signal,
       });

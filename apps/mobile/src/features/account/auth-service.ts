@@ -15,7 +15,7 @@ export function createAuthService(apiClient: ApiClient): AuthService {
     return apiClient.sendRequest({
       method: 'DELETE',
       path,
-      sessionToken,
+      bearerToken: sessionToken,
       responseSchema: z.void(),
     });
   }

@@ -48,7 +48,7 @@ export function useAssistantService(): AssistantService {
           body,
           responseSchema,
           signal,
-          sessionToken: sessionToken ?? undefined,
+          bearerToken: sessionToken ?? undefined,
           timeoutMs: ASSISTANT_TIMEOUT_MS,
         });
       } catch (error) {

@@ -31,7 +31,7 @@ export interface RestoreCandidate {
 }
 
 export type ReportResult =
-  | { status: 'written'; url: string; fileName: string }
+  | { status: 'written'; url: string }
   | { status: 'notLinked' }
   | { status: 'failed'; message: string };
 
@@ -155,7 +155,7 @@ export class BackupController {
         const target = this.getTarget();
         const version = await target.readVersion(fileName);
         const { url } = await target.write(fileName, serializeReport(data, today), version);
-        return { status: 'written', url, fileName };
+        return { status: 'written', url };
       } catch (error) {
         const { title, detail } = this.reportFailure(error);
         return { status: 'failed', message: `${title}. ${detail}` };

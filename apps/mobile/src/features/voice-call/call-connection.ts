@@ -122,7 +122,7 @@ export function openCallConnection(
     .sendRequest({
       method: 'POST',
       path: CALL_CREDENTIALS_PATH,
-      sessionToken,
+      bearerToken: sessionToken,
       signal: credentialController.signal,
       responseSchema: callCredentialSchema,
     })

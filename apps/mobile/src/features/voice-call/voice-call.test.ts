@@ -179,7 +179,7 @@ describe('a drop during a tool call', () => {
     await runSteps(
       () => harness.server.sendTurn(turn),
       harness.server.dropConnection,
-      () => resolveReport({ status: 'written', url: 'https://example.com', fileName: 'report.md' }),
+      () => resolveReport({ status: 'written', url: 'https://example.com' }),
     );
     return { ...harness, turn };
   }

@@ -42,7 +42,7 @@ export function createBackupApi(apiClient: ApiClient) {
       method,
       path: `/v1/backup${path}`,
       responseSchema,
-      headers: accessToken === undefined ? {} : { authorization: `Bearer ${accessToken}` },
+      bearerToken: accessToken,
     });
   }
 
