@@ -23,7 +23,7 @@ function formatRetryDelay(retryAfterSeconds: number | undefined): string {
     : `in ${formatCount(Math.ceil(minuteCount / 60), 'hour')}`;
 }
 
-/** Words a failed account action. Any `error` other than `ApiError` comes from the keychain. */
+/** Describes a failed account action. Any `error` other than `ApiError` comes from the keychain. */
 export function describeAccountError(error: unknown): ErrorDescription {
   if (!(error instanceof ApiError)) {
     return {

@@ -13,16 +13,18 @@ export interface CodeRequest {
   wrongAttemptCount: number;
 }
 
-export type CodeStatus = 'live' | 'expired' | 'exhausted';
+export type CodeStatus = 'usable' | 'expired' | 'exhausted';
 
 export function getCodeStatus(request: CodeRequest, timestamp: number): CodeStatus {
   if (request.wrongAttemptCount >= SIGN_IN_CODE_MAX_ATTEMPTS) return 'exhausted';
-  return timestamp - request.sentAt >= SIGN_IN_CODE_LIFETIME_MINUTES * 60_000 ? 'expired' : 'live';
+  return timestamp - request.sentAt >= SIGN_IN_CODE_LIFETIME_MINUTES * 60_000
+    ? 'expired'
+    : 'usable';
 }
 
-/** Returns the whole seconds until another code may be requested. A dead code needs no wait. */
+/** Returns the whole seconds until another code may be requested. An unusable code gives 0. */
 export function getResendDelaySeconds(request: CodeRequest, timestamp: number): number {
-  if (getCodeStatus(request, timestamp) !== 'live') return 0;
+  if (getCodeStatus(request, timestamp) !== 'usable') return 0;
   const elapsedMs = Math.max(0, timestamp - request.sentAt);
   return Math.max(0, Math.ceil((RESEND_DELAY_MS - elapsedMs) / 1000));
 }

@@ -28,7 +28,7 @@ import { useCodeForm } from './use-code-form';
 /** The email screen and this one. */
 const SIGN_IN_SCREEN_COUNT = 2;
 
-const DEAD_CODE_NOTICES = {
+const UNUSABLE_CODE_NOTICES = {
   expired: { title: 'That code has expired', message: 'Ask for a new one to carry on.' },
   exhausted: {
     title: 'Too many attempts',
@@ -43,8 +43,8 @@ function describeWrongCode({ wrongAttemptCount }: CodeRequest): string {
 
 function CodeActions({ form }: { form: ReturnType<typeof useCodeForm> }) {
   const isOnline = useIsOnline();
-  const isLive = form.codeStatus === 'live';
-  const canSubmit = isLive && form.code.length === SIGN_IN_CODE_LENGTH;
+  const isUsable = form.codeStatus === 'usable';
+  const canSubmit = isUsable && form.code.length === SIGN_IN_CODE_LENGTH;
   return (
     <View style={styles.actions}>
       {canSubmit && (
@@ -62,13 +62,13 @@ function CodeActions({ form }: { form: ReturnType<typeof useCodeForm> }) {
       ) : (
         <Button
           label="Send a new code"
-          variant={isLive ? 'secondary' : 'primary'}
+          variant={isUsable ? 'secondary' : 'primary'}
           isLoading={form.isResending}
           isDisabled={!isOnline || form.isVerifying}
           onPress={form.resendCode}
         />
       )}
-      {isLive && form.resendDelaySeconds === 0 && (
+      {isUsable && form.resendDelaySeconds === 0 && (
         <Text variant="footnote" color="textSecondary" align="center">
           Nothing yet? Look in your spam folder, or go back to check the address.
         </Text>
@@ -86,7 +86,7 @@ function CodeForm({ codeRequest }: { codeRequest: CodeRequest }) {
     showToast({ message: 'You’re signed in' });
     router.dismiss(SIGN_IN_SCREEN_COUNT);
   });
-  const isLive = form.codeStatus === 'live';
+  const isUsable = form.codeStatus === 'usable';
 
   return (
     <Screen>
@@ -101,11 +101,11 @@ function CodeForm({ codeRequest }: { codeRequest: CodeRequest }) {
         code={form.code}
         onChange={form.changeCode}
         hasError={form.isWrongCode}
-        isDisabled={!isLive}
+        isDisabled={!isUsable}
       />
-      {isLive && form.isWrongCode && <FieldError message={describeWrongCode(codeRequest)} />}
-      {form.codeStatus !== 'live' && (
-        <Notice tone="error" {...DEAD_CODE_NOTICES[form.codeStatus]} />
+      {isUsable && form.isWrongCode && <FieldError message={describeWrongCode(codeRequest)} />}
+      {form.codeStatus !== 'usable' && (
+        <Notice tone="error" {...UNUSABLE_CODE_NOTICES[form.codeStatus]} />
       )}
       <RequestNotice error={form.requestError} />
       <CodeActions form={form} />

@@ -23,7 +23,7 @@ export function ActiveCallView({ call, state, entries }: ActiveCallViewProps) {
   // Larger text takes its room from the bars.
   const barsHeight = (height * BARS_HEIGHT_FRACTION) / Math.max(fontScale, 1);
   const isSpeaking = state.status === 'speaking';
-  const isHearingWords = state.status === 'listening' && state.transcript !== '';
+  const hasPartialTranscript = state.status === 'listening' && state.transcript !== '';
 
   return (
     <Screen
@@ -48,7 +48,7 @@ export function ActiveCallView({ call, state, entries }: ActiveCallViewProps) {
           Tap to interrupt
         </Text>
       </Pressable>
-      <TranscriptScrollView isPinnedToEnd={entries.length > 0 || isHearingWords}>
+      <TranscriptScrollView isPinnedToEnd={entries.length > 0 || hasPartialTranscript}>
         <CallTranscript entries={entries} isExchangeOver={false} />
         <LiveCaption state={state} isFirstTurn={entries.length === 0} />
       </TranscriptScrollView>

@@ -20,12 +20,12 @@ function Prompt({ title, message }: { title: string; message: string }) {
 
 function PartialTranscript({ transcript }: { transcript: string }) {
   const words = transcript.trim().split(' ');
-  const settledWords = words.slice(0, -TENTATIVE_WORD_COUNT);
+  const stableWords = words.slice(0, -TENTATIVE_WORD_COUNT);
   return (
     <Text variant="sheetTitle" style={styles.caption}>
-      {settledWords.map((word) => `${word} `).join('')}
+      {stableWords.map((word) => `${word} `).join('')}
       <Text variant="sheetTitle" color="textSecondary" style={styles.caption}>
-        {words.slice(settledWords.length).join(' ')}…
+        {words.slice(stableWords.length).join(' ')}…
       </Text>
     </Text>
   );

@@ -4,12 +4,12 @@ import type { Change, MarksChange } from '../tools/changes';
 const MAX_LISTED_DAY_COUNT = 2;
 
 function formatDays(change: MarksChange, today: DayNumber): string {
-  const formatOne = (day: DayNumber) => (day === today ? 'today' : formatShortDay(day, today));
+  const formatDay = (day: DayNumber) => (day === today ? 'today' : formatShortDay(day, today));
   const days = change.days.map(({ day }) => day).sort((left, right) => left - right);
-  if (days.length <= MAX_LISTED_DAY_COUNT) return days.map(formatOne).join(' and ');
+  if (days.length <= MAX_LISTED_DAY_COUNT) return days.map(formatDay).join(' and ');
 
   const [firstDay, lastDay] = [Math.min(...days), Math.max(...days)];
-  const range = `${formatOne(firstDay)} to ${formatOne(lastDay)}`;
+  const range = `${formatDay(firstDay)} to ${formatDay(lastDay)}`;
   return lastDay - firstDay + 1 === days.length ? range : `on ${days.length} days, ${range}`;
 }
 

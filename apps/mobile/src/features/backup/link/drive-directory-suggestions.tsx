@@ -9,7 +9,7 @@ interface DriveDirectorySuggestionsProps {
   onSelect: (directory: string) => void;
 }
 
-/** Offers the folders that the app made earlier, so that a new phone need not know their names. */
+/** Offers the directories that the app created, so that a new phone need not know their names. */
 export function DriveDirectorySuggestions(props: DriveDirectorySuggestionsProps) {
   const { api, sessions } = useBackupController();
   const { data } = useQuery({

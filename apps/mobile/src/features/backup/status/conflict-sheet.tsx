@@ -31,7 +31,7 @@ function ConflictChoices({ file }: { file: RemoteFile }) {
   const controller = useBackupController();
   const goBack = useGoBack();
   const openRestorePreview = useRemoteRestore('replace');
-  const hasSpareCopy = useStoreState(({ undoCopy }) => undoCopy !== null);
+  const hasUndoCopy = useStoreState(({ undoCopy }) => undoCopy !== null);
   const { hasHabits, restoreBackup } = useRestoreBackup();
   const candidate = useMemo(() => parseCandidate(controller, file), [controller, file]);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -39,7 +39,7 @@ function ConflictChoices({ file }: { file: RemoteFile }) {
 
   /** This sheet already compares both sides, so only a phone with data to lose is asked again. */
   function restoreCandidate(readableCandidate: RestoreCandidate) {
-    if (hasHabits || hasSpareCopy) openRestorePreview(readableCandidate);
+    if (hasHabits || hasUndoCopy) openRestorePreview(readableCandidate);
     else restoreBackup(createRestoreRequest(controller, readableCandidate));
   }
 
