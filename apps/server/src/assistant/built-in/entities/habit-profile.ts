@@ -28,6 +28,8 @@ const GENERIC_STEMS = new Set(
   [...getWordList('genericNameWords')].map((word) => analyseWord(word).stem),
 );
 
+const nameTokensByHabit = new WeakMap<HabitOutline, readonly Token[]>();
+
 export function isContentWord(token: Token): boolean {
   return !IGNORED_WORDS.has(token.word) && !/NUM|SYM/.test(token.partOfSpeech);
 }
@@ -76,8 +78,15 @@ function findActivities(nameTokens: readonly Token[], keyTokens: readonly Token[
     : terms.flatMap(({ tokens, relatedTo }) => (tokens.length > 1 ? relatedTo : []));
 }
 
+/** Tokenises the name once per `habit` object, which lives only as long as its request. */
+export function getNameTokens(habit: HabitOutline): readonly Token[] {
+  const tokens = nameTokensByHabit.get(habit) ?? tokenize(habit.name);
+  nameTokensByHabit.set(habit, tokens);
+  return tokens;
+}
+
 export function createHabitProfile(habit: HabitOutline): HabitProfile {
-  const nameTokens = tokenize(habit.name).filter((token) => !isPunctuation(token));
+  const nameTokens = getNameTokens(habit).filter((token) => !isPunctuation(token));
   const keyTokens = findKeyTokens(nameTokens);
   const supportingTokens = nameTokens.filter(
     (token) => isContentWord(token) && !keyTokens.includes(token),

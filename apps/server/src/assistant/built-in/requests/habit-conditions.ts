@@ -1,9 +1,9 @@
 import { getWordList } from '../data/word-lists';
 import { unmaskEntities } from '../entities/entity';
+import { getNameTokens } from '../entities/habit-profile';
 import type { HabitMention } from '../text/annotations';
 import { containsPhrase } from '../text/phrases';
 import { getWordAt, type Token } from '../text/token';
-import { tokenize } from '../text/tokenize';
 
 // A habit's name can set a condition: "10k steps", "Bed by 11", "Cold shower".
 
@@ -70,11 +70,11 @@ function hasOppositeWord(tokens: readonly Token[], nameTokens: readonly Token[])
 
 /** False when `tokens` report something that the name of the habit in `mention` does not count. */
 export function meetsHabitConditions(tokens: readonly Token[], mention: HabitMention): boolean {
-  return mention.candidates.every(({ name, kind }) => {
-    const nameTokens = tokenize(name);
+  return mention.candidates.every((habit) => {
+    const nameTokens = getNameTokens(habit);
     return (
       !hasOppositeWord(tokens, nameTokens) &&
-      !(kind === 'build' && missesTarget(tokens, nameTokens))
+      !(habit.kind === 'build' && missesTarget(tokens, nameTokens))
     );
   });
 }

@@ -1,13 +1,13 @@
 import { getWordList } from '../data/word-lists';
 import { unmaskEntities } from '../entities/entity';
 import { isTracked } from '../entities/habit-mentions';
+import { getNameTokens } from '../entities/habit-profile';
 import { isObjectPrefix } from '../entities/habit-scoring';
 import type { Intent } from '../intents/intent';
 import type { HabitMention } from '../text/annotations';
 import { containsPhrase } from '../text/phrases';
 import { getStemmedList } from '../text/stemmed-lists';
 import type { Token } from '../text/token';
-import { tokenize } from '../text/tokenize';
 import { getWordClass, isPerson } from '../text/word-classes';
 import { hasDoubtfulDate, hasLeftoverDate, hasUnresolvedTime } from './date-conflicts';
 import { meetsHabitConditions } from './habit-conditions';
@@ -54,7 +54,7 @@ function splitAtMention(tokens: readonly Token[], mention: HabitMention): Mentio
     mention.candidates.some((habit) => token.mention?.candidates.includes(habit));
   const startIndex = tokens.findIndex(isOwn);
   const endIndex = tokens.findLastIndex(isOwn) + 1;
-  const nameTokens = mention.candidates.flatMap(({ name }) => tokenize(name));
+  const nameTokens = mention.candidates.flatMap(getNameTokens);
   return {
     before: tokens.slice(0, Math.max(startIndex, 0)),
     mentionTokens: tokens.slice(Math.max(startIndex, 0), endIndex),
@@ -168,19 +168,25 @@ function isClauseExplained(statement: Statement, mention: HabitMention): boolean
 }
 
 /** True when the message accounts for the mark that `statement` makes on `mention`. */
-export function isMarkExplained(
-  statement: Statement,
-  mention: HabitMention,
+export type EvidenceCheck = (statement: Statement, mention: HabitMention) => boolean;
+
+/** Creates the check for one message, so that what its marks have in common is computed once. */
+export function createEvidenceCheck(
   statements: readonly Statement[],
   clauses: readonly ParsedClause[],
-): boolean {
-  // The members of a list share their probabilities: "remove wine and beer from my basket".
-  const otherMembers = statements.filter(
-    (other) => other !== statement && other.clause.probabilities === statement.clause.probabilities,
+): EvidenceCheck {
+  if (isNotAsserted(clauses) || isDeferred(clauses)) return () => false;
+  const unexplainedStatements = statements.filter((statement) =>
+    statement.mentions.some((mention) => !isClauseExplained(statement, mention)),
   );
-  return (
-    !isNotAsserted(clauses) &&
-    !isDeferred(clauses) &&
+  // The members of a list share their probabilities: "remove wine and beer from my basket".
+  const hasUnexplainedMember = (statement: Statement) =>
+    unexplainedStatements.some(
+      (other) =>
+        other !== statement && other.clause.probabilities === statement.clause.probabilities,
+    );
+
+  return (statement, mention) =>
     !isFigurative(mention, clauses) &&
     !isLooseAddition(statement, mention, statements) &&
     refersToTracker(statement, clauses) &&
@@ -188,6 +194,5 @@ export function isMarkExplained(
     !hasLeftoverDate(statement, clauses) &&
     !hasDoubtfulDate(statement, clauses) &&
     isClauseExplained(statement, mention) &&
-    otherMembers.every((other) => other.mentions.every((each) => isClauseExplained(other, each)))
-  );
+    !hasUnexplainedMember(statement);
 }

@@ -6,7 +6,7 @@ import { isMarkIntent, MARK_INTENTS, type MarkIntent } from '../intents/intent';
 import { containsPhrase } from '../text/phrases';
 import { deniesAbstention } from './mark-conflicts';
 import { findDateSource, resolveMarkDays } from './mark-dates';
-import { isMarkExplained } from './mark-evidence';
+import { createEvidenceCheck, type EvidenceCheck } from './mark-evidence';
 import { hasDate, listStatements, type Statement } from './mark-statements';
 import { getMarkOutcome } from './mark-states';
 import type { ParsedClause, UserContext } from './parsed-message';
@@ -123,6 +123,7 @@ function createRequests(
   statement: Statement,
   statements: readonly Statement[],
   clauses: readonly ParsedClause[],
+  isMarkExplained: EvidenceCheck,
   { today }: UserContext,
 ): MarkRequest[] {
   const { intent, clause } = statement;
@@ -152,7 +153,7 @@ function createRequests(
       isCertain:
         isStated &&
         isIdentified &&
-        isMarkExplained(statement, mention, statements, clauses) &&
+        isMarkExplained(statement, mention) &&
         isLikely(statement, statements, intent, habit, isNegated),
     };
   });
@@ -193,8 +194,11 @@ export function listMarkRequests(
   context: UserContext,
 ): MarkRequest[] {
   const statements = listStatements(clauses);
+  const isMarkExplained = createEvidenceCheck(statements, clauses);
   return removeSupersededDays(
-    statements.flatMap((statement) => createRequests(statement, statements, clauses, context)),
+    statements.flatMap((statement) =>
+      createRequests(statement, statements, clauses, isMarkExplained, context),
+    ),
   );
 }
 
