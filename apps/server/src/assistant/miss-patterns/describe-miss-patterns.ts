@@ -1,4 +1,5 @@
 import { getWeekdayName, type AnalysisRequest, type HabitKind } from '@habit/core';
+import { capitalize } from '../capitalize';
 import {
   findLeadingReasons,
   findReasonChange,
@@ -9,10 +10,6 @@ import {
 import { findRecurringPhrases, type RecurringPhrase } from './recurring-phrases';
 import { findWeekdayCluster, type WeekdayCluster } from './weekday-cluster';
 import { GENERAL_SUGGESTIONS, MISS_NOUNS, REASON_PHRASES, REASON_SUGGESTIONS } from './wording';
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 /** Returns "2 of these 5 misses", or "all 5 of these misses". */
 function formatShare(count: number, totalCount: number, noun: string): string {

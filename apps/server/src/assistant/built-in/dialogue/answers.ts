@@ -4,7 +4,6 @@ import { listDates, listSchedules, listTargets, unmaskEntities } from '../entiti
 import type { LanguageModel } from '../intents/language-model';
 import { findSchedule, parseBareNewHabit, parseNewHabit } from '../requests/add-requests';
 import { resolveMarkDays, type MarkDays } from '../requests/mark-dates';
-import { listHabitNames } from '../requests/mark-requests';
 import { hasDate } from '../requests/mark-statements';
 import type { ParsedMessage, UserContext } from '../requests/parsed-message';
 import type {
@@ -17,7 +16,13 @@ import type {
 import { containsPhrase } from '../text/phrases';
 import { tokenize } from '../text/tokenize';
 import type { Question } from './policy';
-import { findStatedIntent, hasOnlyDetails, isAffirmation, isDenial } from './short-replies';
+import {
+  findStatedIntent,
+  hasOnlyDetails,
+  isAffirmation,
+  isDenial,
+  listMentionedHabits,
+} from './short-replies';
 
 const EVERY_CANDIDATE = getWordList('everyCandidate');
 const POSITIONS = new Map([
@@ -34,9 +39,9 @@ function chooseCandidates(habitNames: readonly string[], message: ParsedMessage)
   const stemLists = habitNames.map((name) => tokenize(name).map(({ stem }) => stem));
   const isDistinctive = (stem: string) =>
     stemLists.filter((stems) => stems.includes(stem)).length === 1;
-  const mentionedNames = message.clauses
-    .flatMap(({ mentions }) => mentions)
-    .flatMap(({ candidates }) => (candidates.length === 1 ? listHabitNames(candidates) : []));
+  const mentionedNames = listMentionedHabits(message)
+    .filter((names) => names.length === 1)
+    .flat();
   const chosenNames = habitNames.filter(
     (name, index) =>
       mentionedNames.includes(name) ||
@@ -65,9 +70,7 @@ function findAnsweredHabits(
   if (exactHabit !== undefined) return [[exactHabit.name]];
   const chosenNames = habitNames.length > 1 ? chooseCandidates(habitNames, message) : [];
   if (chosenNames.length > 0) return chosenNames.map((name) => [name]);
-  return message.clauses
-    .flatMap(({ mentions }) => mentions)
-    .map(({ candidates }) => listHabitNames(candidates));
+  return listMentionedHabits(message);
 }
 
 function findAnsweredDays(

@@ -2,24 +2,24 @@ import { toDayNumber, type ChatMessage } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { listMarkOutcomes } from '../replies/change-replies';
 import { resolveMarkDays } from '../requests/mark-dates';
-import { listHabitNames } from '../requests/mark-requests';
 import { hasDate } from '../requests/mark-statements';
 import { getIntentForState } from '../requests/mark-states';
 import type { ParsedMessage, UserContext } from '../requests/parsed-message';
 import { findRange, listSummaryRequests } from '../requests/summary-requests';
 import type { MarkRequest, SummaryRequest, UserRequest } from '../requests/user-request';
 import { containsPhrase } from '../text/phrases';
-import { findStatedIntent, hasOnlyDetails, isAddition, isCorrection } from './short-replies';
+import {
+  findStatedIntent,
+  hasDetail,
+  hasOnlyDetails,
+  isContinuation,
+  isCorrection,
+  listMentionedHabits,
+} from './short-replies';
 
 const PRONOUNS = getWordList('pronouns');
 const ALL_HABITS = getWordList('allHabits');
 const ELLIPTICAL_OPENERS = new Set(['what about', 'how about']);
-
-function listMentionedHabits({ clauses }: ParsedMessage): string[][] {
-  return clauses
-    .flatMap(({ mentions }) => mentions)
-    .map(({ candidates }) => listHabitNames(candidates));
-}
 
 /** Returns the marks that restore what the latest change replaced. */
 export function listUndoRequests(messages: readonly ChatMessage[]): MarkRequest[] {
@@ -44,8 +44,7 @@ export function listUndoRequests(messages: readonly ChatMessage[]): MarkRequest[
 
 /** True for "undo that", which names no habit or day. */
 export function isUndo(message: ParsedMessage): boolean {
-  const hasDetail = message.tokens.some(({ entity, mention }) => entity ?? mention);
-  return !hasDetail && findStatedIntent(message) === 'clear';
+  return !hasDetail(message) && findStatedIntent(message) === 'clear';
 }
 
 /** Resolves "what about last week?" and "and gym?" after a question about the record. */
@@ -53,7 +52,7 @@ function followSummary(previous: SummaryRequest, message: ParsedMessage): UserRe
   const [question] = listSummaryRequests(message.clauses);
   const isElliptical =
     containsPhrase(message.tokens, ELLIPTICAL_OPENERS) ||
-    (isAddition(message) && hasOnlyDetails(message));
+    (isContinuation(message) && hasOnlyDetails(message));
   const habitLists = listMentionedHabits(message);
   const range = findRange(message.tokens);
   if (isElliptical && (habitLists.length > 0 || range !== null)) {
@@ -111,7 +110,7 @@ function followMarks(
 ): UserRequest[] | null {
   const habitLists = listMentionedHabits(message);
   const statedIntent = findStatedIntent(message);
-  const isLinked = isAddition(message) || isCorrection(message);
+  const isLinked = isContinuation(message) || isCorrection(message);
   const dateClause = message.clauses.findLast(hasDate);
   const isVariation =
     hasOnlyDetails(message) &&

@@ -10,6 +10,7 @@ import {
 import {
   describeSchedule,
   describeState,
+  EMPTY_BOARD_REPLY,
   formatAlternatives,
   formatWhen,
   TARGET_NAMES,
@@ -55,12 +56,7 @@ function askForCandidate(habitNames: string[]): Decision {
 }
 
 function askForHabit({ intent }: MarkRequest, { habits }: ReplyContext): Decision {
-  if (habits.length === 0) {
-    return {
-      type: 'decline',
-      text: 'Your board is empty so far. Tell me a habit to add, like walking every day.',
-    };
-  }
+  if (habits.length === 0) return { type: 'decline', text: EMPTY_BOARD_REPLY };
   const isLikely = ({ kind }: HabitOutline) =>
     !/miss|unclear/.test(getMarkOutcome(intent, kind, false));
   const text =

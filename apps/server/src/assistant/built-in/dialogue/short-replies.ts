@@ -1,6 +1,7 @@
 import { getWordList } from '../data/word-lists';
 import { listDates } from '../entities/entity';
 import { isMarkIntent, type Intent, type MarkIntent } from '../intents/intent';
+import { listHabitNames } from '../requests/mark-requests';
 import type { ParsedMessage } from '../requests/parsed-message';
 import { containsPhrase, matchPhrase } from '../text/phrases';
 import { isPunctuation } from '../text/token';
@@ -39,6 +40,11 @@ function isShort({ tokens }: ParsedMessage): boolean {
   return tokens.filter((token) => !isPunctuation(token)).length <= MAX_ANSWER_WORD_COUNT;
 }
 
+/** True when `message` names an activity, a date, a schedule or a report target. */
+export function hasDetail({ tokens }: ParsedMessage): boolean {
+  return tokens.some(({ entity, mention }) => entity ?? mention);
+}
+
 export function isDenial(message: ParsedMessage): boolean {
   const isNegated = message.tokens.some(({ word }) => word === 'no' || word === 'not');
   return (
@@ -53,9 +59,8 @@ export function isAffirmation(message: ParsedMessage): boolean {
 
 /** True for "no" and "never mind" with nothing to act on instead. */
 export function isRefusal(message: ParsedMessage): boolean {
-  const hasDetail = message.tokens.some(({ entity, mention }) => entity ?? mention);
   const isNegative = isDenial(message) || containsPhrase(message.tokens, CANCELLATIONS);
-  return isShort(message) && isNegative && !hasDetail;
+  return isShort(message) && isNegative && !hasDetail(message);
 }
 
 export function isCorrection(message: ParsedMessage): boolean {
@@ -66,7 +71,8 @@ export function isCorrection(message: ParsedMessage): boolean {
   );
 }
 
-export function isAddition({ tokens }: ParsedMessage): boolean {
+/** True for "and Monday" and "gym as well". */
+export function isContinuation({ tokens }: ParsedMessage): boolean {
   return tokens[0]?.word === 'and' || containsPhrase(tokens, ADDITION_MARKERS);
 }
 
@@ -82,6 +88,13 @@ export function hasOnlyDetails({ clauses, tokens }: ParsedMessage): boolean {
     otherWords.length <= maxOtherWordCount &&
     clauses.every(({ intent, tokens }) => PASSIVE_INTENTS.has(intent) || tokens[0]?.word === 'not')
   );
+}
+
+/** Returns the candidate names of each habit that `message` mentions. */
+export function listMentionedHabits({ clauses }: ParsedMessage): string[][] {
+  return clauses
+    .flatMap(({ mentions }) => mentions)
+    .map(({ candidates }) => listHabitNames(candidates));
 }
 
 /** Returns the last mark that `message` states, if any. */

@@ -5,9 +5,9 @@ import {
   type HabitSummary,
   type SummaryDayState,
 } from '@habit/core';
+import { capitalize } from '../../capitalize';
 import { getWeekRange } from '../entities/past-days';
 import type { SummaryRequest } from '../requests/user-request';
-import { formatRunLength } from './habit-answers';
 import {
   describeRange,
   getDayState,
@@ -17,8 +17,9 @@ import {
   listDaysInState,
 } from './recent-days';
 import {
-  capitalize,
+  EMPTY_BOARD_REPLY,
   formatList,
+  formatRunLength,
   formatTimes,
   formatWhen,
   joinSentences,
@@ -153,7 +154,7 @@ function describeOverview(
   const count = (state: SummaryDayState) =>
     habits.flatMap((habit) => listDaysInState(habit, range, state)).length;
   const totals = [
-    `${formatCount(count('done'), 'check-in')}`,
+    formatCount(count('done'), 'check-in'),
     ...(count('miss') > 0 ? [formatCount(count('miss'), 'miss', 'misses')] : []),
     ...(count('slip') > 0 ? [formatCount(count('slip'), 'slip')] : []),
   ];
@@ -179,8 +180,7 @@ export function answerBoardQuestion(
   { topic, range }: SummaryRequest,
   context: ReplyContext,
 ): string {
-  if (habits.length === 0)
-    return 'Your board is empty so far. Tell me a habit to add, like walking every day.';
+  if (habits.length === 0) return EMPTY_BOARD_REPLY;
   const overviewRange = range ?? getLastDays(context, OVERVIEW_DAY_COUNT);
   if (habits.some((habit) => isBeyondSummary(habit, overviewRange))) {
     return `I can’t see single days that far back, but the board can. ${describeRuns(habits, 'currentStreak', context)}`;

@@ -3,6 +3,7 @@ import {
   describeSchedule,
   describeState,
   formatList,
+  formatRunLength,
   formatWhen,
   joinSentences,
   TARGET_NAMES,
@@ -54,7 +55,7 @@ function describeMarks(marks: readonly MarkSet[], context: ReplyContext): string
 }
 
 function describeStreak(mark: MarkSet, { channel }: ReplyContext): string {
-  const { habitName, currentStreak, bestRun, streakUnit, state, kind } = mark;
+  const { habitName, currentStreak, bestRun, state } = mark;
   if (!mark.isDue && state !== 'clear')
     return `${habitName} wasn’t due then, so your streak stays as it is.`;
   if (state === 'slip' && currentStreak === 0) {
@@ -63,7 +64,7 @@ function describeStreak(mark: MarkSet, { channel }: ReplyContext): string {
       : 'Tomorrow is a fresh start.';
   }
   if (currentStreak === 0) return '';
-  const length = formatCount(currentStreak, kind === 'break' ? 'clean day' : streakUnit);
+  const length = formatRunLength(currentStreak, mark);
   const isRunExtended = state === 'done' && mark.previousState !== 'done' && currentStreak > 1;
   const praise = isRunExtended && currentStreak === bestRun ? ', your best run so far' : '';
   return channel === 'call' && isRunExtended

@@ -6,6 +6,7 @@ import {
   type DayRange,
   type HabitSummary,
 } from '@habit/core';
+import { capitalize } from '../../capitalize';
 import { getWeekRange } from '../entities/past-days';
 import type { SummaryRequest } from '../requests/user-request';
 import {
@@ -16,8 +17,8 @@ import {
   listDaysInState,
 } from './recent-days';
 import {
-  capitalize,
   describeSchedule,
+  formatRunLength,
   formatTimes,
   formatWhen,
   joinSentences,
@@ -26,10 +27,6 @@ import {
 
 /** The window for "any misses?" when the question names none. */
 const DEFAULT_DAY_COUNT = 14;
-
-export function formatRunLength(length: number, { kind, streakUnit }: HabitSummary): string {
-  return formatCount(length, kind === 'break' ? 'clean day' : streakUnit);
-}
 
 function describeStreak(habit: HabitSummary): string {
   const { name, currentStreak, bestRun } = habit;

@@ -1,5 +1,6 @@
 import {
   DAYS_PER_WEEK,
+  formatCount,
   formatDay,
   formatSchedule,
   formatShortDay,
@@ -9,6 +10,7 @@ import {
   type DayNumber,
   type DayState,
   type HabitOutline,
+  type HabitSummary,
   type ReportTarget,
 } from '@habit/core';
 import type { AssistantChannel } from '../../assistant-model';
@@ -22,6 +24,9 @@ export const TARGET_NAMES: Record<ReportTarget, string> = {
   github: 'GitHub',
   drive: 'Google Drive',
 };
+
+export const EMPTY_BOARD_REPLY =
+  'Your board is empty so far. Tell me a habit to add, like walking every day.';
 
 const CONJUNCTION_FORMAT = new Intl.ListFormat('en-GB', { type: 'conjunction' });
 const DISJUNCTION_FORMAT = new Intl.ListFormat('en-GB', { type: 'disjunction' });
@@ -38,10 +43,6 @@ export function formatList(items: readonly string[], { channel }: ReplyContext):
 
 export function formatAlternatives(items: readonly string[]): string {
   return DISJUNCTION_FORMAT.format(items);
-}
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function joinSentences(sentences: readonly (string | false)[]): string {
@@ -69,6 +70,13 @@ export function formatWhen(days: readonly DayNumber[], context: ReplyContext): s
 
 export function formatTimes(count: number): string {
   return ['once', 'twice'][count - 1] ?? `${count} times`;
+}
+
+export function formatRunLength(
+  length: number,
+  { kind, streakUnit }: Pick<HabitSummary, 'kind' | 'streakUnit'>,
+): string {
+  return formatCount(length, kind === 'break' ? 'clean day' : streakUnit);
 }
 
 /** Returns "every day", "on Tuesdays and Thursdays" or "3 times a week". */

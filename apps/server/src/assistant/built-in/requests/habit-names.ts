@@ -1,4 +1,5 @@
 import { habitNameSchema } from '@habit/core';
+import { capitalize } from '../../capitalize';
 import { getWordList } from '../data/word-lists';
 import type { NameSpan, NameTagger } from '../intents/name-tagger';
 import type { Token } from '../text/token';
@@ -39,7 +40,7 @@ export function formatName(nameTokens: readonly Token[], text: string): string |
     })
     .join('');
   const name = text === text.toUpperCase() ? source.toLowerCase() : source;
-  return habitNameSchema.safeParse(name.charAt(0).toUpperCase() + name.slice(1)).data ?? null;
+  return habitNameSchema.safeParse(capitalize(name)).data ?? null;
 }
 
 /** Returns the name of a new habit: the text in quotes, or else what the tagger finds. */

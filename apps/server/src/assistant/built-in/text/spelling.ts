@@ -14,13 +14,17 @@ const MIN_LENGTH_FOR_TWO_EDITS = 7;
 /** Bounds the work on a message of gibberish. */
 const MAX_CORRECTION_COUNT = 12;
 
+function getMaxEditCount(word: string): number {
+  return word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+}
+
 function sortLetters(word: string): string {
   return [...word].sort().join('');
 }
 
 /** Returns the cost of reading `word` as `candidate`, or Infinity if it is not a likely typo. */
 function getTypoCost(word: string, candidate: string): number {
-  const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  const maxEditCount = getMaxEditCount(word);
   if (Math.abs(word.length - candidate.length) > maxEditCount) return Infinity;
   if (word[0] !== candidate[0] && (word[0] !== candidate[1] || word.length === MIN_WORD_LENGTH))
     return Infinity;
@@ -35,11 +39,10 @@ function getTypoCost(word: string, candidate: string): number {
 
 /** True for a real word that a recogniser or autocorrect could give for `candidate`: "desert". */
 function isNearHomophone(word: string, candidate: string): boolean {
-  const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   return (
     word.length > MIN_WORD_LENGTH &&
     doubleMetaphone(word)[0] === doubleMetaphone(candidate)[0] &&
-    getEditDistance(word, candidate).steps <= maxEditCount
+    getEditDistance(word, candidate).steps <= getMaxEditCount(word)
   );
 }
 
