@@ -37,7 +37,7 @@ export function openDialogue(
   const { conversation } = harness;
 
   /** Sends each of `texts`, and returns the last one's calls ("Walk done Mon 8") and final turn. */
-  async function send(...texts: string[]) {
+  async function sendMessages(...texts: string[]) {
     let calls: string[] = [];
     let turn: AssistantTurn;
     for (const text of texts) {
@@ -58,5 +58,5 @@ export function openDialogue(
     return { calls, text: turn.text, suggestedReplies: turn.suggestedReplies };
   }
 
-  return { ...harness, send };
+  return { ...harness, sendMessages };
 }

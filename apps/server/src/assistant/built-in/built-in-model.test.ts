@@ -15,7 +15,7 @@ const RECORDS = [
 async function listCalls(message: string) {
   const dialogue = openDialogue(RECORDS);
   dialogue.writeReport.mockResolvedValue({ status: 'written', url: 'https://example.com' });
-  return (await dialogue.send(message)).calls;
+  return (await dialogue.sendMessages(message)).calls;
 }
 
 function createTurn(messages, habitContext = buildChatRequest().habitContext) {
@@ -50,7 +50,7 @@ test.each([
   ['I ate sugar', []],
 ])('for a build habit named as a ban, "%s" gives %j', async (message, expectedCalls) => {
   const dialogue = openDialogue([buildRecord({ name: 'No sugar', kind: 'build' })]);
-  expect((await dialogue.send(message)).calls).toEqual(expectedCalls);
+  expect((await dialogue.sendMessages(message)).calls).toEqual(expectedCalls);
 });
 
 describe('a recogniser’s transcript', () => {
@@ -126,7 +126,7 @@ describe('any input', () => {
       fc.asyncProperty(fc.array(textArbitrary, { minLength: 1, maxLength: 3 }), async (texts) => {
         const dialogue = openDialogue(RECORDS);
         dialogue.writeReport.mockResolvedValue({ status: 'notLinked' });
-        const { text } = await dialogue.send(...texts);
+        const { text } = await dialogue.sendMessages(...texts);
         const calls = dialogue.conversation
           .getMessages()
           .flatMap((message) => message.toolCalls ?? []);

@@ -14,7 +14,7 @@ import {
   type DialogueState,
 } from './dialogue/dialogue-state';
 import { interpretMessage, type Interpretation } from './dialogue/interpret-message';
-import { decide } from './dialogue/policy';
+import { decideRequest } from './dialogue/policy';
 import { trainLanguageModel, type LanguageModel } from './intents/language-model';
 import { answerBoardQuestion } from './replies/board-answers';
 import { describeChanges } from './replies/change-replies';
@@ -29,7 +29,7 @@ function createReply(
   state: DialogueState,
   context: ReplyContext,
 ): AssistantTurn {
-  const decisions = state.openRequests.map((request) => decide(request, context));
+  const decisions = state.openRequests.map((request) => decideRequest(request, context));
   const refusals = decisions.flatMap((decision) =>
     decision.type === 'decline' ? [decision.text] : [],
   );
@@ -58,7 +58,7 @@ function respondToUser(
   state: DialogueState,
   context: ReplyContext,
 ): AssistantTurn {
-  const decisions = requests.map((request) => decide(request, context));
+  const decisions = requests.map((request) => decideRequest(request, context));
   const invocations = removeDuplicates(
     decisions.flatMap((decision) => (decision.type === 'call' ? decision.invocations : [])),
   );

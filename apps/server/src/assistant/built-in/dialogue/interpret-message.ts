@@ -9,7 +9,7 @@ import type { UserRequest } from '../requests/user-request';
 import { applyAnswer } from './answers';
 import type { DialogueState } from './dialogue-state';
 import { isUndo, listUndoRequests, resolveFollowUp } from './follow-ups';
-import { decide } from './policy';
+import { decideRequest } from './policy';
 import { findStatedIntent, isAffirmation, isRefusal } from './short-replies';
 
 export interface Interpretation {
@@ -26,7 +26,7 @@ function interpretAnswer(
   model: LanguageModel,
 ): Interpretation | null {
   const [request, ...laterRequests] = openRequests;
-  const decision = request && decide(request, context);
+  const decision = request && decideRequest(request, context);
   if (request === undefined || decision?.type !== 'ask') return null;
   const statedIntent = findStatedIntent(message);
   const statesAlternative =

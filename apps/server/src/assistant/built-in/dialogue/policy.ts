@@ -35,7 +35,11 @@ type Decision =
 
 const YES_OR_NO = ['Yes', 'No'];
 
-function ask(subject: Question['subject'], text: string, suggestedReplies: string[]): Decision {
+function askQuestion(
+  subject: Question['subject'],
+  text: string,
+  suggestedReplies: string[],
+): Decision {
   return {
     type: 'ask',
     question: {
@@ -48,7 +52,7 @@ function ask(subject: Question['subject'], text: string, suggestedReplies: strin
 
 function askForCandidate(habitNames: string[]): Decision {
   const allOption = habitNames.length > 2 ? ['all of them'] : [];
-  return ask(
+  return askQuestion(
     'habit',
     `Do you mean ${formatAlternatives([...habitNames, ...allOption])}?`,
     habitNames,
@@ -63,7 +67,7 @@ function askForHabit({ intent }: MarkRequest, { habits }: ReplyContext): Decisio
     intent === 'performed'
       ? 'I couldn’t match that to your board. Which habit do you mean?'
       : 'Which habit do you mean?';
-  return ask(
+  return askQuestion(
     'habit',
     text,
     habits.filter(isLikely).map(({ name }) => name),
@@ -75,7 +79,7 @@ function askForDay({ days }: MarkRequest, habit: HabitOutline): Decision {
   const options = isWithinWeek
     ? days.map((day) => getWeekdayName(getWeekday(day)))
     : ['Today', 'Yesterday'];
-  return ask(
+  return askQuestion(
     'day',
     `Which day should I mark for ${habit.name}?`,
     days.length === 2 ? [...options, 'Both'] : options,
@@ -94,20 +98,20 @@ function decideMark(request: MarkRequest, context: ReplyContext): Decision {
   if (!request.areDaysExact) return askForDay(request, habit);
   const when = formatWhen(days, context);
   if (state === 'miss') {
-    return ask(
+    return askQuestion(
       'restOffer',
       `No problem, I haven’t marked ${habit.name}. Should it count as a rest day ${when}?`,
       YES_OR_NO,
     );
   }
   if (state === 'unclear') {
-    return ask('state', `Did you slip on ${habit.name} ${when}, or stay clean?`, [
+    return askQuestion('state', `Did you slip on ${habit.name} ${when}, or stay clean?`, [
       'I slipped',
       'I stayed clean',
     ]);
   }
   if (!request.isCertain) {
-    return ask(
+    return askQuestion(
       'confirmation',
       `Should I mark ${habit.name} ${describeState(state, habit)} ${when}?`,
       YES_OR_NO,
@@ -124,7 +128,7 @@ function decideAddition(
   { name, kind, schedule, isCertain }: AddRequest,
   context: ReplyContext,
 ): Decision {
-  if (name === null) return ask('name', 'What should the new habit be called?', []);
+  if (name === null) return askQuestion('name', 'What should the new habit be called?', []);
   const existingHabit = context.habits.find(
     (habit) => normalizeHabitName(habit.name) === normalizeHabitName(name),
   );
@@ -136,12 +140,12 @@ function decideAddition(
   }
   if (schedule === null) {
     return kind === 'break'
-      ? ask(
+      ? askQuestion(
           'schedule',
           `I can track ${name} every day or on chosen weekdays. Which would you like?`,
           ['Every day', 'Weekdays'],
         )
-      : ask(
+      : askQuestion(
           'schedule',
           `I can track ${name} every day, on chosen weekdays, or a set number of times a week. Which would you like?`,
           ['Every day', 'Weekdays', '3 times a week'],
@@ -150,7 +154,7 @@ function decideAddition(
   const habit = { name, kind, ...schedule };
   if (isCertain) return { type: 'call', invocations: [{ name: 'addHabit', arguments: habit }] };
   const kindText = kind === 'break' ? ' as a habit to break' : '';
-  return ask(
+  return askQuestion(
     'confirmation',
     `Should I add ${name}${kindText}, ${describeSchedule(habit, context)}?`,
     YES_OR_NO,
@@ -160,11 +164,15 @@ function decideAddition(
 function decideReport({ target, isCertain }: ReportRequest): Decision {
   if (target === null) {
     const targetNames = Object.values(TARGET_NAMES);
-    return ask('target', `Should I write it to ${formatAlternatives(targetNames)}?`, targetNames);
+    return askQuestion(
+      'target',
+      `Should I write it to ${formatAlternatives(targetNames)}?`,
+      targetNames,
+    );
   }
   if (isCertain)
     return { type: 'call', invocations: [{ name: 'writeReport', arguments: { target } }] };
-  return ask(
+  return askQuestion(
     'confirmation',
     `Should I write a summary of your habits to ${TARGET_NAMES[target]}?`,
     YES_OR_NO,
@@ -172,7 +180,7 @@ function decideReport({ target, isCertain }: ReportRequest): Decision {
 }
 
 /** Decides what to do about `request`. Nothing is written while a detail is missing or doubtful. */
-export function decide(request: UserRequest, context: ReplyContext): Decision {
+export function decideRequest(request: UserRequest, context: ReplyContext): Decision {
   switch (request.type) {
     case 'mark':
       return decideMark(request, context);

@@ -1,6 +1,6 @@
+import type { Calendar } from '../text/annotations';
 import type { Token } from '../text/token';
 import { maskDates } from './date-expressions';
-import type { Calendar } from '../text/annotations';
 import { annotateHabitMentions } from './habit-mentions';
 import { expandCoordinatedNames, flagLiteralNames, type HabitProfile } from './habit-profile';
 import { maskReportTargets } from './report-targets';

@@ -1,10 +1,10 @@
 import { getDateParts, getWeekday, listDays, type DayNumber } from '@habit/core';
 import { getWordList } from '../data/word-lists';
+import type { Calendar, DateValue } from '../text/annotations';
 import { containsPhrase, matchPhrase } from '../text/phrases';
 import { getWordAt, isPunctuation, type Token } from '../text/token';
 import { matchDateTerm, type DateTerm } from './date-grammar';
 import { maskEntities } from './entity';
-import type { Calendar, DateValue } from '../text/annotations';
 import { getLatestDayOfMonth, getLatestWeekday } from './past-days';
 import type { GrammarMatch } from './token-grammar';
 

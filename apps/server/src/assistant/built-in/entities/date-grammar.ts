@@ -7,8 +7,8 @@ import {
   type DayNumber,
   type DayRange,
 } from '@habit/core';
-import type { Token } from '../text/token';
 import type { Calendar, DateValue } from '../text/annotations';
+import type { Token } from '../text/token';
 import {
   getLatestDayOfMonth,
   getLatestWeekday,
@@ -249,11 +249,11 @@ function parseNumericDate(word: string, calendar: Calendar): DateTerm | null {
   if (/^\d{4}-/.test(word)) return createDay(calendar, parseIsoDate(word));
   if (!/^\d\d?\/\d\d?(\/\d\d|\/\d{4})?$/.test(word)) return null;
   const [first = 0, second = 0, year] = word.split('/').map(Number);
-  const resolve = (month: number, dayOfMonth: number) =>
+  const resolveDay = (month: number, dayOfMonth: number) =>
     year === undefined
       ? inferYear(calendar.today, month, dayOfMonth)
       : createValidDayNumber(2000 + (year % 100), month, dayOfMonth);
-  const [latestDay, otherDay] = [...new Set([resolve(first, second), resolve(second, first)])]
+  const [latestDay, otherDay] = [...new Set([resolveDay(first, second), resolveDay(second, first)])]
     .filter((day): day is DayNumber => day !== null && day <= calendar.today)
     .sort((left, right) => right - left);
   const isRecent = (day?: DayNumber) =>

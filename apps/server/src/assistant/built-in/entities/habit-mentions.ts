@@ -1,12 +1,12 @@
 import { readMappings } from '../data/data-file';
 import { getWordList } from '../data/word-lists';
+import type { HabitMention } from '../text/annotations';
 import { isPunctuation, type Token } from '../text/token';
 import { createToken } from '../text/tokenize';
 import { isPerson } from '../text/word-classes';
 import { findActivityTerms, type ActivityTerm } from './activities';
 import { isContentWord, type HabitProfile } from './habit-profile';
 import { scoreHabit, type HabitMatch } from './habit-scoring';
-import type { HabitMention } from '../text/annotations';
 
 /** Habits whose scores differ by less than this are equally likely. */
 const AMBIGUITY_MARGIN = 0.15;
@@ -43,7 +43,10 @@ function rankMatches(
 }
 
 /** Returns the habits whose names have every matched word: "study" in "Bible study" and "Study for exam". */
-function listNamesakes(match: HabitMatch, profiles: readonly HabitProfile[]): HabitProfile[] {
+function listProfilesWithSameWords(
+  match: HabitMatch,
+  profiles: readonly HabitProfile[],
+): HabitProfile[] {
   if (match.isSpecific) return [];
   return profiles.filter(({ nameTokens }) =>
     match.tokens.every((token) => nameTokens.some(({ stem }) => stem === token.stem)),
@@ -59,7 +62,7 @@ function assignTrackedMentions(
   const matches = rankMatches(phrase, terms, profiles);
   const [best] = matches;
   if (best === undefined) return;
-  const rivals = matches.filter(
+  const tiedMatches = matches.filter(
     ({ score, tokens }) =>
       best.score - score < AMBIGUITY_MARGIN &&
       tokens[0] === best.tokens[0] &&
@@ -67,7 +70,10 @@ function assignTrackedMentions(
   );
   const mention: HabitMention = {
     candidates: [
-      ...new Set([...rivals.map(({ profile }) => profile), ...listNamesakes(best, profiles)]),
+      ...new Set([
+        ...tiedMatches.map(({ profile }) => profile),
+        ...listProfilesWithSameWords(best, profiles),
+      ]),
     ].map(({ habit }) => habit),
     quality: best.quality,
     isNegated: best.tokens.some(
@@ -77,7 +83,9 @@ function assignTrackedMentions(
   for (const token of best.tokens) token.mention = mention;
   // The "studied" of "studied for my exam" does not also refer to "Bible study".
   const remainingMatches = matches.filter(
-    (match) => !rivals.includes(match) && !listNamesakes(match, profiles).includes(best.profile),
+    (match) =>
+      !tiedMatches.includes(match) &&
+      !listProfilesWithSameWords(match, profiles).includes(best.profile),
   );
   assignTrackedMentions(
     phrase,

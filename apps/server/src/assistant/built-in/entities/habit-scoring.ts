@@ -1,11 +1,11 @@
 import { getWordList } from '../data/word-lists';
+import type { MatchQuality } from '../text/annotations';
 import { containsPhrase } from '../text/phrases';
 import type { Token } from '../text/token';
 import { isPerson } from '../text/word-classes';
 import { isIdiom, type ActivityTerm } from './activities';
 import { unmaskEntities } from './entity';
 import { isContentWord, isGenericWord, type HabitProfile } from './habit-profile';
-import type { MatchQuality } from '../text/annotations';
 
 export interface HabitMatch {
   profile: HabitProfile;
@@ -175,11 +175,12 @@ export function scoreHabit(
   // One everyday word of a longer name, such as "early" in "Bed early", refers to nothing.
   if (!hasDistinctiveWord && !hasAllKeyStems && termWeight === 0) return null;
 
-  let quality: MatchQuality = 'partial';
-  // "Wrote in my diary" has only the verb of "Write thesis".
-  if (!hasDistinctiveWord && !hasAllKeyStems && hasForeignTerm) quality = 'partial';
-  else if (hasAllKeyStems || termWeight === WEIGHTS.synonym) quality = 'name';
-  else if (termWeight > 0 || (hasDistinctiveWord && !isOtherActivity)) quality = 'related';
+  function getQuality(): MatchQuality {
+    // "Wrote in my diary" has only the verb of "Write thesis".
+    if (!hasDistinctiveWord && !hasAllKeyStems && hasForeignTerm) return 'partial';
+    if (hasAllKeyStems || termWeight === WEIGHTS.synonym) return 'name';
+    return termWeight > 0 || (hasDistinctiveWord && !isOtherActivity) ? 'related' : 'partial';
+  }
 
   return {
     profile,
@@ -189,7 +190,7 @@ export function scoreHabit(
       supportCount * WEIGHTS.supportingWord +
       (isWholeName ? WEIGHTS.wholeName : 0) +
       (hasExactForm ? WEIGHTS.exactForm : 0),
-    quality,
+    quality: getQuality(),
     isSpecific: isWholeName || supportCount > 0 || hasExactForm,
   };
 }

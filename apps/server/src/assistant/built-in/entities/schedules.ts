@@ -1,10 +1,10 @@
 import { DAYS_PER_WEEK } from '@habit/core';
 import { getWordList } from '../data/word-lists';
+import type { Schedule } from '../text/annotations';
 import { matchPhrase } from '../text/phrases';
 import { getWordAt, type Token } from '../text/token';
 import { createToken } from '../text/tokenize';
 import { maskEntities } from './entity';
-import type { Schedule } from '../text/annotations';
 import { createGrammar, type GrammarMatch } from './token-grammar';
 
 export const DAILY: Schedule = { scheduleType: 'daily' };
@@ -66,30 +66,33 @@ interface WeekdayTerm {
   isRecurring: boolean;
 }
 
-function recur(weekdays: number[]): WeekdayTerm {
+function createRecurringTerm(weekdays: number[]): WeekdayTerm {
   return { weekdays, isRecurring: true };
 }
 
 const matchWeekdayTerm = createGrammar<null, WeekdayTerm>([
-  ['daily|nightly', () => recur(ALL_WEEKDAYS)],
-  [`every|each single? day|${TIME_OF_DAY}`, () => recur(ALL_WEEKDAYS)],
-  ['every|each single? day of the week', () => recur(ALL_WEEKDAYS)],
-  ['once|twice? a|per day|night', () => recur(ALL_WEEKDAYS)],
-  ['<count> times|x a|per day', () => recur(ALL_WEEKDAYS)],
-  ['on a daily basis', () => recur(ALL_WEEKDAYS)],
+  ['daily|nightly', () => createRecurringTerm(ALL_WEEKDAYS)],
+  [`every|each single? day|${TIME_OF_DAY}`, () => createRecurringTerm(ALL_WEEKDAYS)],
+  ['every|each single? day of the week', () => createRecurringTerm(ALL_WEEKDAYS)],
+  ['once|twice? a|per day|night', () => createRecurringTerm(ALL_WEEKDAYS)],
+  ['<count> times|x a|per day', () => createRecurringTerm(ALL_WEEKDAYS)],
+  ['on a daily basis', () => createRecurringTerm(ALL_WEEKDAYS)],
   [
     `every|each? weekday|weekdays|workdays|workday|weeknights|weeknight ${TIME_OF_DAY}?`,
-    () => recur(WORKING_WEEKDAYS),
+    () => createRecurringTerm(WORKING_WEEKDAYS),
   ],
-  ['every|each? work|working|school|business days|nights', () => recur(WORKING_WEEKDAYS)],
-  ['every|each work|working|school|week day|night', () => recur(WORKING_WEEKDAYS)],
-  ['during the work|working? week', () => recur(WORKING_WEEKDAYS)],
-  ['the? weekends', () => recur(WEEKEND_WEEKDAYS)],
-  ['every|each weekend', () => recur(WEEKEND_WEEKDAYS)],
-  ['mwf', () => recur([1, 3, 5])],
-  ['<weekdays>', (_, weekday) => recur([weekday])],
-  [`every|each <weekday> ${TIME_OF_DAY}?`, (_, weekday) => recur([weekday])],
-  ['<weekday> mornings|afternoons|evenings|nights', (_, weekday) => recur([weekday])],
+  [
+    'every|each? work|working|school|business days|nights',
+    () => createRecurringTerm(WORKING_WEEKDAYS),
+  ],
+  ['every|each work|working|school|week day|night', () => createRecurringTerm(WORKING_WEEKDAYS)],
+  ['during the work|working? week', () => createRecurringTerm(WORKING_WEEKDAYS)],
+  ['the? weekends', () => createRecurringTerm(WEEKEND_WEEKDAYS)],
+  ['every|each weekend', () => createRecurringTerm(WEEKEND_WEEKDAYS)],
+  ['mwf', () => createRecurringTerm([1, 3, 5])],
+  ['<weekdays>', (_, weekday) => createRecurringTerm([weekday])],
+  [`every|each <weekday> ${TIME_OF_DAY}?`, (_, weekday) => createRecurringTerm([weekday])],
+  ['<weekday> mornings|afternoons|evenings|nights', (_, weekday) => createRecurringTerm([weekday])],
   ['<weekday>', (_, weekday) => ({ weekdays: [weekday], isRecurring: false })],
 ]);
 
@@ -133,7 +136,7 @@ function matchWeekdays(
 }
 
 /** True for "two Sundays ago", "a day off" and "a day ago", which only resemble schedules. */
-function isLookalike(tokens: readonly Token[], endIndex: number): boolean {
+function isFalseSchedule(tokens: readonly Token[], endIndex: number): boolean {
   return /^(ago|off|of)$/.test(getWordAt(tokens, endIndex));
 }
 
@@ -162,7 +165,7 @@ export function maskSchedules(tokens: readonly Token[]): Token[] {
       : matchWeekdays(tokens, index);
     if (match === null) return null;
     const isEveryDay = /^(every|each)$/.test(getWordAt(tokens, index));
-    if (!isEveryDay && isLookalike(tokens, match.endIndex)) return null;
+    if (!isEveryDay && isFalseSchedule(tokens, match.endIndex)) return null;
     return { value: { type: 'schedule', schedule: match.value }, endIndex: match.endIndex };
   });
 }

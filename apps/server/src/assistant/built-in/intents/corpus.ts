@@ -33,14 +33,14 @@ export function createTemplateSampler(random: Random): (template: string) => str
     return sampleItem(key, listItems);
   }
 
-  function expand(template: string): string {
+  function expandTemplate(template: string): string {
     const expansion = template
       .replace(CHOICE_PATTERN, (key, choices: string) => sampleItem(key, () => choices.split('|')))
       .replace(
         SLOT_PATTERN,
         (key, name: string) => `(${sampleItem(key, () => getSlotLines(name))})`,
       );
-    return expansion === template ? template : expand(expansion);
+    return expansion === template ? template : expandTemplate(expansion);
   }
 
   return (template) => {
@@ -49,7 +49,7 @@ export function createTemplateSampler(random: Random): (template: string) => str
     );
     const slotCount = template.match(SLOT_PATTERN)?.length ?? 0;
     const length = Math.max(...choiceCounts, MIN_SAMPLE_COUNT) + slotCount * SAMPLE_COUNT_PER_SLOT;
-    return Array.from({ length }, () => expand(template));
+    return Array.from({ length }, () => expandTemplate(template));
   };
 }
 

@@ -1,6 +1,6 @@
 import { containsPhrase } from '../text/phrases';
-import type { Token } from '../text/token';
 import { getStemmedList, toStems } from '../text/stemmed-lists';
+import type { Token } from '../text/token';
 import type { Intent } from './intent';
 
 /** Intents that always show in a word. Each has a `…Cues` list in word-lists.txt. */

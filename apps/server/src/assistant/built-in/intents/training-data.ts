@@ -33,7 +33,7 @@ function isNewHabitIntent(intent: Intent): boolean {
   return intent === 'add' || intent === 'resolution';
 }
 
-/** Imagines a user who tracks the first activity in `tokens`. */
+/** Returns the profile of a synthetic habit for the first activity in `tokens`, if any. */
 function createProfiles(tokens: readonly Token[], random: Random): HabitProfile[] {
   const terms = findActivityTerms(tokens).filter(
     (term) => !isIdiom(term) && !term.tokens.every(isPerson),

@@ -151,12 +151,12 @@ function describeOverview(
   range: DayRange,
   context: ReplyContext,
 ): string {
-  const count = (state: SummaryDayState) =>
+  const countDays = (state: SummaryDayState) =>
     habits.flatMap((habit) => listDaysInState(habit, range, state)).length;
   const totals = [
-    formatCount(count('done'), 'check-in'),
-    ...(count('miss') > 0 ? [formatCount(count('miss'), 'miss', 'misses')] : []),
-    ...(count('slip') > 0 ? [formatCount(count('slip'), 'slip')] : []),
+    formatCount(countDays('done'), 'check-in'),
+    ...(countDays('miss') > 0 ? [formatCount(countDays('miss'), 'miss', 'misses')] : []),
+    ...(countDays('slip') > 0 ? [formatCount(countDays('slip'), 'slip')] : []),
   ];
   const ranking = rankHabits(habits, range);
   const perfectHabits = ranking

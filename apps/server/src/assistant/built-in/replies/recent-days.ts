@@ -40,15 +40,15 @@ export function getLastDays({ today }: ReplyContext, dayCount: number): DayRange
 
 /** Returns the share of due days in `range` that went well, or null if none has been decided. */
 export function getSuccessRate(habit: HabitSummary, range: DayRange): number | null {
-  const count = (state: SummaryDayState) => listDaysInState(habit, range, state).length;
-  const successCount = count('done') + count('clean');
+  const countDays = (state: SummaryDayState) => listDaysInState(habit, range, state).length;
+  const successCount = countDays('done') + countDays('clean');
   if (habit.scheduleType === 'weeklyCount' && habit.timesPerWeek !== undefined) {
     const dayCount = Math.min(range.endDay - range.startDay + 1, habit.recentDays.states.length);
     return dayCount < DAYS_PER_WEEK
       ? null
       : Math.min((successCount * DAYS_PER_WEEK) / (dayCount * habit.timesPerWeek), 1);
   }
-  const totalCount = successCount + count('miss') + count('slip');
+  const totalCount = successCount + countDays('miss') + countDays('slip');
   return totalCount === 0 ? null : successCount / totalCount;
 }
 

@@ -39,12 +39,12 @@ describe('a question about one habit', () => {
     ],
     ['What days is swim scheduled?', 'Swim is due on Tuesdays and Thursdays.'],
   ])('"%s" is answered with "%s"', async (question, answer) => {
-    expect((await openDialogue(RECORDS).send(question)).text).toBe(answer);
+    expect((await openDialogue(RECORDS).sendMessages(question)).text).toBe(answer);
   });
 
   test('about a day older than the summary says so', async () => {
     const dialogue = openDialogue([buildRecord({ createdAt: '2026-01-01', days: 'ddd' })]);
-    expect((await dialogue.send('Did I walk on 2 January?')).text).toMatch(
+    expect((await dialogue.sendMessages('Did I walk on 2 January?')).text).toMatch(
       /^I can only see single days for the last 9 weeks/,
     );
   });
@@ -64,54 +64,58 @@ describe('a question about the board', () => {
       'This week, you had 4 check-ins. You kept up Walk, Swim and Sugar throughout.',
     ],
   ])('"%s" is answered with "%s"', async (question, answer) => {
-    expect((await openDialogue(RECORDS).send(question)).text).toBe(answer);
+    expect((await openDialogue(RECORDS).sendMessages(question)).text).toBe(answer);
   });
 
   test('with no habits suggests adding one', async () => {
-    expect((await openDialogue([]).send('How am I doing?')).text).toMatch(/^Your board is empty/);
+    expect((await openDialogue([]).sendMessages('How am I doing?')).text).toMatch(
+      /^Your board is empty/,
+    );
   });
 });
 
 describe('a change', () => {
   test('in typed chat is followed by the streak, since a chip shows the change', async () => {
-    expect((await openDialogue(RECORDS).send('I walked')).text).toBe(
+    expect((await openDialogue(RECORDS).sendMessages('I walked')).text).toBe(
       'Walk is at 4 days, your best run so far.',
     );
   });
 
   test('in a call is spoken', async () => {
-    const { text } = await openDialogue(RECORDS, 'call').send('i walked');
+    const { text } = await openDialogue(RECORDS, 'call').sendMessages('i walked');
     expect(text).toBe('Marked Walk done today. That makes 4 days in a row, your best run so far.');
   });
 
   test('in a call has no abbreviated date', async () => {
-    const { text } = await openDialogue(RECORDS, 'call').send(
+    const { text } = await openDialogue(RECORDS, 'call').sendMessages(
       'rest day for gym on the second of june',
     );
     expect(text).toMatch(/^Marked Gym as a rest day on Tuesday the 2nd of June\./);
   });
 
   test('that was already made says so', async () => {
-    expect((await openDialogue(RECORDS).send('I walked on Monday')).text).toMatch(
+    expect((await openDialogue(RECORDS).sendMessages('I walked on Monday')).text).toMatch(
       /^Walk was already marked done on Monday\./,
     );
   });
 
   test('on a day that was not due says that the streak stays', async () => {
-    expect((await openDialogue(RECORDS).send('I swam on Monday')).text).toContain('wasn’t due');
+    expect((await openDialogue(RECORDS).sendMessages('I swam on Monday')).text).toContain(
+      'wasn’t due',
+    );
   });
 });
 
 describe('a failure', () => {
   test('of a mark is explained', async () => {
-    const { text } = await openDialogue(RECORDS).send('I walked on 20 May');
+    const { text } = await openDialogue(RECORDS).sendMessages('I walked on 20 May');
     expect(text).toMatch(/Walk.*1 Jun/);
   });
 
   test('of a report is explained', async () => {
     const dialogue = openDialogue(RECORDS);
     dialogue.writeReport.mockResolvedValue({ status: 'notLinked' });
-    expect((await dialogue.send('Write a summary to GitHub')).text).toMatch(
+    expect((await dialogue.sendMessages('Write a summary to GitHub')).text).toMatch(
       /^GitHub isn’t linked yet/,
     );
   });
@@ -129,7 +133,7 @@ describe('a request that no tool can do', () => {
     ['What is a rest day?', 'neither adds to your streak nor breaks it'],
     ['What can you do?', 'mark Walk done yesterday'],
   ])('"%s" calls nothing and mentions "%s"', async (message, phrase) => {
-    const { calls, text } = await openDialogue(RECORDS).send(message);
+    const { calls, text } = await openDialogue(RECORDS).sendMessages(message);
     expect(calls).toEqual([]);
     expect(text).toContain(phrase);
   });

@@ -2,17 +2,17 @@ import type { HabitKind } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { findActivityTerms, isUsuallyBroken } from '../entities/activities';
 import { listDates, listSchedules } from '../entities/entity';
-import type { Schedule } from '../text/annotations';
 import { createWeekdaySchedule, DAILY } from '../entities/schedules';
 import type { LanguageModel } from '../intents/language-model';
+import type { Schedule } from '../text/annotations';
 import { containsPhrase, matchPhrase } from '../text/phrases';
 import { getWordAt, isPunctuation, type Token } from '../text/token';
 import { createToken, tokenize } from '../text/tokenize';
+import { findNameSpan, formatName } from './habit-names';
 import { listContentTokens } from './known-words';
 import { isBreakName, isNewHabitExplained } from './new-habit-evidence';
 import type { ParsedClause, ParsedMessage } from './parsed-message';
 import type { AddRequest } from './user-request';
-import { findNameSpan, formatName } from './habit-names';
 
 const MIN_ADD_PROBABILITY = 0.7;
 /** The limit when the message also has a schedule, or states a wish to start or quit. */

@@ -44,7 +44,7 @@ function hasDateInRelativeClause(tokens: readonly Token[]): boolean {
 }
 
 /** True for "today I want to log Monday". The members of a list of days form one date. */
-function hasRivalDates(tokens: readonly Token[]): boolean {
+function hasConflictingDates(tokens: readonly Token[]): boolean {
   const exactDates = listDates(tokens).filter(({ precision }) => precision === 'exact');
   // "Monday, well Tuesday" is read as a list, like "Monday as well as Tuesday".
   const isRevised = tokens.some(({ entity }) =>
@@ -61,7 +61,7 @@ export function hasUnresolvedTime({ tokens }: ParsedClause): boolean {
     listSchedules(tokens).includes(null) ||
     hasIncidentalDate(tokens) ||
     hasDateInRelativeClause(tokens) ||
-    hasRivalDates(tokens) ||
+    hasConflictingDates(tokens) ||
     NAMED_DAY_PATTERN.test(joinWords(tokens)) ||
     containsPhrase(removePhrases(otherTokens, TIMELESS_PHRASES), UNRESOLVED_TIME_WORDS)
   );
@@ -80,7 +80,7 @@ function namesOtherDay(clause: ParsedClause): boolean {
 }
 
 /** True when `statement` would default to today, although the message names another day. */
-export function hasLeftoverDate(statement: Statement, clauses: readonly ParsedClause[]): boolean {
+export function hasUnusedDate(statement: Statement, clauses: readonly ParsedClause[]): boolean {
   return (
     findDateSource(statement, clauses) === undefined &&
     !containsPhrase(statement.clause.tokens, PRESENT_MARKERS) &&

@@ -1,12 +1,12 @@
-import type { LanguageModel } from '../intents/language-model';
 import { isQuestion } from '../intents/clause-shape';
+import type { LanguageModel } from '../intents/language-model';
 import { getWordClass } from '../text/word-classes';
 import { listAddRequests } from './add-requests';
 import { findUnnamedMarkRequest, listMarkRequests } from './mark-requests';
 import type { ParsedClause, ParsedMessage, UserContext } from './parsed-message';
+import { listReportRequests } from './report-requests';
 import { listSummaryRequests } from './summary-requests';
 import type { UserRequest } from './user-request';
-import { listReportRequests } from './report-requests';
 
 /** Beside a change, a question needs this probability. */
 const MIN_SUMMARY_PROBABILITY = 0.55;

@@ -24,7 +24,7 @@ const DEFERRAL_PHRASES = getWordList('deferralPhrases');
 const FIGURATIVE_PHRASES = getWordList('figurativePhrases');
 
 /** True for "chess or piano" and "chess actually piano", where only one of the habits is meant. */
-export function hasRivalHabits({ intent, clause, mentions }: Statement): boolean {
+export function hasAlternativeHabits({ intent, clause, mentions }: Statement): boolean {
   const isNegative = intent === 'omitted' || intent === 'clear';
   const startIndex = clause.tokens.findIndex(({ mention }) => mention);
   const endIndex = clause.tokens.findLastIndex(({ mention }) => mention);

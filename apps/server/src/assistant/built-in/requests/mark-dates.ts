@@ -1,8 +1,8 @@
 import { getWeekday, MAX_TOOL_CALLS_PER_TURN, type DayNumber } from '@habit/core';
 import { getWordList } from '../data/word-lists';
 import { listDates, listSchedules, unmaskEntities } from '../entities/entity';
-import type { DateValue } from '../text/annotations';
 import { isMarkIntent, type Intent } from '../intents/intent';
+import type { DateValue } from '../text/annotations';
 import { containsPhrase, joinWords } from '../text/phrases';
 import { hasDate, type Statement } from './mark-statements';
 import type { ParsedClause } from './parsed-message';

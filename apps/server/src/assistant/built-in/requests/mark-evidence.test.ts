@@ -9,7 +9,9 @@ test('checks each member of a long list at most twice', async () => {
   const memberCount = 50;
   const dialogue = openDialogue([buildRecord({ name: 'Walk' })]);
 
-  const { calls } = await dialogue.send(`I did my ${Array(memberCount).fill('walk').join(', ')}`);
+  const { calls } = await dialogue.sendMessages(
+    `I did my ${Array(memberCount).fill('walk').join(', ')}`,
+  );
 
   expect(calls).toEqual(['Walk done Wed 10']);
   expect(meetsHabitConditions.mock.calls.length).toBeLessThanOrEqual(2 * memberCount);

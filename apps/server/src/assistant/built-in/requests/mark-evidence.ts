@@ -9,11 +9,11 @@ import { containsPhrase } from '../text/phrases';
 import { getStemmedList } from '../text/stemmed-lists';
 import type { Token } from '../text/token';
 import { getWordClass, isPerson } from '../text/word-classes';
-import { hasDoubtfulDate, hasLeftoverDate, hasUnresolvedTime } from './date-conflicts';
+import { hasDoubtfulDate, hasUnusedDate, hasUnresolvedTime } from './date-conflicts';
 import { meetsHabitConditions } from './habit-conditions';
 import { isInformationQuestion, listUnknownTokens } from './known-words';
 import {
-  hasRivalHabits,
+  hasAlternativeHabits,
   isContradicted,
   isDeferred,
   isFigurative,
@@ -23,7 +23,7 @@ import {
 } from './mark-conflicts';
 import type { Statement } from './mark-statements';
 import type { ParsedClause } from './parsed-message';
-import { isPerformanceReport, type MentionContext } from './report-forms';
+import { isPerformanceReport, type MentionContext } from './performance-forms';
 
 // A linear model can be confident about a sentence that only resembles a request. A mark is
 // therefore written unasked only when its wording is accounted for. Otherwise the assistant asks.
@@ -158,7 +158,7 @@ function isClauseExplained(statement: Statement, mention: HabitMention): boolean
   const { clause, intentClause, isConfirmed } = statement;
   const isSubstitute =
     statement.intent !== 'clear' && containsPhrase(clause.tokens, SUBSTITUTE_WORDS);
-  if (hasUnresolvedTime(clause) || hasRivalHabits(statement) || isSubstitute) return false;
+  if (hasUnresolvedTime(clause) || hasAlternativeHabits(statement) || isSubstitute) return false;
   if (isConfirmed) return true;
   return (
     isPolarityClear(statement, mention) &&
@@ -191,7 +191,7 @@ export function createEvidenceCheck(
     !isLooseAddition(statement, mention, statements) &&
     refersToTracker(statement, clauses) &&
     !isContradicted(statement, mention, clauses) &&
-    !hasLeftoverDate(statement, clauses) &&
+    !hasUnusedDate(statement, clauses) &&
     !hasDoubtfulDate(statement, clauses) &&
     isClauseExplained(statement, mention) &&
     !hasUnexplainedMember(statement);

@@ -1,8 +1,8 @@
 import type { HabitKind, HabitOutline } from '@habit/core';
 import { getWordList } from '../data/word-lists';
-import type { HabitMention } from '../text/annotations';
 import { isPastReport } from '../intents/clause-shape';
 import { isMarkIntent, MARK_INTENTS, type MarkIntent } from '../intents/intent';
+import type { HabitMention } from '../text/annotations';
 import { containsPhrase } from '../text/phrases';
 import { deniesAbstention } from './mark-conflicts';
 import { findDateSource, resolveMarkDays } from './mark-dates';
@@ -166,17 +166,17 @@ function removeSupersededDays(requests: readonly MarkRequest[]): MarkRequest[] {
     (request.isCertain ? requests.length : 0) +
     requests.indexOf(request);
   return requests.flatMap((request, index) => {
-    const rivals = requests.filter(
+    const sameHabitRequests = requests.filter(
       (other) => other.habitNames.join() === request.habitNames.join(),
     );
-    const supersededDays = rivals
+    const supersededDays = sameHabitRequests
       .filter((other) => other.areDaysExact && getRank(other) > getRank(request))
       .flatMap(({ days }) => days);
     const days = request.days.filter((day) => !supersededDays.includes(day));
     // A removal that outranks a later report of the same day leaves that report unexplained.
     const isDisputed =
       request.intent === 'clear' &&
-      rivals.some(
+      sameHabitRequests.some(
         (other) =>
           requests.indexOf(other) > index &&
           other.isCertain &&

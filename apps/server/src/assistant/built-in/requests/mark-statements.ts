@@ -1,8 +1,8 @@
 import { getWordList } from '../data/word-lists';
 import { listDates } from '../entities/entity';
-import type { HabitMention } from '../text/annotations';
 import { isPastReport } from '../intents/clause-shape';
 import { isMarkIntent, type Intent } from '../intents/intent';
+import type { HabitMention } from '../text/annotations';
 import { containsPhrase, joinWords } from '../text/phrases';
 import type { ParsedClause } from './parsed-message';
 
@@ -67,7 +67,7 @@ function overrideIntent(
   return { ...statement, intent, intentClause: clause };
 }
 
-function confirm(statement: Statement): Statement {
+function confirmStatement(statement: Statement): Statement {
   return { ...statement, isConfirmed: true };
 }
 
@@ -89,7 +89,7 @@ function applyLaterDenial(statement: Statement, clause: ParsedClause): Statement
   );
   const isRetraction =
     statement.intent === 'alreadyMarked' || clause.link === 'CORRECTION' || reportsMark;
-  return isRetraction ? confirm(overrideIntent(statement, clause, 'clear')) : statement;
+  return isRetraction ? confirmStatement(overrideIntent(statement, clause, 'clear')) : statement;
 }
 
 /** Applies "…, log it" and "…, I did it". */
@@ -99,26 +99,26 @@ function applyLaterRequest(statement: Statement, clause: ParsedClause): Statemen
     clause.link === 'CORRECTION' ||
     (statement.intent === 'omitted' && clause.tokens.some(({ word }) => word === 'done'));
   if (NEUTRAL_INTENTS.has(statement.intent) || (clause.intent === 'completed' && isContradiction)) {
-    return confirm(overrideIntent(statement, clause));
+    return confirmStatement(overrideIntent(statement, clause));
   }
   // "Log it" does not make a doubtful rest day or removal any likelier.
   return statement.intent === 'rest' || statement.intent === 'clear'
     ? statement
-    : confirm(statement);
+    : confirmStatement(statement);
 }
 
 /** Returns `statement` as amended by a later `clause` that names no habit. */
 function amendStatement(statement: Statement, clause: ParsedClause): Statement {
   const { intent, tokens } = clause;
   if (statement.intent === 'fragment' && AFFIRMATIONS.has(joinWords(tokens))) {
-    return confirm({ ...statement, intent: 'completed' });
+    return confirmStatement({ ...statement, intent: 'completed' });
   }
   if (intent === 'hold' || containsPhrase(tokens, RETRACTIONS)) {
     // In "rest day, don't count it", the second clause explains the first.
     return statement.intent === 'rest' ? statement : overrideIntent(statement, clause, 'hold');
   }
   if (isPastReport(tokens) && refersBack(clause) && reportsMissingMark(statement.clause)) {
-    return confirm(overrideIntent(statement, clause, 'performed'));
+    return confirmStatement(overrideIntent(statement, clause, 'performed'));
   }
   if (!isConfident(clause)) return statement;
   if (intent === 'rest' || intent === 'clear') return applyLaterState(statement, clause);
@@ -133,10 +133,10 @@ function amendStatement(statement: Statement, clause: ParsedClause): Statement {
     case 'completed':
       return applyLaterRequest(statement, clause);
     case 'add':
-      return statement.intent === 'performed' ? confirm(statement) : statement;
+      return statement.intent === 'performed' ? confirmStatement(statement) : statement;
     case 'performed': {
       const isAfterAll = statement.intent === 'plan' && containsPhrase(tokens, AFTER_ALL_MARKERS);
-      return isAfterAll ? confirm(overrideIntent(statement, clause)) : statement;
+      return isAfterAll ? confirmStatement(overrideIntent(statement, clause)) : statement;
     }
     default:
       return statement;
@@ -173,12 +173,12 @@ function applyLeadingClause(
   const { intent } = leadingClause;
   const isOverriding = OVERRIDING_INTENTS.has(intent) && isConfident(leadingClause);
   const isOpen = NEUTRAL_INTENTS.has(statement.intent) || statement.intent === 'omitted';
-  if (isOverriding && isOpen) return { ...statement, intent, intentClause: leadingClause };
+  if (isOverriding && isOpen) return overrideIntent(statement, leadingClause);
   const isAgreed =
     isMarkIntent(intent) &&
     intent !== 'fragment' &&
     /^(performed|completed|record)$/.test(statement.intent);
-  return isAgreed ? { ...statement, isConfirmed: true } : statement;
+  return isAgreed ? confirmStatement(statement) : statement;
 }
 
 /** Returns how many statements at the end of `statements` a following "it" or "them" covers. */
@@ -201,8 +201,8 @@ function isExplanation(statements: readonly Statement[], clause: ParsedClause): 
 function createMove(last: Statement, clause: ParsedClause): Statement[] {
   const mentions = clause.mentions.length > 0 ? clause.mentions : last.mentions;
   return [
-    confirm({ ...last, intent: 'clear' }),
-    confirm({ ...createStatement(clause, mentions), intent: 'performed' }),
+    confirmStatement({ ...last, intent: 'clear' }),
+    confirmStatement({ ...createStatement(clause, mentions), intent: 'performed' }),
   ];
 }
 

@@ -2,7 +2,6 @@ import { getWordList } from '../data/word-lists';
 import { annotateTokens } from '../entities/annotate';
 import { applyDateExclusions } from '../entities/date-exclusions';
 import { listSchedules } from '../entities/entity';
-import type { HabitMention } from '../text/annotations';
 import { listTrackedMentions } from '../entities/habit-mentions';
 import { createHabitProfile } from '../entities/habit-profile';
 import { isObjectPrefix } from '../entities/habit-scoring';
@@ -13,12 +12,13 @@ import { splitClauses, type Clause } from '../intents/clauses';
 import { requireCues } from '../intents/cues';
 import type { Intent } from '../intents/intent';
 import type { LanguageModel } from '../intents/language-model';
+import type { HabitMention } from '../text/annotations';
 import { joinWords } from '../text/phrases';
 import type { Token } from '../text/token';
 import { tokenize } from '../text/tokenize';
 import { expandMove } from './moves';
-import { shareIntents } from './shared-intents';
 import type { ParsedClause, ParsedMessage, UserContext } from './parsed-message';
+import { shareIntents } from './shared-intents';
 
 const MIN_ALTERNATIVE_PROBABILITY = 0.15;
 

@@ -12,7 +12,7 @@ const RECORDS = [
 function sendMessages(texts: string[], records = RECORDS) {
   const dialogue = openDialogue(records);
   dialogue.writeReport.mockResolvedValue({ status: 'written', url: 'https://example.com' });
-  return dialogue.send(...texts);
+  return dialogue.sendMessages(...texts);
 }
 
 async function listWrites(text: string, records = RECORDS) {
