@@ -154,6 +154,21 @@ describe('chat', () => {
 
     await vi.waitFor(() => expect(createTurn.mock.calls[0][0].signal.aborted).toBe(true));
   });
+
+  test('logs no model failure when the client disconnects', async () => {
+    const client = new AbortController();
+    const logStartIndex = server.getLogText().length;
+    createTurn.mockImplementation(async ({ signal }) => {
+      client.abort();
+      await once(signal, 'abort');
+      throw new AssistantModelError('unavailable', 'The request was aborted');
+    });
+
+    await postChatText(JSON.stringify(buildChatRequest()), client.signal).catch(() => {});
+    await vi.waitUntil(() => createTurn.mock.settledResults[0].type === 'rejected', 10_000);
+
+    expect(server.getLogText().slice(logStartIndex)).not.toContain('model_unavailable');
+  });
 });
 
 describe('analysis', () => {

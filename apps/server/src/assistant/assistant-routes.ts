@@ -52,6 +52,8 @@ export const registerAssistantRoutes: FastifyPluginAsyncZod<AssistantRouteDepend
         return await requestTurn(assistantModel, { ...body, channel: 'chat', signal });
       } catch (error) {
         if (!(error instanceof AssistantModelError)) throw error;
+        // A disconnect aborts the LLM request, which must not be logged as an outage.
+        if (signal.aborted) throw new HttpError(499, 'client_closed', 'The client disconnected');
         const { reason, message } = error;
         throw new HttpError(STATUS_CODES_BY_REASON[reason], `model_${reason}`, message);
       }
