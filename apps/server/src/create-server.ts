@@ -24,6 +24,7 @@ import type { Environment } from './environment';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { registerHealthRoutes } from './http/health-routes';
 import { createLoggerOptions, logResponse, type LogStream } from './logging';
+import { createCallCredentials } from './voice-call/call-credentials';
 import { registerCallRoutes } from './voice-call/call-routes';
 
 /** A route that takes more sets its own `bodyLimit`. */
@@ -93,9 +94,9 @@ export async function createServer({
   const accounts = createAccountRepository(database, hashWithSecret, getCurrentTime);
   const { createRateLimiter, deleteCounters } = createRateLimiterFactory(pool, hashWithSecret);
   const requireSession = createSessionGuard(database, getCurrentTime);
-  const routeDependencies = { database, requireSession, createRateLimiter, getCurrentTime };
   const assistantDependencies = {
-    ...routeDependencies,
+    requireSession,
+    createRateLimiter,
     assistantConfig,
     assistantModel: assistantModel ?? createAssistantModel(assistantConfig),
   };
@@ -110,7 +111,10 @@ export async function createServer({
   app.register(registerAccountRoutes, { accounts, requireSession, deleteCounters });
   app.register(registerDeletionPage);
   app.register(registerAssistantRoutes, assistantDependencies);
-  app.register(registerCallRoutes, assistantDependencies);
-  app.register(registerBackupRoutes, { ...routeDependencies, backupConfig });
+  app.register(registerCallRoutes, {
+    ...assistantDependencies,
+    credentials: createCallCredentials(database, getCurrentTime),
+  });
+  app.register(registerBackupRoutes, { backupConfig, createRateLimiter });
   return app;
 }

@@ -2,7 +2,7 @@ import { readServerConfig } from './config';
 import { createServer } from './create-server';
 import { describeStartupError } from './startup-error';
 
-/** Longer than the slowest request, an assistant turn of 20 s. */
+/** Longer than an assistant turn of 20 s. A slower backup transfer is cut off. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function startServer(): Promise<void> {

@@ -9,8 +9,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { getSession } from '../auth/session-guard';
 import { HttpError } from '../http/http-error';
-import type { AssistantRouteDependencies } from '../route-dependencies';
 import { AssistantModelError } from './assistant-model';
+import type { AssistantRouteDependencies } from './assistant-route-dependencies';
 import { describeMissPatterns } from './miss-patterns/describe-miss-patterns';
 import { requestTurn } from './request-turn';
 

@@ -5,7 +5,7 @@ import {
   tokenRefreshRequestSchema,
 } from '@habit/core';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import type { RouteDependencies } from '../route-dependencies';
+import type { CreateRateLimiter } from '../database/rate-limiter';
 import type { BackupConfig } from './backup-config';
 import { createBackupGuards } from './backup-guards';
 import { refreshDriveTokens } from './drive/drive-authorization';
@@ -14,8 +14,9 @@ import { registerFileRoutes } from './file-routes';
 import { refreshGithubTokens } from './github/github-authorization';
 import { registerGithubRoutes } from './github/github-routes';
 
-interface BackupRouteDependencies extends RouteDependencies {
+interface BackupRouteDependencies {
   backupConfig: BackupConfig;
+  createRateLimiter: CreateRateLimiter;
 }
 
 /** Registers /v1/backup. These routes need no app account, and store no token and no content. */

@@ -5,6 +5,8 @@ import type { Database } from '../database/database';
 
 const CREDENTIAL_LIFETIME_SECONDS = 60;
 
+export type CallCredentials = ReturnType<typeof createCallCredentials>;
+
 /** Stores credentials as hashes in PostgreSQL, so that any instance can redeem one. */
 export function createCallCredentials(database: Database, getCurrentTime: Clock) {
   return {

@@ -1,20 +1,23 @@
 import { CALL_CREDENTIALS_PATH, CALL_SOCKET_PATH, callCredentialSchema } from '@habit/core';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { AssistantModelError } from '../assistant/assistant-model';
+import type { AssistantRouteDependencies } from '../assistant/assistant-route-dependencies';
 import { requestTurn } from '../assistant/request-turn';
 import { getSession } from '../auth/session-guard';
 import { HttpError } from '../http/http-error';
-import type { AssistantRouteDependencies } from '../route-dependencies';
-import { createCallCredentials } from './call-credentials';
+import type { CallCredentials } from './call-credentials';
 import { CallEndError } from './call-end-error';
 import { serveCall, type CallHandlers } from './serve-call';
 
+interface CallRouteDependencies extends AssistantRouteDependencies {
+  credentials: CallCredentials;
+}
+
 /** Registers the credential route and the call socket. Neither stores conversation content. */
-export const registerCallRoutes: FastifyPluginAsyncZod<AssistantRouteDependencies> = async (
+export const registerCallRoutes: FastifyPluginAsyncZod<CallRouteDependencies> = async (
   app,
-  { assistantConfig, assistantModel, database, requireSession, createRateLimiter, getCurrentTime },
+  { assistantConfig, assistantModel, credentials, requireSession, createRateLimiter },
 ) => {
-  const credentials = createCallCredentials(database, getCurrentTime);
   /** Counts a user's credentials and turns together, over all calls and instances. */
   const rateLimiter = createRateLimiter({
     name: 'call',
