@@ -7,7 +7,7 @@ import {
   replaceDatabaseName,
 } from '../../dev/server/database-admin';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { inspect } from 'node:util';
-import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import {
   buildAnalysisRequest,
   buildChatRequest,
@@ -10,7 +10,7 @@ import {
   respondWithToolCall,
   startLlmStandIn,
 } from '../../../../test/support/llm-stand-in';
-import { startTestServer } from '../../../../test/support/test-server';
+import { startServerForTest } from '../../../../test/support/sign-in-requests';
 
 const MARKER = 'zqxprivatemarker';
 const CHAT_JSON = JSON.stringify(buildChatRequest(`I walked with ${MARKER}`));
@@ -21,8 +21,7 @@ async function sendAndCollect(route, body, serverOptions) {
   const consoleSpies = ['debug', 'info', 'log', 'warn', 'error'].map((method) =>
     vi.spyOn(console, method),
   );
-  const server = await startTestServer(serverOptions);
-  onTestFinished(() => server.close());
+  const server = await startServerForTest(serverOptions);
   const { sessionToken } = await server.signIn();
   const path = `/v1/assistant/${route}`;
 

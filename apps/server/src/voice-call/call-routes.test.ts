@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { CALL_CREDENTIALS_PATH, MAX_ASSISTANT_REQUEST_BYTES } from '@habit/core';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import {
   openCall,
   openCallSocket,
@@ -8,6 +8,7 @@ import {
   requestCallTurn,
 } from '../../../../dev/tools/call-transport';
 import { buildChatRequest, buildToolRound } from '../../../../test/support/assistant-requests';
+import { signOut, startServerForTest } from '../../../../test/support/sign-in-requests';
 import { startTestServer } from '../../../../test/support/test-server';
 import { AssistantModelError } from '../assistant/assistant-model';
 
@@ -75,8 +76,7 @@ test('refuses a session token in place of a credential', async () => {
 });
 
 test('accepts a credential that another instance issued', async () => {
-  const otherServer = await startTestServer({ databaseUrl: server.databaseUrl });
-  onTestFinished(() => otherServer.close());
+  const otherServer = await startServerForTest({ databaseUrl: server.databaseUrl });
 
   const frame = await authenticateSocket(await issueCredential(), otherServer.url);
 
@@ -85,7 +85,7 @@ test('accepts a credential that another instance issued', async () => {
 
 test('ends a call at the first turn after sign-out', async () => {
   const call = await openCall(server.url, sessionToken);
-  await server.sendRequest('DELETE', '/v1/auth/sessions/current', { sessionToken });
+  await signOut(server, sessionToken);
 
   expect(await call.exchangeFrame(TURN_REQUEST)).toEqual(buildEndFrame('invalidSession'));
 });
