@@ -41,21 +41,31 @@ const backupReflectionSchema = z.object({
   createdAt: z.iso.datetime({ offset: true }).optional(),
 });
 
-export const backupSchema = z.object({
-  habits: z.array(backupHabitSchema).default([]),
-  // `readMarks` validates each mark, several times faster than a schema does.
-  marks: z.custom<unknown[]>(Array.isArray, 'must be a list').default([]),
-  reflections: z.array(backupReflectionSchema).default([]),
-  patternReports: z
-    .array(
-      patternReportSchema.extend({
-        basedOnCount: patternReportSchema.shape.basedOnCount.default(0),
-        createdAt: patternReportSchema.shape.createdAt.default(new Date(0).toISOString()),
-      }),
-    )
-    .default([]),
-  settings: settingsSchema.prefault({}),
+const backupPatternReportSchema = patternReportSchema.extend({
+  basedOnCount: patternReportSchema.shape.basedOnCount.default(0),
+  createdAt: patternReportSchema.shape.createdAt.default(new Date(0).toISOString()),
 });
+
+function omitNullFields(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).filter(([, field]) => field !== null));
+}
+
+/** Makes the object `schema` read a null field as an absent one, which takes its default. */
+function treatNullAsAbsent<Schema extends z.ZodType>(schema: Schema) {
+  return z.preprocess(omitNullFields, schema);
+}
+
+export const backupSchema = treatNullAsAbsent(
+  z.object({
+    habits: z.array(treatNullAsAbsent(backupHabitSchema)).default([]),
+    // `readMarks` validates each mark, several times faster than a schema does.
+    marks: z.custom<unknown[]>(Array.isArray, 'must be a list').default([]),
+    reflections: z.array(treatNullAsAbsent(backupReflectionSchema)).default([]),
+    patternReports: z.array(treatNullAsAbsent(backupPatternReportSchema)).default([]),
+    settings: treatNullAsAbsent(settingsSchema).prefault({}),
+  }),
+);
 
 export type BackupFile = z.infer<typeof backupSchema>;
 export type BackupHabit = BackupFile['habits'][number];

@@ -1,4 +1,3 @@
-export { BACKUP_SCHEMA_VERSION } from './backup-schema';
 export {
   assertFileSize,
   FileError,

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { userDataArbitrary } from '../../../../test/support/arbitraries';
 import { buildRecord, buildUserData } from '../../../../test/support/builders';
 import { toDayNumber } from '../calendar';
-import { DEFAULT_SETTINGS, getDayState, listMarks } from '../habits';
+import { DEFAULT_SETTINGS, EMPTY_USER_DATA, getDayState, listMarks } from '../habits';
 import { FileError, MAX_FILE_BYTES } from './file-error';
 import { parseBackup, parseBackupFile } from './parse-backup';
 import { serializeBackup } from './serialize-backup';
@@ -17,6 +17,8 @@ const parseSections = (sections) =>
     JSON.stringify({ schemaVersion: 1, habits: [habit], marks: [mark], ...sections }),
     today,
   );
+
+const buildNullFields = (names) => Object.fromEntries(names.map((name) => [name, null]));
 
 test('export then restore returns identical data', () => {
   fc.assert(
@@ -36,6 +38,35 @@ test('a file with only a habit and a mark gets defaults', () => {
   });
   expect(getDayState(records[0].marks, toDayNumber('2024-06-09'))).toBe('done');
   expect(settings).toEqual(DEFAULT_SETTINGS);
+});
+
+test.each([
+  [
+    'habits',
+    habit,
+    'kind color scheduleType weekdays timesPerWeek createdAt archivedAt archivedPeriods sortOrder',
+  ],
+  ['marks', mark, 'updatedAt source'],
+  ['reflections', { habitId: 'h1', date: '2024-06-10' }, 'id tags note dismissed createdAt'],
+  ['patternReports', { habitId: 'h1', text: 'Time leads.' }, 'basedOnCount createdAt'],
+])('a null in %s reads as absent', (section, item, fieldNames) => {
+  const itemWithNulls = { ...item, ...buildNullFields(fieldNames.split(' ')) };
+
+  expect(parseSections({ [section]: [itemWithNulls] })).toEqual(
+    parseSections({ [section]: [item] }),
+  );
+});
+
+test('a null setting takes its default', () => {
+  const settings = buildNullFields(Object.keys(DEFAULT_SETTINGS));
+
+  expect(parseSections({ settings }).settings).toEqual(DEFAULT_SETTINGS);
+});
+
+test('a null section reads as absent', () => {
+  const sectionNames = ['habits', 'marks', 'reflections', 'patternReports', 'settings'];
+
+  expect(parseSections(buildNullFields(sectionNames))).toEqual(EMPTY_USER_DATA);
 });
 
 test('a habit with no start and no mark starts today', () => {
@@ -77,6 +108,7 @@ test.each([
     { habits: [{ ...habit, createdAt: '2024-02-30' }] },
     'habits › 1 › createdAt',
   ],
+  ['a null name', { habits: [{ ...habit, name: null }] }, 'habits › 1 › name'],
   ['a duplicate id', { habits: [habit, habit] }, 'share the id “h1”'],
   ['a mark with no habit', { marks: [{ ...mark, habitId: 'h9' }] }, 'isn’t in the file'],
   [
