@@ -1,26 +1,35 @@
 import { createIsoDateFormatter } from '../calendar';
-import { listMarks, type HabitRecord, type UserData } from '../habits';
+import { hasMarks, listMarks, type HabitRecord, type UserData } from '../habits';
 import { BACKUP_SCHEMA_VERSION } from './backup-schema';
 
-/** Only `habitId` can need escaping, and a template is much faster than an object per mark. */
+const ITEM_SEPARATOR = ',\n';
+
+/**
+ * Returns one block of lines per habit that has marks. Only `habitId` can need escaping, and a
+ * template is much faster than an object per mark. Joining per habit lets the garbage collector
+ * free its lines while they are young.
+ */
 function serializeMarks(records: readonly HabitRecord[]): string[] {
   const formatDate = createIsoDateFormatter();
-  return records.flatMap(({ habit, marks }) => {
-    const habitId = JSON.stringify(habit.id);
-    return listMarks(marks).map(({ day, state, updatedAt, source }) => {
-      const date = formatDate(day);
-      const instant = new Date(updatedAt).toISOString();
-      return `{"habitId":${habitId},"date":"${date}","state":"${state}","updatedAt":"${instant}","source":"${source}"}`;
+  return records
+    .filter(({ marks }) => hasMarks(marks))
+    .map(({ habit, marks }) => {
+      const habitId = JSON.stringify(habit.id);
+      const lines = listMarks(marks).map(({ day, state, updatedAt, source }) => {
+        const date = formatDate(day);
+        const instant = new Date(updatedAt).toISOString();
+        return `{"habitId":${habitId},"date":"${date}","state":"${state}","updatedAt":"${instant}","source":"${source}"}`;
+      });
+      return lines.join(ITEM_SEPARATOR);
     });
-  });
 }
 
 function serializeItems(items: readonly object[]): string[] {
   return items.map((item) => JSON.stringify(item));
 }
 
-function formatSection(name: string, lines: readonly string[]): string {
-  return lines.length === 0 ? `"${name}":[]` : `"${name}":[\n${lines.join(',\n')}\n]`;
+function formatSection(name: string, blocks: readonly string[]): string {
+  return blocks.length === 0 ? `"${name}":[]` : `"${name}":[\n${blocks.join(ITEM_SEPARATOR)}\n]`;
 }
 
 /** Returns the backup file for `data`. One item per line keeps a repository's diffs readable. */

@@ -66,7 +66,8 @@ function formatRecordRows(
 /** Returns every habit, mark and reflection in `data` as CSV text that the importer reads back. */
 export function serializeCsv(data: UserData): string {
   const formatDate = createIsoDateFormatter();
-  const rows = data.records.flatMap((record) => formatRecordRows(record, formatDate));
+  // Joining per habit lets the garbage collector free its rows while they are young.
+  const blocks = data.records.map((record) => formatRecordRows(record, formatDate).join(LINE_END));
   const header = formatCells(Object.values(CSV_COLUMNS));
-  return BYTE_ORDER_MARK + [header, ...rows].join(LINE_END) + LINE_END;
+  return BYTE_ORDER_MARK + [header, ...blocks].join(LINE_END) + LINE_END;
 }
