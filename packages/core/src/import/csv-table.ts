@@ -21,7 +21,7 @@ export interface CsvTable {
 /** @param followingRows - The next few rows of the file. */
 export type HeaderMatcher = (row: CsvRow, followingRows: readonly CsvRow[]) => boolean;
 
-export interface HeaderLocation {
+interface HeaderLocation {
   header: CsvRow;
   delimiter: string;
 }
@@ -62,20 +62,30 @@ export function locateHeader(source: CsvSource, isHeader: HeaderMatcher): Header
   return null;
 }
 
-/** Parses the rows below the header. Refuses a row with values beyond the last column. */
+function isRepeatedHeader(row: CsvRow, header: CsvRow): boolean {
+  return header.cells.every((name, index) => getCell(row, index) === name);
+}
+
+/**
+ * Parses the rows below the header, except its repeats in a file of several blocks. Refuses a row
+ * with values beyond the last column.
+ */
 export async function parseTable(
   source: CsvSource,
   { header, delimiter }: HeaderLocation,
   onProgress: ProgressListener,
 ): Promise<CsvTable> {
   const allRows = await parseRows(source, delimiter, onProgress);
-  const rows = allRows.filter((row) => row.number > header.number);
+  const rows = allRows.filter(
+    (row) => row.number > header.number && !isRepeatedHeader(row, header),
+  );
   const columnCount = header.cells.length;
   const longRow = rows.find(
     ({ cells }) => cells.length > columnCount && cells.slice(columnCount).join('') !== '',
   );
-  if (longRow !== undefined)
+  if (longRow !== undefined) {
     throw createRowError(longRow, 'has more values than there are columns');
+  }
   return { header, rows };
 }
 

@@ -5,7 +5,7 @@ import { DATE_ORDERS, isDateText, parseDate, type DateOrder } from './parse-date
 import { forEachInBatches } from './progress';
 import type { ReadContext } from './read-context';
 
-export interface DateOrderChoice {
+interface DateOrderChoice {
   order: DateOrder;
   /** The day that the question's `exampleText` names in this order. */
   exampleDay: DayNumber;

@@ -17,3 +17,8 @@ export function createUnreadableFileError(detail: string): FileError {
 export function createWrongFileError(detail: string): FileError {
   return new FileError('We need a different file', detail);
 }
+
+/** The file has nothing in it to add, and `detail` says what is missing. */
+export function createEmptyFileError(detail: string): FileError {
+  return new FileError('Nothing to import', detail);
+}

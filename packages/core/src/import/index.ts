@@ -1,4 +1,4 @@
-export { AmbiguousDatesError, type DateOrderChoice, type DateOrderQuestion } from './day-reader';
+export { AmbiguousDatesError, type DateOrderQuestion } from './day-reader';
 export type { ImportFile, ImportFormat, ImportNotice } from './imported-habit';
 export { DATE_ORDERS, type DateOrder } from './parse-date';
 export { applyImport, planImport, type HabitPlan, type ImportPlan } from './plan-import';

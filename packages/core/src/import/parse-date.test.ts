@@ -16,6 +16,9 @@ test.each([
   'Saturday, 31 January 2026',
   '2026-01-31T23:30:00-05:00',
   '31/01/2026 9:15 PM',
+  '2026-01-31 (Sat)',
+  '31st of January 2026',
+  'January 31, 2026 at 9:15 PM',
   '２０２６０１３１',
 ])('reads %s', (text) => {
   expect(parseDate(text, 'dayFirst')).toBe(toDayNumber('2026-01-31'));

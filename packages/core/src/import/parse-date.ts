@@ -22,11 +22,13 @@ const MONTH_NAMES = [
 /** Bounds the work of the patterns below. */
 const MAX_DATE_LENGTH = 64;
 const WEEKDAY_PREFIX_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
-const TIME_SUFFIX_PATTERN = /(t|,?\s+)\d{1,2}:\d{2}[\d:.]*\s*([ap]m)?\s*(z|utc|[+-][\d:]+)?$/;
+const WEEKDAY_SUFFIX_PATTERN = /,?\s+\(?(mon|tue|wed|thu|fri|sat|sun)[a-z]*\)?$/;
+const TIME_SUFFIX_PATTERN =
+  /(t|,?\s+(at\s)?)\d{1,2}:\d{2}[\d:.]*\s*([ap]m)?\s*(z|utc|[+-][\d:]+)?$/;
 const FULL_YEAR_FIRST_PATTERN = /^(\d{4})[-/.年]\s?(\d{1,2})[-/.月]\s?(\d{1,2})[.日]?$/;
 const NUMERIC_PATTERN = /^(\d{1,2})[-/.]\s?(\d{1,2})[-/.]\s?(\d{4}|\d{2})\.?$/;
 const DAY_AND_MONTH_NAME_PATTERN =
-  /^(\d{1,2})(?:st|nd|rd|th)?[-/. ]+([a-z]{3,})[-/., ]+(\d{4}|\d{2})$/;
+  /^(\d{1,2})(?:st|nd|rd|th)?(?: of)?[-/. ]+([a-z]{3,})[-/., ]+(\d{4}|\d{2})$/;
 const MONTH_NAME_AND_DAY_PATTERN =
   /^([a-z]{3,})[-/. ]+(\d{1,2})(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d{2})$/;
 
@@ -64,7 +66,7 @@ function parseNumericDate(parts: readonly string[], order: DateOrder): DayNumber
 }
 
 /**
- * Returns the day that `text` names when read in `order`, or null. A weekday before the date and a
+ * Returns the day that `text` names when read in `order`, or null. A weekday beside the date and a
  * time after it are ignored: the date counts as written, whatever the time zone.
  */
 export function parseDate(text: string, order: DateOrder): DayNumber | null {
@@ -73,7 +75,8 @@ export function parseDate(text: string, order: DateOrder): DayNumber | null {
     .normalize('NFKC')
     .toLowerCase()
     .replace(WEEKDAY_PREFIX_PATTERN, '')
-    .replace(TIME_SUFFIX_PATTERN, '');
+    .replace(TIME_SUFFIX_PATTERN, '')
+    .replace(WEEKDAY_SUFFIX_PATTERN, '');
 
   let match = FULL_YEAR_FIRST_PATTERN.exec(date);
   if (match) return createDay(match[1], Number(match[2]), match[3]);

@@ -86,6 +86,9 @@ test.each([
   ['another header case', 'DATE,Walk\n2026-06-01,1'],
   ['empty rows', 'Date,Walk\n\n , \n2026-06-01,1\n,\n'],
   ['title rows', 'Habits, 2026\nDate;2026-06-30\n\nDate;Walk\n2026-06-01;1'],
+  ['a title that names a date column', 'Date,June 2026\n\nDate,Walk\n2026-06-01,1'],
+  ['a title in brackets', '[2026] Habits\nDate,Walk\n2026-06-01,1'],
+  ['a repeated header', 'Date,Walk\n2026-05-31,0\n\nDate,Walk\n2026-06-01,1'],
   ['a separator line', 'sep=;\nDate;Walk\n2026-06-01;1'],
   ['mixed line ends', 'Date,Walk\r\n2026-06-01,1\n2026-06-02,0\r'],
 ])('reads a file with %s', async (_label, text) => {
@@ -94,6 +97,20 @@ test.each([
     ['Walk', { '2026-06-01': 'done' }],
   ]);
 });
+
+test.each(['habitBull', 'streaks', 'spreadsheet', 'csvExport'])(
+  'leaves out a totals row below a %s file',
+  async (format) => {
+    const bytes = FILES_BY_FORMAT[format];
+
+    const { data, notices } = await importFile(
+      Uint8Array.of(...bytes, ...buildTextFile('Grand total,,2')),
+    );
+
+    expect(data).toEqual((await importFile(bytes)).data);
+    expect(notices).toContain('Totals are left out.');
+  },
+);
 
 test.each([
   ['an empty file', new Uint8Array(), 'The file is empty'],

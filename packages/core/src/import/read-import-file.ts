@@ -1,9 +1,9 @@
 import { strFromU8 } from 'fflate';
-import { assertFileSize, FileError } from '../backup';
+import { assertFileSize } from '../backup';
 import type { DayNumber } from '../calendar';
 import { locateHeader, parseTable } from './csv-table';
 import { decodeText } from './decode-text';
-import { createWrongFileError } from './import-errors';
+import { createEmptyFileError, createWrongFileError } from './import-errors';
 import { assertHabitCount, assertHistorySize } from './import-limits';
 import type { ImportFile } from './imported-habit';
 import type { DateOrder } from './parse-date';
@@ -35,6 +35,7 @@ const CSV_READERS = [
 ];
 
 const ZIP_SIGNATURE_PATTERN = /^PK[\x03\x05]/;
+const JSON_OBJECT_PATTERN = /^\s*\{/;
 const SQLITE_SIGNATURE = 'SQLite format 3';
 
 async function readCsv(text: string, context: ReadContext): Promise<ImportFile> {
@@ -60,9 +61,8 @@ async function readByContent(bytes: Uint8Array, context: ReadContext): Promise<I
     );
   }
   const text = decodeText(bytes);
-  if (!/\S/.test(text))
-    throw new FileError('Nothing to import', 'The file is empty. Export it again.');
-  if (!/^\s*[{[]/.test(text)) return readCsv(text, context);
+  if (!/\S/.test(text)) throw createEmptyFileError('The file is empty. Export it again.');
+  if (!JSON_OBJECT_PATTERN.test(text)) return readCsv(text, context);
   return isHabitKitJson(text)
     ? readHabitKitJson(text, context)
     : readBackupJson(text, context.today);
@@ -81,7 +81,7 @@ export async function readImportFile(
   const file = await readByContent(bytes, { today, dateOrder, onProgress });
   // A backup with no habits is valid, and its preview says that there is nothing to add.
   if (file.habits.length === 0 && file.format !== 'backup') {
-    throw new FileError('Nothing to import', 'We found no habits or marked days in this file.');
+    throw createEmptyFileError('We found no habits or marked days in this file.');
   }
   assertHabitCount(file.habits.length);
   assertHistorySize(file.habits);

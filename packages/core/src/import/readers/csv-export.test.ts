@@ -4,10 +4,12 @@ import { expect, test } from 'vitest';
 import { userDataArbitrary } from '../../../../../test/support/arbitraries';
 import { buildRecord, buildUserData } from '../../../../../test/support/builders';
 import { buildTextFile } from '../../../../../test/support/import-files';
-import { importFile } from '../../../../../test/support/import-steps';
+import { getStatesByDate, importFile } from '../../../../../test/support/import-steps';
 import { serializeCsv } from '../../export';
 
 const HEADER = 'Habit,Date,State,Kind,Schedule';
+const LONG_HEADER = `${HEADER},Start date,Archived on,Habit ID`;
+const WALK_ROW = 'Walk,2026-06-01,done,build,daily,2026-05-01,,h1';
 const reimportData = (data) => importFile(strToU8(serializeCsv(data)));
 
 test('reads back every export', async () => {
@@ -58,6 +60,29 @@ test('keeps the name that an archived habit shares with an active one', async ()
   expect(names).toEqual(['Walk', 'Walk']);
 });
 
+test('reads back a habit without marks whose name looks like a totals label', async () => {
+  const { names } = await reimportData(buildUserData([buildRecord({ name: 'Count calories' })]));
+  expect(names).toEqual(['Count calories']);
+});
+
+test.each([
+  ['no id or start date', 'Walk,2026-06-02,done,build,daily,,,'],
+  ['another letter case', 'WALK,2026-06-02,Done,Build,Daily,2026-05-01,,h1'],
+  ['another date spelling', 'Walk,2 June 2026,done,build,daily,1 May 2026,,h1'],
+])('adds a row with %s to its habit', async (_label, row) => {
+  const { data } = await importFile(buildTextFile(LONG_HEADER, WALK_ROW, row));
+  expect(data.records.map(getStatesByDate)).toEqual([
+    { '2026-06-01': 'done', '2026-06-02': 'done' },
+  ]);
+});
+
+test('takes the fields of a habit from a row with its id, even below an added row', async () => {
+  const { record } = await importFile(
+    buildTextFile(LONG_HEADER, 'Walk,2026-06-02,done,build,daily,,,', WALK_ROW),
+  );
+  expect(record.habit).toMatchObject({ id: 'h1', createdAt: '2026-05-01' });
+});
+
 test.each([
   ['a state that does not fit the kind', 'Sugar,2026-06-01,done,break,daily', 'slip or rest'],
   ['an unknown kind', 'Walk,2026-06-01,done,grow,daily', 'build or break'],
@@ -70,4 +95,9 @@ test.each([
 test('refuses rows of one habit that disagree on its schedule', async () => {
   const file = buildTextFile(HEADER, 'Walk,2026-06-01,done,build,daily', 'Walk,,,build,Mon');
   await expect(importFile(file)).rejects.toThrow('as in row 2');
+});
+
+test('refuses rows of one habit that disagree on whether it is archived', async () => {
+  const file = buildTextFile(LONG_HEADER, WALK_ROW, 'Walk,,,build,daily,2026-05-01,2026-06-05,h1');
+  await expect(importFile(file)).rejects.toThrow('“Archived on”, which should be empty');
 });

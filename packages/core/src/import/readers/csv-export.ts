@@ -18,14 +18,17 @@ import { countColumns, findColumn, requireColumn } from '../csv-table';
 import { createDayReader, type DayReader } from '../day-reader';
 import { quoteText } from '../import-errors';
 import { addState, createImportedHabit, type ImportedHabit } from '../imported-habit';
-import { forEachInBatches } from '../progress';
+import { forEachInBatches, scaleProgress, type ProgressListener } from '../progress';
 import { createPhaseContext } from '../read-context';
+import { isSummaryRow, omitSummaryRows } from '../summary-rows';
 import type { CsvReader } from './csv-reader';
 
 const REQUIRED_COLUMNS: CsvColumn[] = ['name', 'date', 'state', 'kind', 'schedule'];
 const DATE_COLUMNS: CsvColumn[] = ['date', 'createdAt', 'archivedAt'];
 /** The columns that every row of a habit repeats, and that would change its statistics. */
-const HABIT_COLUMNS: CsvColumn[] = ['name', 'kind', 'schedule'];
+const REQUIRED_HABIT_COLUMNS: CsvColumn[] = ['name', 'kind', 'schedule'];
+/** The same, but a row that was added by hand may leave them empty. */
+const OPTIONAL_HABIT_COLUMNS: CsvColumn[] = ['createdAt', 'archivedAt', 'archivedPeriods'];
 
 type ColumnIndexes = Record<CsvColumn, number>;
 
@@ -131,13 +134,49 @@ function readReflection(row: ExportRow, habit: ImportedHabit): void {
   });
 }
 
+function hasSameValue(row: ExportRow, otherRow: ExportRow, column: CsvColumn): boolean {
+  if (row.getText(column) === otherRow.getText(column)) return true;
+  return DATE_COLUMNS.includes(column)
+    ? row.getOptionalDay(column) === otherRow.getOptionalDay(column)
+    : row.getKeyword(column) === otherRow.getKeyword(column);
+}
+
 function assertSameHabit(row: ExportRow, firstRow: ExportRow): void {
-  for (const column of HABIT_COLUMNS) {
+  const filledColumns = OPTIONAL_HABIT_COLUMNS.filter((column) => row.getText(column) !== '');
+  for (const column of [...REQUIRED_HABIT_COLUMNS, ...filledColumns]) {
+    if (hasSameValue(row, firstRow, column)) continue;
     const expectedText = firstRow.getText(column);
-    if (row.getText(column) !== expectedText) {
-      row.refuseCell(column, `${quoteText(expectedText)}, as in row ${firstRow.row.number}`);
-    }
+    const expectedValue = expectedText === '' ? 'empty' : quoteText(expectedText);
+    row.refuseCell(column, `${expectedValue}, as in row ${firstRow.row.number}`);
   }
+}
+
+/** Puts the rows without an id last, so that a habit's fields come from an exported row. */
+function sortByIdPresence(rows: readonly CsvRow[], idColumn: number): CsvRow[] {
+  const hasId = (row: CsvRow) => getCell(row, idColumn) !== '';
+  return [...rows.filter(hasId), ...rows.filter((row) => !hasId(row))];
+}
+
+/** Groups `rows` by id. A row without one, such as a row added by hand, joins a habit by name. */
+async function readHabits(
+  rows: readonly ExportRow[],
+  onProgress: ProgressListener,
+): Promise<ImportedHabit[]> {
+  const groupsByKey = new Map<string, { habit: ImportedHabit; firstRow: ExportRow }>();
+  const keysByName = new Map<string, string>();
+  await forEachInBatches(rows, onProgress, (row) => {
+    const name = row.getKeyword('name');
+    const key = row.getText('id') || (keysByName.get(name) ?? name);
+    keysByName.set(name, key);
+    const group = groupsByKey.get(key) ?? { habit: readHabit(row), firstRow: row };
+    groupsByKey.set(key, group);
+    assertSameHabit(row, group.firstRow);
+    // Refuses a bad date also in a row that has neither a mark nor a reflection.
+    row.getOptionalDay('date');
+    readMark(row, group.habit);
+    readReflection(row, group.habit);
+  });
+  return [...groupsByKey.values()].map(({ habit }) => habit);
 }
 
 /** Reads the output of `serializeCsv`. */
@@ -146,27 +185,21 @@ export const csvExportReader: CsvReader = {
     countColumns(row, [CSV_COLUMNS.name, CSV_COLUMNS.id]) > 0 &&
     countColumns(row, Object.values(CSV_COLUMNS)) >= 3,
 
-  async readTable({ header, rows }, context) {
+  async readTable({ header, rows: allRows }, context) {
     const indexes = findColumns(header);
+    // A habit without marks has no date either, and can be called "Count calories".
+    const { rows, notices } = omitSummaryRows(
+      allRows,
+      (row) => getCell(row, indexes.kind) === '' && isSummaryRow(row, indexes.date),
+    );
     const dateTexts = DATE_COLUMNS.flatMap((column) =>
       rows.map((row) => getCell(row, indexes[column])).filter((text) => text !== ''),
     );
     const readDay = await createDayReader(dateTexts, createPhaseContext(context, 0, 0.3));
-    const groupsByKey = new Map<string, { habit: ImportedHabit; firstRow: ExportRow }>();
-
-    await forEachInBatches(rows, createPhaseContext(context, 0.3, 1).onProgress, (csvRow) => {
-      const row = new ExportRow(csvRow, indexes, readDay);
-      const key = row.getText('id') || row.getText('name');
-      const group = groupsByKey.get(key) ?? { habit: readHabit(row), firstRow: row };
-      groupsByKey.set(key, group);
-      assertSameHabit(row, group.firstRow);
-      // Refuses a bad date also in a row that has neither a mark nor a reflection.
-      row.getOptionalDay('date');
-      readMark(row, group.habit);
-      readReflection(row, group.habit);
-    });
-
-    const habits = [...groupsByKey.values()].map(({ habit }) => habit);
-    return { format: 'csvExport', habits, notices: [] };
+    const habits = await readHabits(
+      sortByIdPresence(rows, indexes.id).map((row) => new ExportRow(row, indexes, readDay)),
+      scaleProgress(context.onProgress, 0.3, 1),
+    );
+    return { format: 'csvExport', habits, notices };
   },
 };

@@ -1,3 +1,4 @@
+import { normalizeHabitName } from '../../habits';
 import { createRowError, getCell, type CsvRow } from '../csv-rows';
 import type { CsvTable, HeaderMatcher } from '../csv-table';
 import {
@@ -27,7 +28,7 @@ export class HabitIndex {
   getHabit(row: CsvRow): ImportedHabit {
     const name = sanitizeName(getCell(row, this.nameColumn));
     if (name === '') throw createRowError(row, 'has no habit name');
-    const key = `${getCell(row, this.idColumn)}\n${name}`;
+    const key = `${getCell(row, this.idColumn)}\n${normalizeHabitName(name)}`;
     const habit = this.habitsByKey.get(key) ?? createImportedHabit({ name });
     this.habitsByKey.set(key, habit);
     return habit;

@@ -24,6 +24,11 @@ test('treats names that differ by a no-break space as one habit', async () => {
   expect(names).toEqual(['Long walk']);
 });
 
+test('treats names that differ by letter case as one habit', async () => {
+  const { names } = await importRows('Walk,,,2026-06-01,1,', 'walk,,,2026-06-02,1,');
+  expect(names).toEqual(['Walk']);
+});
+
 test('reports rows without a value', async () => {
   const { notices } = await importRows('Walk,,,2026-06-01,,');
   expect(notices).toContain('Left out: 1 row with no value.');

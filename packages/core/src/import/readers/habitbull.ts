@@ -3,6 +3,7 @@ import { createRowError, getCell, parseNumber } from '../csv-rows';
 import { countColumns, findColumn, forEachDatedRow, requireColumn } from '../csv-table';
 import { quoteText } from '../import-errors';
 import { ABOVE_ZERO, addAmount, createOmission } from '../imported-habit';
+import { isSummaryRow, omitSummaryRows } from '../summary-rows';
 import { HabitIndex, type CsvReader } from './csv-reader';
 
 const SIGNATURE_COLUMNS = ['HabitName', 'HabitDescription', 'HabitCategory', 'CalendarDate'];
@@ -10,11 +11,12 @@ const SIGNATURE_COLUMNS = ['HabitName', 'HabitDescription', 'HabitCategory', 'Ca
 export const habitBullReader: CsvReader = {
   isHeader: (row) => countColumns(row, SIGNATURE_COLUMNS) >= 2,
 
-  async readTable({ header, rows }, context) {
+  async readTable({ header, rows: allRows }, context) {
     const habitIndex = new HabitIndex(requireColumn(header, 'HabitName'));
     const dateColumn = requireColumn(header, 'CalendarDate');
     const valueColumn = requireColumn(header, 'Value');
     const noteColumn = findColumn(header, 'CommentText');
+    const { rows, notices } = omitSummaryRows(allRows, (row) => isSummaryRow(row, dateColumn));
     let emptyValueCount = 0;
 
     await forEachDatedRow(rows, dateColumn, context, (row, day) => {
@@ -27,7 +29,7 @@ export const habitBullReader: CsvReader = {
       if (getCell(row, noteColumn) !== '') habit.noteCount += 1;
     });
 
-    const notices = [createOmission('Descriptions and categories are left out.')];
+    notices.push(createOmission('Descriptions and categories are left out.'));
     if (emptyValueCount > 0) {
       notices.push(
         createOmission(`Left out: ${formatCount(emptyValueCount, 'row')} with no value.`),

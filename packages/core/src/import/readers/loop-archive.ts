@@ -10,9 +10,11 @@ export interface LoopArchive {
   checkmarkFilesByPosition: Map<number, CsvSource>;
 }
 
-const HABITS_PATH_PATTERN = /(^|\/)Habits\.csv$/;
+// Some Windows tools separate a zip's directories with a backslash.
+const HABITS_PATH_PATTERN = /(^|[/\\])Habits\.csv$/i;
+const CHECKMARKS_PATH_PATTERN = /(^|[/\\])Checkmarks\.csv$/i;
 /** A directory is named after the habit's position and the ASCII part, if any, of its name. */
-const CHECKMARKS_PATH_PATTERN = /^(\d+)[^/]*\/Checkmarks\.csv$/;
+const HABIT_CHECKMARKS_PATH_PATTERN = /^(\d+)[^/\\]*[/\\]Checkmarks\.csv$/i;
 
 function unzipFiles(bytes: Uint8Array, filter: UnzipFileFilter): Unzipped {
   try {
@@ -56,7 +58,7 @@ export function openLoopArchive(bytes: Uint8Array): LoopArchive {
   const files = unzipFiles(
     bytes,
     ({ name }) =>
-      name === habitsPath || (name.startsWith(rootPath) && /(^|\/)Checkmarks\.csv$/.test(name)),
+      name === habitsPath || (name.startsWith(rootPath) && CHECKMARKS_PATH_PATTERN.test(name)),
   );
   const sources = Object.entries(files).map(([path, content]) => ({
     path: path.slice(rootPath.length),
@@ -65,10 +67,11 @@ export function openLoopArchive(bytes: Uint8Array): LoopArchive {
 
   const checkmarkFilesByPosition = new Map<number, CsvSource>();
   for (const source of sources) {
-    const match = CHECKMARKS_PATH_PATTERN.exec(source.path);
+    const match = HABIT_CHECKMARKS_PATH_PATTERN.exec(source.path);
     if (match) checkmarkFilesByPosition.set(Number(match[1]), source);
   }
-  const findSource = (path: string) => sources.find((source) => source.path === path);
+  const findSource = (path: string) =>
+    sources.find((source) => source.path.toLowerCase() === path.toLowerCase());
   return {
     habitsFile: findSource('Habits.csv') ?? { path: 'Habits.csv', text: '' },
     combinedFile: findSource('Checkmarks.csv') ?? null,

@@ -13,14 +13,19 @@ export function isLoopHabitsHeader(row: CsvRow): boolean {
   return countColumns(row, ['Position', 'Name', 'NumRepetitions', 'FrequencyNumerator']) >= 3;
 }
 
-/** Loop's combined files run newest first, fill every cell and end each row with a comma. */
+/**
+ * Loop's combined files run newest first, fill every cell and end each row with a comma. Their
+ * values are never only 0 and 1, as a spreadsheet's can be.
+ */
 function hasLoopLayout({ header, rows }: CsvTable): boolean {
   const [firstRow, secondRow] = rows;
   if (header.cells.at(-1) !== '') return false;
   if (firstRow === undefined || secondRow === undefined) return false;
+  const values = rows.flatMap(({ cells }) => cells.slice(1, -1));
   return (
     getCell(firstRow, 0) > getCell(secondRow, 0) &&
-    rows.every(({ cells }) => cells.slice(1, -1).every((cell) => /^-?[\d.]+$/.test(cell)))
+    values.every((value) => /^-?[\d.]+$/.test(value)) &&
+    values.some((value) => value !== '0' && value !== '1')
   );
 }
 

@@ -137,6 +137,19 @@ test('reads a zip that was re-made with a parent directory and re-saved files', 
 });
 
 test.each([
+  ['backslashes', 'Loop\\Habits.csv', 'Loop\\001 Walk\\Checkmarks.csv'],
+  ['lower case', 'habits.csv', '001 walk/checkmarks.csv'],
+])('reads a zip whose paths have %s', async (_label, habitsPath, checkmarksPath) => {
+  const { record } = await importFile(
+    buildZip({
+      [habitsPath]: [LOOP_HABITS_HEADER, WALK_ROW],
+      [checkmarksPath]: ['2026-06-01,YES_MANUAL,'],
+    }),
+  );
+  expect(getStatesByDate(record)).toEqual({ '2026-06-01': 'done' });
+});
+
+test.each([
   ['integers', '2026-06-01,0,2,'],
   [
     'Loop 2.0.3 entries',

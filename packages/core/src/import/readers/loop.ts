@@ -1,8 +1,8 @@
 import { formatCount } from '../../habits';
 import { createRowError, getCell, type CsvRow } from '../csv-rows';
 import { createDayReader, type DayReader } from '../day-reader';
-import { assertHabitCount } from '../import-limits';
 import { quoteText } from '../import-errors';
+import { assertHabitCount } from '../import-limits';
 import {
   ABOVE_ZERO,
   addAmount,

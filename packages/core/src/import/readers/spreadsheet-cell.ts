@@ -1,11 +1,29 @@
 import { parseNumber } from '../csv-rows';
 
-/** A cross means done in a column of its own, and not done beside ticks. */
+/** A cross means done on its own, and not done beside ticks. */
 type CellMeaning = 'done' | 'notDone' | 'rest' | 'cross';
 
+/** Spreadsheets save a checkbox as a boolean in the user's language. */
+const TRUE_WORDS = ['true', 'wahr', 'vrai', 'verdadero', 'verdadeiro', 'vero'];
+const FALSE_WORDS = ['false', 'falsch', 'faux', 'falso'];
+
 const WORDS_BY_MEANING: Record<CellMeaning, string[]> = {
-  done: ['yes', 'y', 'true', 'done', 'complete', 'completed', 'ok', '+', '✓', '✔', '✅', '☑', '√'],
-  notDone: ['', 'no', 'n', 'false', 'missed', 'n/a', '-', '–', '—', '✗', '✘', '❌', '☐'],
+  done: [
+    ...TRUE_WORDS,
+    'yes',
+    'y',
+    'done',
+    'complete',
+    'completed',
+    'ok',
+    '+',
+    '✓',
+    '✔',
+    '✅',
+    '☑',
+    '√',
+  ],
+  notDone: [...FALSE_WORDS, '', 'no', 'n', 'missed', 'n/a', '-', '–', '—', '✗', '✘', '❌', '☐'],
   rest: ['rest', 'skip', 'skipped'],
   cross: ['x', '×'],
 };
@@ -27,4 +45,9 @@ export function classifyCell(text: string): CellMeaning | number | null {
 
 export function isCross(text: string): boolean {
   return classifyCell(text) === 'cross';
+}
+
+export function isUnmarked(text: string): boolean {
+  const meaning = classifyCell(text);
+  return meaning === 'notDone' || meaning === 0;
 }

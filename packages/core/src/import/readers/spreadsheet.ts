@@ -1,28 +1,32 @@
+import type { FileError } from '../../backup';
 import type { DayNumber } from '../../calendar';
 import { createRowError, getCell, parseNumber, type CsvRow } from '../csv-rows';
-import { findColumn, forEachDatedRow, normalizeColumnName, type CsvTable } from '../csv-table';
-import { quoteText } from '../import-errors';
+import { findColumn, forEachDatedRow, type CsvTable } from '../csv-table';
+import { createEmptyFileError, quoteText } from '../import-errors';
 import {
   ABOVE_ZERO,
   addAmount,
   addState,
   createConversion,
   createImportedHabit,
-  createOmission,
   type ImportedHabit,
   type ImportFile,
   type ImportNotice,
 } from '../imported-habit';
 import { isDateText } from '../parse-date';
 import type { ReadContext } from '../read-context';
+import { isSummaryRow, omitSummaryRows } from '../summary-rows';
 import type { CsvReader } from './csv-reader';
 import { assertNotLoopPart } from './loop-parts';
-import { classifyCell, isCross } from './spreadsheet-cell';
+import { classifyCell, isCross, isUnmarked } from './spreadsheet-cell';
+import {
+  assertColumnPerHabit,
+  selectHabitColumns,
+  type SpreadsheetColumn,
+} from './spreadsheet-columns';
 
 const DATE_COLUMN_NAMES = ['date', 'day', 'datum', 'fecha', 'data', 'дата', '日付', '日期', '날짜'];
-const NON_HABIT_COLUMN_PATTERN =
-  /^(#|no\.?|id|date|day|weekday|dayofweek|week|month|year|notes?|comments?|totals?|sum|score|streak)$/;
-const SUMMARY_ROW_PATTERN = /^(totals?|sum|average|count)\b/i;
+const MAX_QUOTED_NOTICE_COUNT = 2;
 
 interface HabitColumn {
   index: number;
@@ -40,7 +44,11 @@ function hasColumnNames({ cells }: CsvRow): boolean {
   return cells.length >= 2 && !cells.some(isWrittenDate);
 }
 
-/** Returns the column with dates in its first rows, else the one named like a date column, or -1. */
+function hasDateColumnName(row: CsvRow): boolean {
+  return hasColumnNames(row) && findColumn(row, ...DATE_COLUMN_NAMES) !== -1;
+}
+
+/** Returns the "Date" column, else one that starts with dates, else one named like it, or -1. */
 function findDateColumn(header: CsvRow, rows: readonly CsvRow[]): number {
   const namedColumn = findColumn(header, 'date');
   if (namedColumn !== -1) return namedColumn;
@@ -52,47 +60,32 @@ function findDateColumn(header: CsvRow, rows: readonly CsvRow[]): number {
   return filledColumn === -1 ? findColumn(header, ...DATE_COLUMN_NAMES) : filledColumn;
 }
 
-function isSummaryRow(row: CsvRow, dateColumn: number): boolean {
-  const label = getCell(row, dateColumn) || getCell(row, 0);
-  return SUMMARY_ROW_PATTERN.test(label);
+function hasTicksAndCrosses({ values }: SpreadsheetColumn): boolean {
+  return values.some(isCross) && values.some((value) => classifyCell(value) === 'done');
 }
 
-/** A column in which most values are not marks or amounts holds text, and is not a habit. */
-function isTextColumn(values: readonly string[]): boolean {
-  return values.filter((value) => classifyCell(value) === null).length * 2 > values.length;
+function createHabitColumns(columns: readonly SpreadsheetColumn[]): HabitColumn[] {
+  // One meaning for the whole file, or a habit that was never done would be done on every day.
+  const isCrossNegative = columns.some(hasTicksAndCrosses);
+  const crossNotice = createConversion(
+    `A cross counts as ${isCrossNegative ? 'not done' : 'done'}.`,
+  );
+  return columns.map(({ index, name, values }) => ({
+    index,
+    habit: createImportedHabit({ name, notices: values.some(isCross) ? [crossNotice] : [] }),
+    isCrossNegative,
+  }));
 }
 
-function listColumns({ header, rows }: CsvTable, dateColumn: number) {
-  const habitColumns: HabitColumn[] = [];
-  const notices: ImportNotice[] = [];
-  header.cells.forEach((name, index) => {
-    const values = rows.map((row) => getCell(row, index)).filter((value) => value !== '');
-    if (index === dateColumn || (name === '' && values.length === 0)) return;
-    if (name === '') {
-      notices.push(createOmission(`Column ${index + 1} has no name, so it is left out.`));
-    } else if (isTextColumn(values)) {
-      notices.push(
-        createOmission(
-          `The ${quoteText(name)} column holds text rather than ticks or numbers, so it is left out.`,
-        ),
-      );
-    } else if (NON_HABIT_COLUMN_PATTERN.test(normalizeColumnName(name))) {
-      notices.push(
-        createOmission(`The ${quoteText(name)} column isn’t a habit, so it is left out.`),
-      );
-    } else {
-      const habit = createImportedHabit({ name });
-      const hasCrosses = values.some(isCross);
-      const isCrossNegative = hasCrosses && values.some((value) => classifyCell(value) === 'done');
-      if (hasCrosses) {
-        habit.notices.push(
-          createConversion(`A cross counts as ${isCrossNegative ? 'not done' : 'done'}.`),
-        );
-      }
-      habitColumns.push({ index, habit, isCrossNegative });
-    }
-  });
-  return { habitColumns, notices };
+/** True for a row without a date or a mark, such as spare checkboxes below the last day. */
+function isUnusedRow(row: CsvRow, dateColumn: number): boolean {
+  return getCell(row, dateColumn) === '' && row.cells.every(isUnmarked);
+}
+
+/** @param columnNotices - Why columns were left out, which is the likely cause. */
+function createNoMarksError(columnNotices: readonly ImportNotice[]): FileError {
+  const causes = columnNotices.slice(0, MAX_QUOTED_NOTICE_COUNT).map(({ text }) => text);
+  return createEmptyFileError(['We found no marked days in this file.', ...causes].join(' '));
 }
 
 function readCell(row: CsvRow, day: DayNumber, column: HabitColumn): void {
@@ -114,22 +107,30 @@ async function readTable(table: CsvTable, context: ReadContext): Promise<ImportF
   assertNotLoopPart(table);
   const { header } = table;
   const dateColumn = findDateColumn(header, table.rows);
-  const rows = table.rows.filter((row) => !isSummaryRow(row, dateColumn));
-  const { habitColumns, notices } = listColumns({ header, rows }, dateColumn);
-  if (rows.length < table.rows.length) notices.push(createOmission('Totals are left out.'));
+  const { rows, notices: rowNotices } = omitSummaryRows(
+    table.rows.filter((row) => !isUnusedRow(row, dateColumn)),
+    (row) => isSummaryRow(row, dateColumn),
+  );
+  assertColumnPerHabit({ header, rows }, dateColumn);
+  const { columns, notices: columnNotices } = selectHabitColumns({ header, rows }, dateColumn);
+  const habitColumns = createHabitColumns(columns);
 
   await forEachDatedRow(rows, dateColumn, context, (row, day) => {
     for (const column of habitColumns) readCell(row, day, column);
   });
 
   const habits = habitColumns.map(({ habit }) => habit);
-  const hasMarks = habits.some(({ statesByDay }) => statesByDay.size > 0);
-  return { format: 'spreadsheet', habits: hasMarks ? habits : [], notices };
+  if (habits.every(({ statesByDay }) => statesByDay.size === 0)) {
+    throw createNoMarksError(columnNotices);
+  }
+  return { format: 'spreadsheet', habits, notices: [...columnNotices, ...rowNotices] };
 }
 
 /** A date column, recognised by its name, and one column per habit. */
 export const namedSpreadsheetReader: CsvReader = {
-  isHeader: (row) => hasColumnNames(row) && findColumn(row, ...DATE_COLUMN_NAMES) !== -1,
+  // A title such as "Date, June 2026" looks like a header, but has the real one below it.
+  isHeader: (row, [nextRow]) =>
+    hasDateColumnName(row) && (nextRow === undefined || !hasDateColumnName(nextRow)),
   readTable,
 };
 

@@ -3,6 +3,7 @@ import { createRowError, getCell } from '../csv-rows';
 import { countColumns, findColumn, forEachDatedRow, requireColumn } from '../csv-table';
 import { quoteText } from '../import-errors';
 import { addState, createOmission } from '../imported-habit';
+import { isSummaryRow, omitSummaryRows } from '../summary-rows';
 import { HabitIndex, type CsvReader } from './csv-reader';
 
 const SIGNATURE_COLUMNS = ['task_id', 'entry_type', 'entry_date', 'entry_timestamp'];
@@ -11,7 +12,7 @@ const MAX_UNKNOWN_TYPE_COUNT = 10;
 export const streaksReader: CsvReader = {
   isHeader: (row) => countColumns(row, SIGNATURE_COLUMNS) >= 2,
 
-  async readTable({ header, rows }, context) {
+  async readTable({ header, rows: allRows }, context) {
     const habitIndex = new HabitIndex(
       requireColumn(header, 'title'),
       findColumn(header, 'task_id'),
@@ -20,6 +21,7 @@ export const streaksReader: CsvReader = {
     // `entry_timestamp` is when the entry was written, which is often the next day.
     const dateColumn = requireColumn(header, 'entry_date');
     const noteColumn = findColumn(header, 'notes');
+    const { rows, notices } = omitSummaryRows(allRows, (row) => isSummaryRow(row, dateColumn));
     const rowCountsByUnknownType = new Map<string, number>();
 
     await forEachDatedRow(rows, dateColumn, context, (row, day) => {
@@ -36,11 +38,13 @@ export const streaksReader: CsvReader = {
       if (getCell(row, noteColumn) !== '') habit.noteCount += 1;
     });
 
-    const notices = [...rowCountsByUnknownType].map(([type, rowCount]) =>
-      createOmission(
-        `Left out: ${formatCount(rowCount, 'row')} of type ${quoteText(type)}, which is neither completed, skipped nor missed.`,
-      ),
-    );
+    for (const [type, rowCount] of rowCountsByUnknownType) {
+      notices.push(
+        createOmission(
+          `Left out: ${formatCount(rowCount, 'row')} of type ${quoteText(type)}, which is neither completed, skipped nor missed.`,
+        ),
+      );
+    }
     notices.push(createOmission('Icons, times of day and quantities are left out.'));
     return { format: 'streaks', habits: habitIndex.listHabits(), notices };
   },
