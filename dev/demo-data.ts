@@ -44,6 +44,7 @@ function buildDemoRecord(
   return buildRecord({ ...options, createdAt: toIsoDate(startDay), reflections });
 }
 
+/** Returns the `days` of a habit that is done on `weekdays` of the last `dayCount` days. */
 function markWeekdays(weekdays: number[], dayCount: number, today: DayNumber): string {
   return listDays({ startDay: today - dayCount + 1, endDay: today })
     .map((day) => (weekdays.includes(getWeekday(day)) ? 'd' : '.'))

@@ -3,6 +3,9 @@ import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest }
 
 const MAX_BODY_BYTES = 150 * 1024 * 1024;
 
+/** A parsed query string or form body. */
+export type UrlEncodedFields = Partial<Record<string, string>>;
+
 interface ReceivedRequest {
   method: string;
   /** Path and query. */

@@ -7,23 +7,23 @@ const WALK = {
 };
 const SWIM = { name: 'setMark', arguments: { ...WALK.arguments, habitName: 'Swim' } };
 
-function score(toolCalls, expectation, text = '') {
+function scoreCalls(toolCalls, expectation, text = '') {
   return scoreTurn({ text, toolCalls }, expectationSchema.parse({ toolCalls: [], ...expectation }));
 }
 
 test('ignores the order of calls', () => {
-  expect(score([SWIM, WALK], { toolCalls: [WALK, SWIM] }).isExact).toBe(true);
+  expect(scoreCalls([SWIM, WALK], { toolCalls: [WALK, SWIM] }).isExact).toBe(true);
 });
 
 test('counts a missing call as inexact, but not as a wrong write', () => {
-  expect(score([WALK], { toolCalls: [WALK, SWIM] })).toEqual({
+  expect(scoreCalls([WALK], { toolCalls: [WALK, SWIM] })).toEqual({
     isExact: false,
     hasWrongWrite: false,
   });
 });
 
 test('counts an extra mark as a wrong write', () => {
-  expect(score([WALK, SWIM], { toolCalls: [WALK] })).toEqual({
+  expect(scoreCalls([WALK, SWIM], { toolCalls: [WALK] })).toEqual({
     isExact: false,
     hasWrongWrite: true,
   });
@@ -32,13 +32,15 @@ test('counts an extra mark as a wrong write', () => {
 test('accepts a listed name for a new habit, ignoring case', () => {
   const buildCall = (name) => ({ name: 'addHabit', arguments: { name, kind: 'build' } });
   const expectation = { toolCalls: [buildCall('Run')], acceptedNames: ['Running'] };
-  expect(score([buildCall('running')], expectation).isExact).toBe(true);
+  expect(scoreCalls([buildCall('running')], expectation).isExact).toBe(true);
 });
 
 test('requires a question for clarify', () => {
-  expect(score([], { reply: 'clarify' }, 'Okay.').isExact).toBe(false);
+  expect(scoreCalls([], { reply: 'clarify' }, 'Okay.').isExact).toBe(false);
 });
 
 test('allows a read for noAction', () => {
-  expect(score([{ name: 'getSummary', arguments: {} }], { reply: 'noAction' }).isExact).toBe(true);
+  expect(scoreCalls([{ name: 'getSummary', arguments: {} }], { reply: 'noAction' }).isExact).toBe(
+    true,
+  );
 });

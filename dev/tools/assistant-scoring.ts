@@ -22,6 +22,7 @@ export const caseFileSchema = z.object({
   ),
 });
 
+export type EvaluationCase = z.infer<typeof caseFileSchema>['cases'][number];
 type Call = z.infer<typeof callSchema>;
 type Expectation = z.infer<typeof expectationSchema>;
 
@@ -52,8 +53,9 @@ export function scoreTurn(
   );
   const hasWrongWrite = unexpectedCalls.some(({ name }) => name !== 'getSummary');
   if (reply === 'noAction') return { isExact: !hasWrongWrite, hasWrongWrite };
-  if (reply === 'clarify')
+  if (reply === 'clarify') {
     return { isExact: !hasWrongWrite && turn.text.includes('?'), hasWrongWrite };
+  }
   const hasEveryCall = toolCalls.every((expectedCall) =>
     calls.some((call) => isSameCall(call, expectedCall, acceptedNames)),
   );

@@ -5,11 +5,18 @@ import type { AssistantTurn, ChatRequest } from '@habit/core';
 import { createBuiltInModel } from '../../apps/server/src/assistant/built-in/built-in-model';
 import { requestTurn } from '../../apps/server/src/assistant/request-turn';
 import { startTestServer } from '../../test/support/test-server';
-import { caseFileSchema, expectationSchema, scoreTurn, type CaseScore } from './assistant-scoring';
+import {
+  caseFileSchema,
+  expectationSchema,
+  scoreTurn,
+  type CaseScore,
+  type EvaluationCase,
+} from './assistant-scoring';
 import { requestCallTurn } from './call-transport';
 
 const USAGE = 'Usage: npm run eval:assistant -- FILE [--json] [--transport chat|call]';
 
+type CaseResult = EvaluationCase & { turn: AssistantTurn };
 type Transport = (requests: readonly ChatRequest[]) => Promise<AssistantTurn[]>;
 
 async function requestChatTurns(requests: readonly ChatRequest[]): Promise<AssistantTurn[]> {
@@ -26,8 +33,9 @@ async function requestCallTurns(requests: readonly ChatRequest[]): Promise<Assis
   try {
     const { sessionToken } = await server.signIn();
     const turns: AssistantTurn[] = [];
-    for (const request of requests)
+    for (const request of requests) {
       turns.push(await requestCallTurn(server.url, sessionToken, request));
+    }
     return turns;
   } finally {
     await server.close();
@@ -51,6 +59,34 @@ function formatCalls(calls: readonly { name: string; arguments: unknown }[]): st
   return calls.map((call) => `${call.name} ${JSON.stringify(call.arguments)}`).join(', ');
 }
 
+function printTurns(results: readonly CaseResult[]): void {
+  const output = results.map(({ id, turn }) => ({
+    id,
+    toolCalls: turn.toolCalls.map((call) => ({ name: call.name, arguments: call.arguments })),
+    text: turn.text,
+  }));
+  console.log(JSON.stringify(output, null, 2));
+}
+
+/** Prints each inexact case, then the scores per category and in total. */
+function printScores(results: readonly CaseResult[]): void {
+  const scores = results.map(({ id, category, text, turn, expected }) => {
+    const expectation = expectationSchema.parse(expected);
+    const score = scoreTurn(turn, expectation);
+    if (!score.isExact) {
+      console.log(`${score.hasWrongWrite ? 'WRONG WRITE' : 'MISMATCH'} ${id}: ${text}`);
+      console.log(`  expected ${expectation.reply ?? formatCalls(expectation.toolCalls)}`);
+      console.log(`  received ${formatCalls(turn.toolCalls) || turn.text}`);
+    }
+    return { ...score, category };
+  });
+  for (const category of new Set(scores.map((score) => score.category))) {
+    const categoryScores = scores.filter((score) => score.category === category);
+    console.log(formatScores(category, categoryScores));
+  }
+  console.log(formatScores('total', scores));
+}
+
 async function evaluateAssistant(): Promise<void> {
   const { values, positionals } = parseArgs({
     options: { json: { type: 'boolean' }, transport: { type: 'string', default: 'chat' } },
@@ -70,35 +106,8 @@ async function evaluateAssistant(): Promise<void> {
     return turn === undefined ? [] : [{ ...testCase, turn }];
   });
 
-  if (values.json) {
-    const output = results.map(({ id, turn }) => ({
-      id,
-      toolCalls: turn.toolCalls.map((call) => ({ name: call.name, arguments: call.arguments })),
-      text: turn.text,
-    }));
-    console.log(JSON.stringify(output, null, 2));
-    return;
-  }
-
-  const scores = results.map(({ id, category, text, turn, expected }) => {
-    const expectation = expectationSchema.parse(expected);
-    const score = scoreTurn(turn, expectation);
-    if (!score.isExact) {
-      console.log(`${score.hasWrongWrite ? 'WRONG WRITE' : 'MISMATCH'} ${id}: ${text}`);
-      console.log(`  expected ${expectation.reply ?? formatCalls(expectation.toolCalls)}`);
-      console.log(`  received ${formatCalls(turn.toolCalls) || turn.text}`);
-    }
-    return { ...score, category };
-  });
-  for (const category of new Set(scores.map((score) => score.category))) {
-    console.log(
-      formatScores(
-        category,
-        scores.filter((score) => score.category === category),
-      ),
-    );
-  }
-  console.log(formatScores('total', scores));
+  if (values.json) printTurns(results);
+  else printScores(results);
 }
 
 evaluateAssistant().catch((error: unknown) => {

@@ -23,7 +23,7 @@ const SWIM_BACKUP = serializeBackup(
 );
 
 const DATA_SETS = {
-  'everyday data': () => createDemoData(TODAY),
+  'the demo data': () => createDemoData(TODAY),
   '20 habits of 10 years': () =>
     buildUserData(
       Array.from({ length: 20 }, (_, index) =>
@@ -67,7 +67,7 @@ for (const provider of BACKUP_PROVIDERS) {
     });
   }
 
-  test(`${provider}: an empty phone leaves a backup alone`, async ({ page, server }) => {
+  test(`${provider}: an empty phone does not overwrite a backup`, async ({ page, server }) => {
     const remote = createRemote(server, provider);
     remote.setFile(FILE_NAME, SWIM_BACKUP);
     await openApp(page, { serverUrl: server.url, path: '/backups' });

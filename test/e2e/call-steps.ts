@@ -13,6 +13,17 @@ export async function startCall(page: Page) {
   await page.getByRole('button', { name: 'Start a voice call' }).click();
 }
 
+export function getMicrophone(page: Page) {
+  return page.getByLabel('Preview microphone');
+}
+
+/** Waits until the call listens, then types `text` into the preview's microphone. */
+export async function speakText(page: Page, text: string) {
+  const microphone = getMicrophone(page);
+  await microphone.fill(text);
+  await microphone.press('Enter');
+}
+
 /** The chat stays mounted beneath the call, with the same entries. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });

@@ -1,22 +1,17 @@
 import type { Page } from '@playwright/test';
 import {
   dropCallWhen,
+  getMicrophone,
   getVisibleText,
   hasToolResults,
   openAssistant,
+  speakText,
   startCall,
 } from './call-steps';
 import { expect, test } from './server-fixtures';
 
 function getDoneChip(page: Page, habitName: string) {
   return page.getByRole('button', { name: `Undo: Marked ${habitName} done today` });
-}
-
-/** Waits until the call listens, then types `text` into the preview's microphone. */
-async function speakText(page: Page, text: string) {
-  const microphone = page.getByLabel('Preview microphone');
-  await microphone.fill(text);
-  await microphone.press('Enter');
 }
 
 test('a call marks a day, asks a follow-up question and reads a summary', async ({
@@ -38,7 +33,7 @@ test('a call marks a day, asks a follow-up question and reads a summary', async 
   await expect(getVisibleText(page, /^Meditate is at 7 days/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Hang up' }).click();
-  await expect(page.getByLabel('Preview microphone')).toBeHidden();
+  await expect(getMicrophone(page)).toBeHidden();
   await expect(page).toHaveURL(/assistant$/);
   await expect(getVisibleText(page, 'um i meditated this morning')).toBeVisible();
 

@@ -26,7 +26,9 @@ test('the JSON export holds the data on the phone', async ({ page }) => {
   expect(parseBackup(text, TODAY)).toEqual(PHONE_DATA);
 });
 
-test('the CSV export keeps awkward names and notes as text in equal rows', async ({ page }) => {
+test('the CSV export keeps quotes, formulas and line breaks as text, in rows of equal length', async ({
+  page,
+}) => {
   const reflections = [{ date: '2026-06-02', note: 'Two\nlines' }];
   const archive = { days: 'd', archivedAt: '2026-06-03', reflections };
   const names = ['Read, "slowly"', '=1+1', '散歩'];

@@ -4,7 +4,7 @@ import { buildTextFile, HABITBULL_HEADER } from '../support/import-files';
 import type { TestServer } from '../support/test-server';
 import { sendMessage } from './assistant-steps';
 import { createRemote, linkLocation } from './backup-steps';
-import { getVisibleText, startCall } from './call-steps';
+import { getMicrophone, getVisibleText, speakText, startCall } from './call-steps';
 import { openApp } from './fixtures';
 import { chooseFile } from './import-steps';
 import {
@@ -190,13 +190,11 @@ async function renameHabit(page: Page) {
 }
 
 async function markByCall(page: Page) {
-  const microphone = page.getByLabel('Preview microphone');
   await startCall(page);
   for (const utterance of ['i walked this morning', 'i read today', 'how is my week going']) {
-    await microphone.fill(utterance);
-    await microphone.press('Enter');
+    await speakText(page, utterance);
   }
-  await expect(microphone).toBeEnabled();
+  await expect(getMicrophone(page)).toBeEnabled();
   await tapButtons(page, 'Hang up');
   await tapButtons(page, 'Back');
   await expectStreaks(page, { Walk: '13 days', 'Read fiction': '10 days' });

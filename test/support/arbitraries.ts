@@ -91,4 +91,4 @@ export const userDataArbitrary = fc
       dayStartHour: fc.nat(6),
     }),
   )
-  .map(([count, records, settings]) => buildUserData(records.slice(0, count), settings));
+  .map(([habitCount, records, settings]) => buildUserData(records.slice(0, habitCount), settings));

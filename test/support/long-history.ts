@@ -18,7 +18,9 @@ export function buildTenYearRecord(today: DayNumber, name = 'Walk'): HabitRecord
     .filter((_, index) => index % 2 === 0)
     .map((day, index) => ({
       date: toIsoDate(day),
-      tags: REFLECTION_TAGS.filter((_, tagIndex) => tagIndex === (index * index) % 7),
+      tags: REFLECTION_TAGS.filter(
+        (_, tagIndex) => tagIndex === (index * index) % REFLECTION_TAGS.length,
+      ),
       note: index % 3 === 0 ? 'Home late, and it was already dark' : '',
     }));
   return buildRecord({ name, createdAt: toIsoDate(startDay), days, reflections });

@@ -1,5 +1,10 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import { DECISION_BUTTONS_HTML, getOrigin, sendPage } from '../provider-server';
+import {
+  DECISION_BUTTONS_HTML,
+  getOrigin,
+  sendPage,
+  type UrlEncodedFields,
+} from '../provider-server';
 import {
   DEVICE_CODE_LIFETIME_SECONDS,
   GITHUB_APP_SLUG,
@@ -9,7 +14,6 @@ import {
 
 const SLOW_DOWN_SECONDS = 5;
 
-type FormFields = Partial<Record<string, string>>;
 type OauthResult = Record<string, string | number>;
 
 /** GitHub answers with status 200, errors included, and form-encodes unless asked for JSON. */
@@ -62,7 +66,7 @@ function exchangeRefreshToken(account: GithubAccount, refreshToken = ''): OauthR
   return issueTokens(account);
 }
 
-function exchangeGrant(account: GithubAccount, fields: FormFields): OauthResult {
+function exchangeGrant(account: GithubAccount, fields: UrlEncodedFields): OauthResult {
   if (fields.client_id !== GITHUB_CLIENT_ID) return { error: 'incorrect_client_credentials' };
   switch (fields.grant_type) {
     case 'urn:ietf:params:oauth:grant-type:device_code':
@@ -76,7 +80,7 @@ function exchangeGrant(account: GithubAccount, fields: FormFields): OauthResult 
 
 /** Registers what github.com serves: the device flow, app installation and file pages. */
 export function registerGithubWebRoutes(app: FastifyInstance, account: GithubAccount): void {
-  app.post<{ Body: FormFields }>('/login/device/code', (request, reply) => {
+  app.post<{ Body: UrlEncodedFields }>('/login/device/code', (request, reply) => {
     if (request.body.client_id !== GITHUB_CLIENT_ID) {
       return sendOauthResult(reply, { error: 'incorrect_client_credentials' });
     }
@@ -90,7 +94,7 @@ export function registerGithubWebRoutes(app: FastifyInstance, account: GithubAcc
     });
   });
 
-  app.post<{ Body: FormFields }>('/login/oauth/access_token', (request, reply) =>
+  app.post<{ Body: UrlEncodedFields }>('/login/oauth/access_token', (request, reply) =>
     sendOauthResult(reply, exchangeGrant(account, request.body)),
   );
 
@@ -103,7 +107,7 @@ export function registerGithubWebRoutes(app: FastifyInstance, account: GithubAcc
     ),
   );
 
-  app.post<{ Body: FormFields }>('/login/device', ({ body }, reply) => {
+  app.post<{ Body: UrlEncodedFields }>('/login/device', ({ body }, reply) => {
     const status = body.decision === 'approve' ? 'approved' : 'denied';
     return account.decideDeviceAuthorization(body.userCode ?? '', status)
       ? sendPage(reply, `Access ${status}`, '<p>You can return to the app.</p>')

@@ -1,13 +1,12 @@
 import type { FastifyInstance } from 'fastify';
-import { sendDriveError, describeFile } from './drive-responses';
+import type { UrlEncodedFields } from '../provider-server';
 import { parseDriveQuery } from './drive-query';
+import { describeFile, sendDriveError } from './drive-responses';
 import type { DriveFile, GoogleAccount } from './google-account';
 
 const DEFAULT_PAGE_SIZE = 100;
 
-type Query = Partial<Record<string, string>>;
-
-function compareFiles(orderBy = 'createdTime') {
+function createFileComparator(orderBy = 'createdTime') {
   const [key, direction] = orderBy.split(' ');
   const field = key === 'modifiedTime' ? 'modifiedTime' : 'createdTime';
   const sign = direction === 'desc' ? -1 : 1;
@@ -16,10 +15,12 @@ function compareFiles(orderBy = 'createdTime') {
 
 /** Registers files.list, files.get and the metadata-only files.create. */
 export function registerDriveFileRoutes(api: FastifyInstance, account: GoogleAccount): void {
-  api.get<{ Querystring: Query }>('/drive/v3/files', ({ query }, reply) => {
+  api.get<{ Querystring: UrlEncodedFields }>('/drive/v3/files', ({ query }, reply) => {
     const isMatch = parseDriveQuery(query.q ?? '', account);
     if (isMatch === null) return sendDriveError(reply, 400, 'invalid');
-    const matches = [...account.files.values()].filter(isMatch).sort(compareFiles(query.orderBy));
+    const matches = [...account.files.values()]
+      .filter(isMatch)
+      .sort(createFileComparator(query.orderBy));
 
     const startIndex = Number(query.pageToken ?? 0);
     const endIndex =
@@ -34,7 +35,7 @@ export function registerDriveFileRoutes(api: FastifyInstance, account: GoogleAcc
     };
   });
 
-  api.get<{ Params: { id: string }; Querystring: Query }>(
+  api.get<{ Params: { id: string }; Querystring: UrlEncodedFields }>(
     '/drive/v3/files/:id',
     ({ params, query }, reply) => {
       const file = account.files.get(params.id);
@@ -44,7 +45,7 @@ export function registerDriveFileRoutes(api: FastifyInstance, account: GoogleAcc
     },
   );
 
-  api.post<{ Body: { name: string; mimeType: string }; Querystring: Query }>(
+  api.post<{ Body: { name: string; mimeType: string }; Querystring: UrlEncodedFields }>(
     '/drive/v3/files',
     ({ body: { name, mimeType }, query }, reply) =>
       describeFile(reply, account.addFile({ name, mimeType }), query.fields),

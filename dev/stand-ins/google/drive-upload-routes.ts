@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { createSecret, getOrigin } from '../provider-server';
+import { createSecret, getOrigin, type UrlEncodedFields } from '../provider-server';
 import { describeFile, sendDriveError } from './drive-responses';
 import type { GoogleAccount } from './google-account';
 
@@ -15,7 +15,7 @@ const metadataSchema = z.object({
 
 interface UploadRoute {
   Params: { id?: string };
-  Querystring: Partial<Record<string, string>>;
+  Querystring: UrlEncodedFields;
   Body: Buffer;
 }
 

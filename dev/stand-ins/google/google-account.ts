@@ -49,7 +49,7 @@ export class GoogleAccount {
     return Object.assign(file, { content, modifiedTime: this.createTimestamp() });
   }
 
-  /** True when `file` or one of its ancestors is in the bin. */
+  /** True when `file` or one of its ancestors is trashed. */
   isTrashed(file: DriveFile): boolean {
     const parent = this.files.get(file.parentId);
     return file.isTrashed || (parent !== undefined && this.isTrashed(parent));

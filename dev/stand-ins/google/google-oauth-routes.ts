@@ -1,7 +1,12 @@
 import { createHash } from 'node:crypto';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import * as z from 'zod';
-import { createSecret, DECISION_BUTTONS_HTML, sendPage } from '../provider-server';
+import {
+  createSecret,
+  DECISION_BUTTONS_HTML,
+  sendPage,
+  type UrlEncodedFields,
+} from '../provider-server';
 import {
   DRIVE_FILE_SCOPE,
   GOOGLE_CLIENT_ID,
@@ -24,7 +29,6 @@ const authorizationQuerySchema = z.object({
 });
 
 type AuthorizationQuery = z.infer<typeof authorizationQuerySchema>;
-type FormFields = Partial<Record<string, string>>;
 
 /**
  * Sends the browser on to `callbackUrl`, which redirects to the app's URL scheme. The browser
@@ -71,7 +75,7 @@ export function registerGoogleOauthRoutes(
       : sendPage(reply.code(400), 'Error 400: invalid_request', ''),
   );
 
-  app.post<{ Body: FormFields }>(AUTHORIZATION_PATH, (request, reply) => {
+  app.post<{ Body: UrlEncodedFields }>(AUTHORIZATION_PATH, (request, reply) => {
     const query = registeredQuerySchema.parse(request.query);
     const callbackUrl = new URL(query.redirect_uri);
     callbackUrl.searchParams.set('state', query.state);
@@ -86,7 +90,7 @@ export function registerGoogleOauthRoutes(
     return isBrowser ? sendRedirectPage(reply, callbackUrl) : reply.redirect(callbackUrl.href);
   });
 
-  function exchangeCode({ code = '', code_verifier = '', redirect_uri }: FormFields) {
+  function exchangeCode({ code = '', code_verifier = '', redirect_uri }: UrlEncodedFields) {
     const query = authorizationsByCode.get(code);
     authorizationsByCode.delete(code);
     const codeChallenge = createHash('sha256').update(code_verifier).digest('base64url');
@@ -100,12 +104,12 @@ export function registerGoogleOauthRoutes(
     return { access_token: accessToken, refresh_token: refreshToken };
   }
 
-  function exchangeRefreshToken({ refresh_token = '' }: FormFields) {
+  function exchangeRefreshToken({ refresh_token = '' }: UrlEncodedFields) {
     if (!account.refreshTokens.has(refresh_token)) return null;
     return { access_token: account.issueAccessToken() };
   }
 
-  app.post<{ Body: FormFields }>('/token', ({ body }, reply) => {
+  app.post<{ Body: UrlEncodedFields }>('/token', ({ body }, reply) => {
     if (body.client_id !== GOOGLE_CLIENT_ID || body.client_secret !== GOOGLE_CLIENT_SECRET) {
       return reply.code(401).send({ error: 'invalid_client' });
     }

@@ -37,7 +37,7 @@ function parseJson(text: string): unknown {
 }
 
 /** Returns, for example, "habits › 2 › createdAt: must be a real YYYY-MM-DD date". */
-function describeIssues(error: z.ZodError): string {
+function describeFirstIssue(error: z.ZodError): string {
   const [issue] = error.issues;
   return `${formatJsonPath(issue?.path ?? [])}: ${issue?.message}`;
 }
@@ -56,7 +56,7 @@ function validateFile(value: unknown): BackupFile {
     );
   }
   const file = backupSchema.safeParse(value);
-  if (!file.success) throw createUnreadableBackupError(describeIssues(file.error));
+  if (!file.success) throw createUnreadableBackupError(describeFirstIssue(file.error));
   return file.data;
 }
 

@@ -64,12 +64,12 @@ function formatOverview(records: readonly HabitRecord[], context: CalendarContex
 
 function formatRecentWeeks(record: HabitRecord, context: CalendarContext): string {
   const { today, weekStart } = context;
-  const createdDay = getStartDay(record.habit);
+  const habitStartDay = getStartDay(record.habit);
   const rows: string[][] = [];
   for (let weeksAgo = RECENT_WEEK_COUNT - 1; weeksAgo >= 0; weeksAgo -= 1) {
     const startDay = getStartOfWeek(today, weekStart) - weeksAgo * DAYS_PER_WEEK;
     const endDay = startDay + DAYS_PER_WEEK - 1;
-    if (endDay < createdDay) continue;
+    if (endDay < habitStartDay) continue;
     const symbols = listDays({ startDay, endDay }).map(
       (day) => CELL_SYMBOLS[getCellState(record, day, context)],
     );
