@@ -16,25 +16,31 @@ export interface Run {
   missDay: DayNumber | null;
 }
 
+/** The runs within a range of days. The last run is open when no miss in the range ended it. */
+export interface RunSegment {
+  /** The first miss, when it precedes every success. It ends the open run of an earlier segment. */
+  leadingMissDay: DayNumber | null;
+  runs: readonly Run[];
+}
+
 /**
- * Returns `earlierRuns` extended by the days, or weeks, that start within `range`.
+ * Returns the runs of the days, or weeks, that start within `range`.
  *
  * @param range - For a weekly habit, `range.startDay` is a week's first day or precedes the habit.
  */
-export function extendRuns(
-  earlierRuns: readonly Run[],
+export function scanRunSegment(
   record: HabitRecord,
   { today, weekStart }: CalendarContext,
   range: DayRange,
-): Run[] {
+): RunSegment {
   const rule = getDueRule(record.habit);
   const isWeekly = isWeeklyHabit(record.habit);
   const periodLength = isWeekly ? DAYS_PER_WEEK : 1;
   const habitStartDay = isWeekly ? getStartOfWeek(rule.startDay, weekStart) : rule.startDay;
   const firstDay = Math.max(habitStartDay, range.startDay);
-  const lastRun = earlierRuns.at(-1);
-  let currentRun: Run | null = lastRun?.missDay === null ? { ...lastRun } : null;
-  const runs = currentRun === null ? [...earlierRuns] : [...earlierRuns.slice(0, -1), currentRun];
+  const runs: Run[] = [];
+  let currentRun: Run | null = null;
+  let leadingMissDay: DayNumber | null = null;
 
   for (let startDay = firstDay; startDay <= range.endDay; startDay += periodLength) {
     const endDay = startDay + periodLength - 1;
@@ -49,15 +55,34 @@ export function extendRuns(
       }
       currentRun.length += 1;
       currentRun.endDay = endDay;
-    } else if (outcome === 'failure' && currentRun !== null) {
-      currentRun.missDay = endDay;
+    } else if (outcome === 'failure') {
+      if (currentRun !== null) currentRun.missDay = endDay;
+      else if (runs.length === 0) leadingMissDay ??= endDay;
       currentRun = null;
     }
   }
-  return runs;
+  return { leadingMissDay, runs };
+}
+
+/** Returns the runs of adjacent `segments`, with a run that crosses their boundaries as one. */
+export function joinRunSegments(segments: readonly RunSegment[]): Run[] {
+  const joinedRuns: Run[] = [];
+  for (const { leadingMissDay, runs } of segments) {
+    const openRun = joinedRuns.at(-1)?.missDay === null ? joinedRuns.pop() : undefined;
+    const [firstRun] = runs;
+    if (openRun === undefined) {
+      joinedRuns.push(...runs);
+    } else if (leadingMissDay !== null || firstRun === undefined) {
+      joinedRuns.push({ ...openRun, missDay: leadingMissDay }, ...runs);
+    } else {
+      const length = openRun.length + firstRun.length;
+      joinedRuns.push({ ...firstRun, startDay: openRun.startDay, length }, ...runs.slice(1));
+    }
+  }
+  return joinedRuns;
 }
 
 /** Returns the habit's runs, oldest first. */
-export function listRuns(record: HabitRecord, context: CalendarContext): Run[] {
-  return extendRuns([], record, context, { startDay: -Infinity, endDay: context.today });
+export function listRuns(record: HabitRecord, context: CalendarContext): readonly Run[] {
+  return scanRunSegment(record, context, { startDay: -Infinity, endDay: context.today }).runs;
 }

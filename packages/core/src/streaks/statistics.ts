@@ -20,7 +20,7 @@ export function getStreakUnit(habit: Pick<Habit, 'kind' | 'scheduleType'>): Stre
   return isWeeklyHabit(habit) ? 'week' : 'day';
 }
 
-function summarizeRuns(record: HabitRecord, runs: Run[]): HabitStatistics {
+function summarizeRuns(record: HabitRecord, runs: readonly Run[]): HabitStatistics {
   const runLengths = runs.map((run) => run.length);
   const lastRun = runs.at(-1);
   return {
