@@ -8,6 +8,7 @@ export * from './date-row';
 export * from './dialog';
 export * from './empty-state';
 export * from './fonts';
+export * from './habit-name';
 export * from './icon-button';
 export * from './icon';
 export * from './list-row';

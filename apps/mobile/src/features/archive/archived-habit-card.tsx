@@ -14,7 +14,7 @@ import {
   Button,
   Card,
   Chevron,
-  ColorDot,
+  HabitName,
   MIN_TOUCH_TARGET,
   spacing,
   Text,
@@ -58,11 +58,8 @@ export const ArchivedHabitCard = memo(function ArchivedHabitCard(props: Archived
         onPress={openHabit}
         style={styles.header}
       >
-        <ColorDot color={habit.color} />
         <View style={styles.titles}>
-          <Text variant="headline" style={styles.name}>
-            {habit.name}
-          </Text>
+          <HabitName habit={habit} />
           <Text variant="caption" color="textSecondary">
             {period}
           </Text>
@@ -108,7 +105,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  name: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

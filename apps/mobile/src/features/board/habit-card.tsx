@@ -8,7 +8,7 @@ import {
 } from '@habit/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ColorDot, radius, spacing, Text, Touchable, useTheme } from '../../ui';
+import { HabitName, radius, spacing, Text, Touchable, useTheme } from '../../ui';
 import { formatStreak, StreakLabel } from './streak-label';
 
 /** Returns the note beside a habit's name, which is empty for a daily build habit. */
@@ -47,14 +47,9 @@ export function HabitCard({ record, context, onOpen, children }: HabitCardProps)
         hitSlop={{ top: spacing.xs }}
         style={styles.header}
       >
-        <View style={styles.name}>
-          <ColorDot color={habit.color} />
-          <Text variant="headline" style={styles.text}>
-            {habit.name}
-          </Text>
-        </View>
+        <HabitName habit={habit} />
         {caption !== '' && (
-          <Text variant="caption" color="textSecondary" style={styles.text}>
+          <Text variant="caption" color="textSecondary" style={styles.caption}>
             {caption}
           </Text>
         )}
@@ -80,6 +75,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  name: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flexShrink: 1 },
+  caption: { flexShrink: 1 },
 });

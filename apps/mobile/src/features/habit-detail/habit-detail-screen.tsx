@@ -14,7 +14,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCalendarContext } from '../../store';
-import { ColorDot, IconButton, Notice, Screen, spacing, Text } from '../../ui';
+import { HabitName, IconButton, Notice, Screen, spacing, Text } from '../../ui';
 import { RestoreHabitButton } from '../archive/restore-habit-button';
 import { HistoryCard } from './history-card';
 import { ReasonsCard } from './reasons-card';
@@ -44,17 +44,7 @@ const DetailContent = memo(function DetailContent({ record, context }: DetailCon
   return (
     <>
       <View style={styles.heading}>
-        <View style={styles.titleRow}>
-          <ColorDot color={habit.color} size={14} />
-          <Text
-            variant="largeTitle"
-            role="heading"
-            maxFontSizeMultiplier={1.5}
-            style={styles.title}
-          >
-            {habit.name}
-          </Text>
-        </View>
+        <HabitName habit={habit} isTitle />
         <Text color="textSecondary">{subtitleParts.join(' · ')}</Text>
       </View>
       {habit.archivedAt !== null && (
@@ -103,6 +93,4 @@ export function HabitDetailScreen({ record }: { record: HabitRecord }) {
 
 const styles = StyleSheet.create({
   heading: { gap: 2, paddingHorizontal: spacing.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
 });

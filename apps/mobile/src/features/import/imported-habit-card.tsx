@@ -1,7 +1,7 @@
 import { formatCount, getHabitStatistics, isArchived, type HabitColor } from '@habit/core';
 import { StyleSheet, View } from 'react-native';
 import { useCalendarContext, useRecord } from '../../store';
-import { applyOpacity, Card, ColorDot, spacing, Text, Touchable, useTheme } from '../../ui';
+import { applyOpacity, Card, HabitName, spacing, Text, Touchable, useTheme } from '../../ui';
 import { useOpenHabit } from '../board/use-open-habit';
 
 const MAX_BAR_COUNT = 24;
@@ -54,12 +54,7 @@ export function ImportedHabitCard({ habitId }: { habitId: string }) {
   return (
     <Touchable aria-label={[habit.name, ...figureLabels].join(', ')} onPress={openHabit}>
       <Card>
-        <View style={styles.title}>
-          <ColorDot color={habit.color} />
-          <Text variant="headline" style={styles.name}>
-            {habit.name}
-          </Text>
-        </View>
+        <HabitName habit={habit} />
         {runLengths.length > 1 && <RunBars runLengths={runLengths} color={habit.color} />}
         <View style={styles.figures}>
           {figures.map(({ label, value }) => (
@@ -77,8 +72,6 @@ export function ImportedHabitCard({ habitId }: { habitId: string }) {
 }
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   bar: { flex: 1, maxWidth: 44, borderRadius: 5 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },

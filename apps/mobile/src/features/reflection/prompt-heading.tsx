@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   heading: { gap: 6 },
   subjectRow: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'baseline',
     gap: spacing.sm,
     marginBottom: spacing.sm,
   },

@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { Card, ColorDot, IconButton, MIN_TOUCH_TARGET, spacing, Text, useTheme } from '../../ui';
+import { Card, HabitName, IconButton, MIN_TOUCH_TARGET, spacing, useTheme } from '../../ui';
 
 interface ReorderRowProps {
   habit: Habit;
@@ -23,12 +23,7 @@ export function ReorderRow({ habit, isFirst, isLast, onMove }: ReorderRowProps) 
         </View>
       </Sortable.Handle>
       <View style={styles.body}>
-        <View style={styles.name}>
-          <ColorDot color={habit.color} />
-          <Text variant="headline" style={styles.nameText}>
-            {habit.name}
-          </Text>
-        </View>
+        <HabitName habit={habit} style={styles.name} />
         <View style={styles.buttons}>
           <IconButton
             variant="plain"
@@ -66,14 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  name: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.md,
-  },
-  nameText: { flexShrink: 1 },
+  name: { flexGrow: 1, paddingVertical: spacing.md },
   buttons: { flexDirection: 'row' },
 });
