@@ -81,6 +81,14 @@ describe('the history calendar', () => {
     expect(screen.getByLabelText('5 day streak')).toBeOnTheScreen();
   });
 
+  test('ends a young habit’s grid in the current month', async () => {
+    await renderDetail('ddd');
+
+    const monthLabels = screen.getAllByText(/^(Dec|Jan|Feb)$/, { includeHiddenElements: true });
+
+    expect(monthLabels.map(({ props }) => props.children)).toEqual(['Dec', 'Jan']);
+  });
+
   test('has no cell for a future day', async () => {
     await renderDetail('d');
 

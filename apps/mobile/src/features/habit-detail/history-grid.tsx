@@ -17,8 +17,9 @@ import { HistoryDrawing } from './history-drawing';
 import { useOpenHistory } from './use-open-history';
 
 const GRID_WEEK_COUNT = 22;
-/** A narrower month has no room for its name. */
+/** A narrower month has no room for its name, unless it is the last, whose name extends backwards. */
 const MIN_LABELLED_WEEK_COUNT = 3;
+const LABEL_WIDTH = 36;
 
 interface MonthColumns {
   month: DayRange;
@@ -40,18 +41,34 @@ function listMonthColumns(originDay: DayNumber, history: DayRange): MonthColumns
   return groups;
 }
 
-/** Returns the months of `history`. The last one also takes the empty columns that follow it. */
+/** Returns the months of `history`. The first one also takes the empty columns before it. */
 function listMonthTargets(
   monthColumns: readonly MonthColumns[],
   history: DayRange,
 ): MonthColumns[] {
-  const targets: MonthColumns[] = [];
-  for (const columns of monthColumns) {
-    const lastTarget = targets.at(-1);
-    if (columns.month.startDay <= history.endDay) targets.push({ ...columns });
-    else if (lastTarget) lastTarget.weekCount += columns.weekCount;
-  }
-  return targets;
+  const targets = monthColumns.filter(({ month }) => month.endDay >= history.startDay);
+  const emptyWeekCount = targets.reduce(
+    (count, { weekCount }) => count - weekCount,
+    GRID_WEEK_COUNT,
+  );
+  return targets.map((target, index) =>
+    index === 0 ? { ...target, weekCount: target.weekCount + emptyWeekCount } : target,
+  );
+}
+
+function MonthLabel({ month, weekCount, isLast }: MonthColumns & { isLast: boolean }) {
+  const isNarrow = weekCount < MIN_LABELLED_WEEK_COUNT;
+  return (
+    <View style={[{ flex: weekCount }, isNarrow && styles.alignedToEnd]}>
+      {(isLast || !isNarrow) && (
+        <View style={[styles.label, isNarrow && styles.alignedToEnd]}>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
+            {formatDay(month.startDay, 'MMM')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
 }
 
 /** The last weeks of a habit's history, one column each. A tap opens that month's calendar. */
@@ -65,26 +82,19 @@ export function HistoryGrid({
   const { colors } = useTheme();
   const openHistory = useOpenHistory(record.habit.id);
   const history = getHistoryRange(record, context.today);
-  // A short history starts in the first column, and a long one ends in the last.
-  const originDay = getStartOfWeek(
-    Math.max(history.startDay, history.endDay - (GRID_WEEK_COUNT - 1) * DAYS_PER_WEEK),
-    context.weekStart,
-  );
+  const originDay =
+    getStartOfWeek(history.endDay, context.weekStart) - (GRID_WEEK_COUNT - 1) * DAYS_PER_WEEK;
   const monthColumns = listMonthColumns(originDay, history);
 
   return (
     <View>
       <View aria-hidden style={[styles.row, styles.labels]}>
-        {monthColumns.map(({ month, weekCount }) => (
-          <Text
-            key={month.startDay}
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.1}
-            style={{ flex: weekCount }}
-          >
-            {weekCount >= MIN_LABELLED_WEEK_COUNT && formatDay(month.startDay, 'MMM')}
-          </Text>
+        {monthColumns.map((columns, index) => (
+          <MonthLabel
+            key={columns.month.startDay}
+            {...columns}
+            isLast={index === monthColumns.length - 1}
+          />
         ))}
       </View>
       <HistoryDrawing
@@ -117,5 +127,7 @@ export function HistoryGrid({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   labels: { marginBottom: spacing.xs },
+  label: { width: LABEL_WIDTH },
+  alignedToEnd: { alignItems: 'flex-end' },
   target: { minWidth: MIN_TOUCH_TARGET, borderRadius: spacing.sm },
 });
