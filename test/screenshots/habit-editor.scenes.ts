@@ -8,6 +8,11 @@ test('new habit', async ({ page }) => {
   await page.getByRole('button', { name: 'Save habit' }).click();
   await captureScene(page, 'editor-errors');
 
+  await page
+    .getByRole('textbox', { name: 'Name' })
+    .fill('Practise the piano before breakfast time');
+  await captureScene(page, 'editor-long-name');
+
   await page.getByRole('textbox', { name: 'Name' }).fill('Yoga');
   for (const name of ['Monday', 'Wednesday', 'Friday']) {
     await page.getByRole('checkbox', { name }).click();

@@ -8,7 +8,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { MAX_FONT_SCALE, Text } from './text';
+import { getMaxFontScale, Text } from './text';
 import { useTheme } from './theme';
 import { radius, spacing, typography } from './tokens';
 import { useAnnouncement } from './use-announcement';
@@ -64,7 +64,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={getMaxFontScale(variant)}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -12,6 +12,10 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
   title: 1.6,
 };
 
+export function getMaxFontScale(variant: keyof typeof typography): number {
+  return MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
+}
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: keyof Palette;
@@ -22,7 +26,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

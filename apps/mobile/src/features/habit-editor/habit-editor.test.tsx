@@ -33,6 +33,15 @@ describe('a new habit', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  test('stores a pasted line break in its name as a space', async () => {
+    const app = await openNewHabit();
+
+    await typeText('Name', 'Evening\r\nswim');
+    await press('Save habit');
+
+    expect(getLastHabit(app).name).toBe('Evening swim');
+  });
+
   test('can be a number of times a week', async () => {
     const app = await openNewHabit();
 

@@ -88,13 +88,16 @@ export function HabitForm({ title, initialDraft, record, onSave }: HabitFormProp
       <TextField
         ref={nameRef}
         value={draft.name}
-        onChangeText={changeName}
+        // The field wraps a long name, so it also accepts pasted line breaks.
+        onChangeText={(text) => changeName(text.replace(/[\r\n]+/g, ' '))}
         label="Name"
         placeholder="Name your habit"
         variant="title"
         background="surface"
         autoFocus={record === undefined}
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         characterLimit={MAX_HABIT_NAME_LENGTH}
         leading={<ColorDot color={draft.color} size={14} />}
         containerStyle={styles.nameField}
