@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   Platform,
   ScrollView,
@@ -17,11 +17,19 @@ import { radius, spacing } from './tokens';
 
 const TOP_CLEARANCE = 56;
 
+interface SheetProps {
+  title?: string;
+  /** Stays in view below content that scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
 /** The root view of a route under `sheets/`. It fits its content, and scrolls when that is tall. */
-export function Sheet({ title, children }: { title?: string; children: ReactNode }) {
+export function Sheet({ title, footer, children }: SheetProps) {
   const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   // Both systems lift a sheet above the keyboard only as far as the top of the screen.
   const maxHeight =
@@ -48,9 +56,13 @@ export function Sheet({ title, children }: { title?: string; children: ReactNode
         nestedScrollEnabled
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        style={{ maxHeight }}
+        style={{ maxHeight: maxHeight - (footer ? footerHeight : 0) }}
       >
-        <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, !footer && { paddingBottom }]}
+        >
           {title !== undefined && (
             <Text variant="sheetTitle" role="heading">
               {title}
@@ -59,7 +71,16 @@ export function Sheet({ title, children }: { title?: string; children: ReactNode
           {children}
         </View>
       </ScrollView>
-      <ToastOutlet bottom={paddingBottom} />
+      {footer ? (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom }]}
+        >
+          {footer}
+        </View>
+      ) : null}
+      {/* A sheet's buttons are at its bottom, so the toast covers its title instead. */}
+      <ToastOutlet top={spacing.xxl} />
     </View>
   );
 }
@@ -73,5 +94,6 @@ const styles = StyleSheet.create({
     marginVertical: 10,
     borderRadius: radius.pill,
   },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
 });

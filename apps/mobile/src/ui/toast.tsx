@@ -47,7 +47,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 /** Draws the toast on the focused route. A native sheet would cover one drawn at the root. */
-export function ToastOutlet({ bottom }: { bottom: number }) {
+export function ToastOutlet(position: { top: number } | { bottom: number }) {
   const toast = useContext(CurrentToastContext);
   const { hideToast } = useToast();
   const { colors } = useTheme();
@@ -55,7 +55,7 @@ export function ToastOutlet({ bottom }: { bottom: number }) {
   if (toast === null || !isFocused) return null;
   const { action } = toast;
   return (
-    <View role="status" style={[styles.toast, { bottom, backgroundColor: colors.primary }]}>
+    <View role="status" style={[styles.toast, position, { backgroundColor: colors.primary }]}>
       {toast.tone === 'error' && <CircleAlert size={20} color={colors.onPrimary} />}
       {/* A tap dismisses the toast, which can cover a control. */}
       <Pressable accessible={false} tabIndex={-1} onPress={hideToast} style={styles.message}>

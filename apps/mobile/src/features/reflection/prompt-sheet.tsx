@@ -5,7 +5,7 @@ import { Button, Sheet, Text, useGoBack, useToast, type Toast } from '../../ui';
 import { BreakOffer } from '../take-break/break-offer';
 import { MissPrompt } from './miss-prompt';
 import { usePromptScheduler } from './prompt-scheduler';
-import { getMissStep, getRunSummaryStep, type MissStep, type PromptStep } from './prompt-steps';
+import { getMissStep, getRunSummaryStep, type MissStep } from './prompt-steps';
 import { createDismissal } from './reflection-inputs';
 import { RunSummary } from './run-summary';
 import { StepTransition } from './step-transition';
@@ -19,13 +19,18 @@ export function PromptSheet() {
   const [firstStep] = useState(() => scheduler.getFirstStep());
   const [step, setStep] = useState(firstStep);
 
-  /** @param toast - Shown only if the sheet closes, because it would cover a next step's buttons. */
+  /** @param toast - Shown only if the sheet closes, because it would cover part of the next step. */
   function showNextPrompt(shownCount: number, toast?: Toast) {
     const state = store.getState();
     const nextStep = getMissStep(state.data, selectCalendarContext(state), shownCount);
     if (nextStep !== null) return setStep(nextStep);
     if (toast) showToast(toast);
     closeSheet();
+  }
+
+  function finishBreakOffer(toast?: Toast) {
+    scheduler.absenceTracker.clearAbsence();
+    showNextPrompt(0, toast);
   }
 
   function finishPrompt({ miss, promptNumber }: MissStep, toast?: Toast) {
@@ -43,41 +48,6 @@ export function PromptSheet() {
     if (store.saveReflections(pendingMisses.map(createDismissal))) closeSheet();
   }
 
-  function renderStep(currentStep: PromptStep) {
-    switch (currentStep.type) {
-      case 'breakOffer':
-        return (
-          <BreakOffer
-            absence={currentStep.absence}
-            onFinished={(toast) => {
-              scheduler.absenceTracker.clearAbsence();
-              showNextPrompt(0, toast);
-            }}
-          />
-        );
-      case 'miss':
-        return (
-          <MissPrompt
-            miss={currentStep.miss}
-            sequence={{
-              promptNumber: currentStep.promptNumber,
-              promptTotal: currentStep.promptTotal,
-              onSkipAll: currentStep.canSkipAll ? skipAllPrompts : undefined,
-            }}
-            onFinished={(toast) => finishPrompt(currentStep, toast)}
-          />
-        );
-      case 'runSummary':
-        return (
-          <RunSummary
-            record={currentStep.record}
-            runIndex={currentStep.runIndex}
-            onFinished={() => showNextPrompt(currentStep.promptNumber)}
-          />
-        );
-    }
-  }
-
   // Only a link can open the sheet with nothing to ask.
   if (step === null) {
     return (
@@ -87,11 +57,30 @@ export function PromptSheet() {
       </Sheet>
     );
   }
-  // The key starts each step with a new form, scrolled to the top.
-  const stepKey = step.type === 'breakOffer' ? step.type : `${step.type}-${step.promptNumber}`;
+  if (step.type === 'breakOffer')
+    return <BreakOffer absence={step.absence} onFinished={finishBreakOffer} />;
   return (
-    <Sheet key={stepKey}>
-      <StepTransition isFirstStep={step === firstStep}>{renderStep(step)}</StepTransition>
+    // The key starts each step with a new form, scrolled to the top.
+    <Sheet key={`${step.type}-${step.promptNumber}`}>
+      <StepTransition isFirstStep={step === firstStep}>
+        {step.type === 'miss' ? (
+          <MissPrompt
+            miss={step.miss}
+            sequence={{
+              promptNumber: step.promptNumber,
+              promptTotal: step.promptTotal,
+              onSkipAll: step.canSkipAll ? skipAllPrompts : undefined,
+            }}
+            onFinished={(toast) => finishPrompt(step, toast)}
+          />
+        ) : (
+          <RunSummary
+            record={step.record}
+            runIndex={step.runIndex}
+            onFinished={() => showNextPrompt(step.promptNumber)}
+          />
+        )}
+      </StepTransition>
     </Sheet>
   );
 }

@@ -3,7 +3,17 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../store';
-import { Button, ColorDot, ListRow, radius, spacing, Text, useTheme, type Toast } from '../../ui';
+import {
+  Button,
+  ColorDot,
+  ListRow,
+  radius,
+  Sheet,
+  spacing,
+  Text,
+  useTheme,
+  type Toast,
+} from '../../ui';
 import { BreakFields } from './break-fields';
 import { useBreakPlan, type BreakEffect } from './use-break-plan';
 
@@ -46,7 +56,7 @@ interface BreakOfferProps {
   onFinished: (toast?: Toast) => void;
 }
 
-/** Offers to mark the days of an absence as rest. */
+/** The sheet that offers to mark the days of an absence as rest. */
 export function BreakOffer({ absence, onFinished }: BreakOfferProps) {
   const { colors } = useTheme();
   const today = useToday();
@@ -58,8 +68,26 @@ export function BreakOffer({ absence, onFinished }: BreakOfferProps) {
     if (toast !== null) onFinished(toast);
   }
 
-  return (
+  const buttons = (
     <>
+      <Button
+        label="Take a break"
+        isDisabled={plan.selectedEffects.length === 0}
+        onPress={takeBreak}
+      />
+      {!isCustomizing && (
+        <Button
+          label="Choose days and habits"
+          variant="secondary"
+          onPress={() => setIsCustomizing(true)}
+        />
+      )}
+      <Button label="No thanks" variant="plain" onPress={onFinished} />
+    </>
+  );
+
+  return (
+    <Sheet footer={isCustomizing && buttons}>
       <View style={styles.group}>
         <View style={styles.titleRow}>
           <Text variant="sheetTitle" role="heading" style={styles.title}>
@@ -77,24 +105,12 @@ export function BreakOffer({ absence, onFinished }: BreakOfferProps) {
           <BreakFields plan={plan} />
         </View>
       ) : (
-        <EffectPreview effects={plan.selectedEffects} />
+        <>
+          <EffectPreview effects={plan.selectedEffects} />
+          <View style={styles.group}>{buttons}</View>
+        </>
       )}
-      <View style={styles.group}>
-        <Button
-          label="Take a break"
-          isDisabled={plan.selectedEffects.length === 0}
-          onPress={takeBreak}
-        />
-        {!isCustomizing && (
-          <Button
-            label="Choose days and habits"
-            variant="secondary"
-            onPress={() => setIsCustomizing(true)}
-          />
-        )}
-        <Button label="No thanks" variant="plain" onPress={onFinished} />
-      </View>
-    </>
+    </Sheet>
   );
 }
 
