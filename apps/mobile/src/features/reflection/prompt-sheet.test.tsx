@@ -1,39 +1,18 @@
-import { getDayState, listMarks, toDayNumber } from '@habit/core';
-import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { getDayState, listMarks } from '@habit/core';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import {
-  buildRecord,
-  buildRecordEndingOn,
-  buildUserData,
-} from '../../../../../test/support/builders';
-import { advanceTime, press, renderApp, resumeApp, typeText } from '../../../test/render-app';
-import { STEP_TRANSITION_MS } from './step-transition';
-
-// The fake clock says Wednesday 13 January 2027.
-const TODAY = toDayNumber('2027-01-13');
-const YESTERDAY = TODAY - 1;
-const QUESTION = 'What got in the way?';
-
-/** Returns data with one habit whose `days` end yesterday. */
-function buildData(days, options = {}) {
-  return buildUserData([buildRecordEndingOn(YESTERDAY, { days, ...options })]);
-}
+  buildData,
+  dragSheetAway,
+  finishStep,
+  QUESTION,
+  readRecord,
+  YESTERDAY,
+} from '../../../test/reflection-steps';
+import { press, renderApp, resumeApp, typeText } from '../../../test/render-app';
 
 /** The week of 4 to 10 January has one done day of three, and it is the last. */
 const buildFailedWeek = () =>
   buildData('......d..', { name: 'Gym', scheduleType: 'weeklyCount', timesPerWeek: 3 });
-
-const readRecord = (app) => app.readStoredData().records[0];
-
-async function finishStep(buttonName) {
-  await press(buttonName);
-  await advanceTime(STEP_TRANSITION_MS);
-}
-
-async function dragSheetAway() {
-  act(() => router.back());
-  await advanceTime();
-}
 
 describe('the miss prompt', () => {
   test('saves a reflection for a day that was due and unmarked yesterday', async () => {
@@ -217,125 +196,5 @@ describe('the run summary', () => {
     await press('I did it');
 
     expect(app.getPathname()).toBe('/');
-  });
-});
-
-describe('the sheet', () => {
-  test('does not open after a tap that creates a miss', async () => {
-    const app = await renderApp({ data: buildData('r') });
-
-    await press('Walk, Tuesday 12 January, rest day');
-    await resumeApp(app.services);
-
-    expect(app.getPathname()).toBe('/');
-  });
-
-  test('does not reopen at a second foreground of the day', async () => {
-    const app = await renderApp({ data: buildData('.') });
-    await dragSheetAway();
-
-    await resumeApp(app.services, '2027-01-13T18:00:00Z');
-
-    expect(app.getPathname()).toBe('/');
-  });
-
-  test('opens at the first foreground of the next day', async () => {
-    const app = await renderApp({ data: buildData('d') });
-
-    await resumeApp(app.services, '2027-01-14T08:00:00Z');
-
-    expect(screen.getByText('Walk · Wednesday 13 Jan')).toBeOnTheScreen();
-  });
-
-  test('waits for the Board when the app opens on another screen', async () => {
-    const app = await renderApp({ url: '/archive', data: buildData('.') });
-    expect(app.getPathname()).toBe('/archive');
-
-    await press('Back');
-
-    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
-  });
-
-  test('does not open after westward travel', async () => {
-    const app = await renderApp({
-      data: buildUserData([buildRecord({ createdAt: '2026-06-01', days: 'ddd' })]),
-      now: '2026-06-03T01:00:00Z',
-      timeZone: 'Asia/Tokyo',
-    });
-
-    app.services.clock.timeZone = 'America/Los_Angeles';
-    await resumeApp(app.services);
-
-    expect(app.getPathname()).toBe('/');
-  });
-
-  test('does not ask about 1 June at 01:00 on 2 June when the day starts at 03:00', async () => {
-    const app = await renderApp({
-      data: buildUserData([buildRecord({ createdAt: '2026-06-01' })], { dayStartHour: 3 }),
-      now: '2026-06-02T01:00:00Z',
-      timeZone: 'UTC',
-    });
-
-    expect(app.getPathname()).toBe('/');
-  });
-});
-
-describe('the break offer', () => {
-  /** Launches on 13 January with a three-day run through that day, and returns on the 18th. */
-  async function returnAfterAbsence() {
-    const data = buildUserData([buildRecord({ createdAt: '2027-01-11', days: 'ddd' })]);
-    const app = await renderApp({ data });
-    await resumeApp(app.services, '2027-01-18T09:00:00Z');
-    return app;
-  }
-
-  test('marks the days of the absence as rest', async () => {
-    const app = await returnAfterAbsence();
-
-    await press('Take a break');
-
-    expect(readRecord(app).marks.codes).toBe('dddrrrr');
-    expect(app.getPathname()).toBe('/');
-  });
-
-  test('leaves out the day of the last visit when it is marked', async () => {
-    await returnAfterAbsence();
-
-    expect(screen.getByText(/^Were you on a break, 14 – 17 January/)).toBeOnTheScreen();
-  });
-
-  test('includes the day of the last visit when it is a miss', async () => {
-    const { services } = await renderApp({ data: buildData('dd') });
-
-    await resumeApp(services, '2027-01-18T09:00:00Z');
-
-    expect(screen.getByText(/^Were you on a break, 13 – 17 January/)).toBeOnTheScreen();
-  });
-
-  test('is not made for an absence whose misses arrive with later data', async () => {
-    const { services } = await renderApp();
-    await resumeApp(services, '2027-01-18T09:00:00Z');
-    screen.unmount();
-
-    await renderApp({ services, data: buildData('dd') });
-
-    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
-  });
-
-  test('gives way to the prompts when declined', async () => {
-    await returnAfterAbsence();
-
-    await finishStep('No thanks');
-
-    expect(screen.getByText('Walk · Sunday 17 Jan')).toBeOnTheScreen();
-  });
-
-  test('returns at the next launch after being dragged away', async () => {
-    const app = await returnAfterAbsence();
-    await dragSheetAway();
-
-    await app.restart();
-
-    expect(screen.getByText('Welcome back')).toBeOnTheScreen();
   });
 });
