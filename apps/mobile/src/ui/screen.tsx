@@ -49,6 +49,8 @@ export function Screen(props: ScreenProps) {
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           onScroll={onScroll}
+          // Content without a control can then be scrolled with a hardware keyboard.
+          tabIndex={0}
           contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }]}
         >
           {children}
