@@ -7,7 +7,7 @@ import { HabitStoreContext } from './store-hooks';
 
 const SAVE_FAILURE_MESSAGES: Record<SaveFailure, string> = {
   change: 'That change wasn’t saved. Free up some space on your phone, then try again.',
-  lastGoodCopy: 'Your data is saved, but its spare copy isn’t. Free up some space on your phone.',
+  lastGoodCopy: 'Your data is saved, but its second copy isn’t. Free up some space on your phone.',
 };
 
 /** Loads the store before the first render, and keeps its `today` current. */

@@ -10,6 +10,7 @@ const VARIANTS = {
   secondary: { background: 'fill', foreground: 'text' },
   danger: { background: 'danger', foreground: 'onPrimary' },
   dangerSecondary: { background: 'fill', foreground: 'danger' },
+  text: { background: null, foreground: 'text' },
   plain: { background: null, foreground: 'textSecondary' },
 } satisfies Record<string, { background: keyof Palette | null; foreground: keyof Palette }>;
 
@@ -30,7 +31,7 @@ export function Button(props: ButtonProps) {
   const { label, variant = 'primary', icon: Icon, isLoading = false } = props;
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
-  const isSmall = props.size === 'small' || variant === 'plain';
+  const isSmall = props.size === 'small' || background === null;
   return (
     <Touchable
       aria-label={props.accessibilityLabel ?? label}
@@ -50,7 +51,7 @@ export function Button(props: ButtonProps) {
         variant={isSmall ? 'label' : 'headline'}
         color={foreground}
         align="center"
-        style={[styles.label, variant !== 'plain' && styles.boldLabel]}
+        style={[styles.label, background !== null && styles.boldLabel]}
       >
         {label}
       </Text>

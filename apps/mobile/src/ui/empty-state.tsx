@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   message: { maxWidth: 310 },
-  actions: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.sm, marginTop: spacing.md },
+  actions: { minWidth: 200, maxWidth: '100%', gap: spacing.sm, marginTop: spacing.md },
 });

@@ -71,11 +71,19 @@ export function ReasonsCard({
   if (isArchived(record.habit) && maxCount === 0 && record.patternReport === null) return null;
   return (
     <Card title="What gets in the way">
-      {tagCounts.map((tagCount) => (
-        <TagBar key={tagCount.tag} {...tagCount} maxCount={maxCount} color={record.habit.color} />
-      ))}
-      {maxCount === 0 && (
+      {maxCount === 0 ? (
         <Text color="textSecondary">The reasons you give after a miss add up here.</Text>
+      ) : (
+        <View style={styles.bars}>
+          {tagCounts.map((tagCount) => (
+            <TagBar
+              key={tagCount.tag}
+              {...tagCount}
+              maxCount={maxCount}
+              color={record.habit.color}
+            />
+          ))}
+        </View>
       )}
       <PatternCard record={record} />
     </Card>
@@ -83,6 +91,7 @@ export function ReasonsCard({
 }
 
 const styles = StyleSheet.create({
+  bars: { gap: spacing.md, marginBottom: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   track: { flex: 1 },
   bar: { minWidth: 12, height: 12, borderRadius: radius.pill },

@@ -1,5 +1,6 @@
 import type { HabitRecord } from '@habit/core';
 import { useRouter } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../store';
 import { Button, EmptyState, Screen } from '../../ui';
@@ -16,7 +17,7 @@ export function RecordLoader({ habitId, children }: RecordLoaderProps) {
   if (record !== undefined) return children(record);
   return (
     <Screen>
-      <EmptyState title="Habit not found" message="It may have been deleted.">
+      <EmptyState icon={SearchX} title="Habit not found" message="It may have been deleted.">
         <Button label="Go to the board" onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </Screen>

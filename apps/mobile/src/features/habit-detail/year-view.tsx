@@ -91,6 +91,6 @@ export function YearView({ record, year, context, onShowYear, onShowMonth }: Yea
 }
 
 const styles = StyleSheet.create({
-  months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -6 },
+  months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -6 },
   month: { width: '33.33%', gap: spacing.xs, paddingHorizontal: 6 },
 });

@@ -1,5 +1,4 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
-import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, ProgressBar, Screen } from '../../ui';
 
 interface ReadingStepProps {
@@ -15,12 +14,8 @@ export function ReadingStep({ fileName, fraction, onCancel }: ReadingStepProps) 
       footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
       <EmptyState icon={FileSearch} title="Reading your history" message={fileName ?? undefined}>
-        <View style={styles.progress}>
-          <ProgressBar label="Reading the file" fraction={fraction} />
-        </View>
+        <ProgressBar label="Reading the file" fraction={fraction} />
       </EmptyState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ progress: { width: '70%' } });

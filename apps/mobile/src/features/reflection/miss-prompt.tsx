@@ -113,13 +113,13 @@ export function MissPrompt({ miss, sequence, onFinished }: MissPromptProps) {
           />
           <View style={styles.shortcuts}>
             <Button
-              variant="plain"
+              variant="text"
               label={habit.kind === 'build' ? 'I did it' : 'I didn’t slip'}
               style={styles.shortcut}
               onPress={correctAsKept}
             />
             <Button
-              variant="plain"
+              variant="text"
               label={isWeekly ? 'It was a rest week' : 'It was a rest day'}
               style={styles.shortcut}
               onPress={() => correctMiss(restDays, 'rest')}

@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, radius, Screen, spacing, Text, useTheme } from '../../ui';
+import { Button, Card, PageHeading, radius, Screen, spacing, Text, useTheme } from '../../ui';
 
 // docs/privacy.md gives the same facts in technical detail. Change both together.
 const TOPICS = [
@@ -66,13 +66,10 @@ export function PrivacyScreen() {
   const { colors } = useTheme();
   return (
     <Screen title="What is stored where">
-      <View style={styles.introduction}>
-        <Text variant="sheetTitle">Your habits live on your phone</Text>
-        <Text color="textSecondary">
-          There are no adverts and no tracking. The app sends none of your data until you sign in or
-          link a backup.
-        </Text>
-      </View>
+      <PageHeading title="Your habits live on your phone">
+        There are no adverts and no tracking. The app sends none of your data until you sign in or
+        link a backup.
+      </PageHeading>
       {TOPICS.map(({ icon: Icon, title, paragraphs }) => (
         <Card key={title}>
           <View style={styles.heading}>
@@ -100,7 +97,6 @@ export function PrivacyScreen() {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, paddingHorizontal: 6, paddingVertical: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   iconCircle: { padding: 9, borderRadius: radius.pill },
   title: { flexShrink: 1 },

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
-    paddingVertical: 6,
+    paddingVertical: spacing.sm,
   },
   // The heading takes nearly all spare width of a shared line. A wrapped control fills its own line.
   heading: {
