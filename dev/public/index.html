@@ -64,5 +64,11 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // A phone's message box keeps its focus after Send, whereas react-native-web calls `blur`.
+      document.addEventListener('focusin', ({ target }) => {
+        if (target.matches('textarea[enterkeyhint=send]')) target.blur = () => {};
+      });
+    </script>
   </body>
 </html>

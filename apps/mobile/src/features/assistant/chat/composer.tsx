@@ -7,6 +7,7 @@ import { FieldError, IconButton, spacing, TextField } from '../../../ui';
 import { useChatSession } from '../conversation-provider';
 
 const CONTROL_HEIGHT = 52;
+const MAX_INPUT_HEIGHT = 140;
 const TOO_LONG_MESSAGE = `That’s over ${MAX_USER_TEXT_LENGTH} characters. Try it in shorter messages.`;
 
 interface ComposerProps {
@@ -42,10 +43,14 @@ export function Composer({ isEditable, canSend, onSend, onStartCall }: ComposerP
             onSubmitEditing={sendDraft}
             editable={isEditable}
             aria-disabled={!isEditable}
+            multiline
             submitBehavior="submit"
+            // The phone ignores this beside `submitBehavior`. The browser needs it to send on Enter.
+            blurOnSubmit
             enterKeyHint="send"
             background="surface"
             containerStyle={styles.box}
+            style={styles.input}
           />
         </View>
         <IconButton
@@ -63,8 +68,9 @@ export function Composer({ isEditable, canSend, onSend, onStartCall }: ComposerP
 
 const styles = StyleSheet.create({
   composer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   field: { flex: 1 },
   disabledField: { opacity: 0.5 },
+  input: { maxHeight: MAX_INPUT_HEIGHT },
   box: { borderRadius: CONTROL_HEIGHT / 2 },
 });
