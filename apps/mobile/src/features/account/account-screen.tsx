@@ -38,6 +38,26 @@ function useSignOut() {
   }).mutate;
 }
 
+/** A long address wraps before its "@". */
+function EmailAddress({ email }: { email: string }) {
+  const domainIndex = email.lastIndexOf('@');
+  return (
+    <View accessible role="group" aria-label={email} style={styles.email}>
+      {[email.slice(0, domainIndex), email.slice(domainIndex)].map((part) => (
+        <Text
+          key={part}
+          variant="headline"
+          align="center"
+          maxFontSizeMultiplier={1.6}
+          style={styles.emailPart}
+        >
+          {part}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 function SignedInAccount({ email, sessionToken }: { email: string; sessionToken: string }) {
   const { colors } = useTheme();
   const signOut = useSignOut();
@@ -51,9 +71,7 @@ function SignedInAccount({ email, sessionToken }: { email: string; sessionToken:
           </Text>
         </View>
         <Text color="textSecondary">Signed in as</Text>
-        <Text variant="title" align="center" selectable style={styles.email}>
-          {email}
-        </Text>
+        <EmailAddress email={email} />
       </View>
       <PrivacyNotice />
       <ListSection footer="Signing out or deleting your account never changes your board.">
@@ -93,7 +111,7 @@ export function AccountScreen() {
           title="Your session has ended"
           message={`Sign in again as ${account.user.email} to use the assistant. Your board is just as you left it.`}
         >
-          <Button label="Sign in again" onPress={openSignIn} style={styles.signInButton} />
+          <Button label="Sign in again" onPress={openSignIn} />
           <Button label="Sign out" variant="plain" onPress={signOut} />
         </EmptyState>
       )}
@@ -103,7 +121,7 @@ export function AccountScreen() {
           title="You’re signed out"
           message="An account adds the assistant and miss patterns. Everything else works without one."
         >
-          <Button label="Sign in" onPress={openSignIn} style={styles.signInButton} />
+          <Button label="Sign in" onPress={openSignIn} />
         </EmptyState>
       )}
     </Screen>
@@ -120,6 +138,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: radius.pill,
   },
-  signInButton: { minWidth: 200 },
-  email: { alignSelf: 'stretch' },
+  email: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  emailPart: { flexShrink: 1 },
 });

@@ -70,6 +70,8 @@ export function EmailScreen({ initialEmail = '' }: { initialEmail?: string }) {
               onSubmitEditing={submitEmail}
               background="surface"
               placeholder="name@example.com"
+              // An address cannot wrap, so it grows less.
+              maxFontSizeMultiplier={1.6}
               inputMode="email"
               autoComplete="email"
               autoCapitalize="none"

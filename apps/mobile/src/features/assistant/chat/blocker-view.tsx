@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { Button, EmptyState, Notice } from '../../../ui';
 import type { ChatBlocker } from './use-chat-blocker';
 
@@ -19,11 +18,8 @@ export function BlockerView({ blocker: { offersSignIn, ...content }, isInline }:
           label="Sign in"
           size={isInline ? 'small' : 'regular'}
           onPress={() => router.navigate('/sign-in')}
-          style={!isInline && styles.wideButton}
         />
       )}
     </Container>
   );
 }
-
-const styles = StyleSheet.create({ wideButton: { minWidth: 200 } });
