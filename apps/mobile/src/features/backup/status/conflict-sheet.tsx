@@ -80,8 +80,15 @@ function ConflictChoices({ file }: { file: RemoteFile }) {
       ) : (
         <FailureNotice failure={candidate} />
       )}
+      {isReadable && !hasHabits && (
+        <Button
+          label="Restore it"
+          icon={CloudDownload}
+          onPress={() => restoreCandidate(candidate)}
+        />
+      )}
       <View>
-        {isReadable && (
+        {isReadable && hasHabits && (
           <>
             <ListRow
               icon={CloudDownload}
