@@ -37,6 +37,12 @@ describe.each(BACKUP_PROVIDERS)('backups in %s', (provider) => {
       expect(getRemoteRecords()).toEqual(phone.getData().records);
     });
 
+    test('is dropped when it waits behind an unlink', async () => {
+      void phone.controller.unlink();
+
+      expect(await phone.controller.backUp()).toBe('notLinked');
+    });
+
     test('recognises its own backup after a lost response', async () => {
       phone.services.sendRequest = async (url, init) => {
         const response = await fetch(url, init);

@@ -22,7 +22,7 @@ import { createBackupTarget, type BackupTarget } from './target/backup-target';
 import { ProviderSession } from './target/provider-session';
 import { BACKUP_FILE_NAME, writeBackup, type ConflictResolution } from './write-backup';
 
-type BackupOutcome = 'saved' | 'conflict' | 'empty' | 'queued' | 'failed';
+type BackupOutcome = 'saved' | 'conflict' | 'empty' | 'queued' | 'notLinked' | 'failed';
 
 /** A validated remote backup that has not been applied yet. */
 export interface RestoreCandidate {
@@ -95,6 +95,8 @@ export class BackupController {
 
   backUp(resolution: ConflictResolution | null = null): Promise<BackupOutcome> {
     return this.enqueueOperation(async () => {
+      // An `unlink` can be ahead in the queue.
+      if (this.state.getState().location === null) return 'notLinked';
       this.state.setState({ failure: null, conflict: null });
       try {
         if (!this.state.getState().isOnline) return this.queueBackup();
