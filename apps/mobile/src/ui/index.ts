@@ -29,3 +29,4 @@ export * from './touchable';
 export * from './unsaved-changes-guard';
 export * from './use-announcement';
 export * from './use-go-back';
+export * from './use-open-app-settings';

@@ -92,6 +92,16 @@ describe('linking', () => {
     expect(services.system.openUrl).toHaveBeenCalledWith('https://github.test/login/device');
   });
 
+  test('opens GitHub even when the code cannot be copied', async () => {
+    const { services } = await openBackups({ isLinked: false });
+    await press(/^GitHub/);
+    services.system.copyText.mockRejectedValueOnce(new Error('clipboard unavailable'));
+
+    await press('Copy code and open GitHub');
+
+    expect(services.system.openUrl).toHaveBeenCalledWith('https://github.test/login/device');
+  });
+
   test('offers a new code after the first expires', async () => {
     const responses = { '/github/tokens': { errorCode: 'authorization_expired' } };
     await openBackups({ isLinked: false, responses });

@@ -1,21 +1,13 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useStore } from 'zustand';
-import { useServices } from '../../services';
-import { Button, Notice, useToast } from '../../ui';
+import { Button, Notice, useOpenAppSettings } from '../../ui';
 import { useReminderScheduler } from './reminder-provider';
 
 /** Explains why the system does not do what the reminder switch says, and offers the remedy. */
 export function ReminderNotice() {
-  const { system } = useServices();
-  const { showToast } = useToast();
+  const openAppSettings = useOpenAppSettings();
   const scheduler = useReminderScheduler();
   const { isBlocked, hasFailed } = useStore(scheduler.status);
-
-  function openAppSettings() {
-    system.openAppSettings().catch(() => {
-      showToast({ tone: 'error', message: 'Open your phone’s settings and find Habit Board.' });
-    });
-  }
 
   if (isBlocked) {
     return (

@@ -120,6 +120,15 @@ describe('before a call', () => {
     expect(services.system.openAppSettings).toHaveBeenCalled();
   });
 
+  test('gives directions when system settings do not open', async () => {
+    const { services } = await openCall({ preparationFailure: 'permissionDenied' });
+    services.system.openAppSettings.mockRejectedValueOnce(new Error('no activity found'));
+
+    await press('Open settings');
+
+    expect(screen.getByText(/^Open your phone’s settings/)).toBeOnTheScreen();
+  });
+
   test('offers only typing without on-device recognition', async () => {
     const { getPathname } = await openCall({ preparationFailure: 'recognitionUnsupported' });
     expect(screen.queryByRole('button', { name: 'Call again' })).toBeNull();

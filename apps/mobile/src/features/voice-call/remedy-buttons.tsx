@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import { useServices } from '../../services';
-import { Button, Notice, useGoBack } from '../../ui';
+import { Button, Notice, useGoBack, useOpenAppSettings } from '../../ui';
 import type { CallEnding } from './call-endings';
 
 function CallAgainButton({ onPress }: { onPress: () => void }) {
@@ -53,7 +53,7 @@ interface RemedyButtonsProps {
 }
 
 export function RemedyButtons({ remedy = 'callAgain', onCallAgain }: RemedyButtonsProps) {
-  const { system } = useServices();
+  const openAppSettings = useOpenAppSettings();
   const router = useRouter();
   const goBack = useGoBack();
   return (
@@ -63,7 +63,7 @@ export function RemedyButtons({ remedy = 'callAgain', onCallAgain }: RemedyButto
       {remedy === 'signIn' && <Button label="Sign in" onPress={() => router.replace('/sign-in')} />}
       {remedy === 'openSettings' && (
         <>
-          <Button label="Open settings" onPress={() => void system.openAppSettings()} />
+          <Button label="Open settings" onPress={openAppSettings} />
           <Button label="Call again" variant="secondary" onPress={onCallAgain} />
         </>
       )}

@@ -19,13 +19,23 @@ function DeviceCodeView({ code }: { code: DeviceCode }) {
   const { showToast } = useToast();
   const openUrl = useOpenUrl();
 
-  async function copyCode() {
-    await system.copyText(code.userCode);
-    showToast({ message: 'Code copied' });
+  /** Resolves with false after a failure, which it shows. */
+  async function copyCode(): Promise<boolean> {
+    try {
+      await system.copyText(code.userCode);
+      return true;
+    } catch {
+      showToast({ message: 'Couldn’t copy the code. Type it on GitHub instead.', tone: 'error' });
+      return false;
+    }
+  }
+
+  async function copyCodeAndConfirm() {
+    if (await copyCode()) showToast({ message: 'Code copied' });
   }
 
   async function openGithub() {
-    await system.copyText(code.userCode);
+    await copyCode();
     openUrl(code.verificationUrl);
   }
 
@@ -65,7 +75,7 @@ function DeviceCodeView({ code }: { code: DeviceCode }) {
           icon={Copy}
           size="small"
           variant="secondary"
-          onPress={() => void copyCode()}
+          onPress={() => void copyCodeAndConfirm()}
         />
       </Card>
       <WaitingLabel label="Waiting for your approval…" />
