@@ -22,6 +22,7 @@ import { describeAccountError } from './account-errors';
 import { PrivacyNotice } from './account-notices';
 import { useAccountStore } from './account-provider';
 import { DeleteAccountDialog } from './delete-account-dialog';
+import { formatEmail } from './format-email';
 import { useAccount } from './use-account';
 
 function useSignOut() {
@@ -38,26 +39,6 @@ function useSignOut() {
   }).mutate;
 }
 
-/** A long address wraps before its "@". */
-function EmailAddress({ email }: { email: string }) {
-  const domainIndex = email.lastIndexOf('@');
-  return (
-    <View accessible role="group" aria-label={email} style={styles.email}>
-      {[email.slice(0, domainIndex), email.slice(domainIndex)].map((part) => (
-        <Text
-          key={part}
-          variant="headline"
-          align="center"
-          maxFontSizeMultiplier={1.6}
-          style={styles.emailPart}
-        >
-          {part}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
 function SignedInAccount({ email, sessionToken }: { email: string; sessionToken: string }) {
   const { colors } = useTheme();
   const signOut = useSignOut();
@@ -71,7 +52,9 @@ function SignedInAccount({ email, sessionToken }: { email: string; sessionToken:
           </Text>
         </View>
         <Text color="textSecondary">Signed in as</Text>
-        <EmailAddress email={email} />
+        <Text variant="headline" align="center" maxFontSizeMultiplier={1.6} style={styles.email}>
+          {formatEmail(email)}
+        </Text>
       </View>
       <PrivacyNotice />
       <ListSection footer="Signing out or deleting your account never changes your board.">
@@ -109,7 +92,7 @@ export function AccountScreen() {
         <EmptyState
           icon={Clock}
           title="Your session has ended"
-          message={`Sign in again as ${account.user.email} to use the assistant. Your board is just as you left it.`}
+          message={`Sign in again as ${formatEmail(account.user.email)} to use the assistant. Your board is just as you left it.`}
         >
           <Button label="Sign in again" onPress={openSignIn} />
           <Button label="Sign out" variant="plain" onPress={signOut} />
@@ -138,6 +121,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: radius.pill,
   },
-  email: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  emailPart: { flexShrink: 1 },
+  email: { alignSelf: 'stretch' },
 });

@@ -23,6 +23,7 @@ import { PrivacyNotice, RequestNotice } from './account-notices';
 import { useAccountStore } from './account-provider';
 import { CodeField } from './code-field';
 import type { CodeRequest } from './code-request';
+import { formatEmail } from './format-email';
 import { useCodeForm } from './use-code-form';
 
 /** The email screen and this one. */
@@ -92,7 +93,7 @@ function CodeForm({ codeRequest }: { codeRequest: CodeRequest }) {
     <Screen>
       <PageHeading title="Check your email">
         We sent {form.isResent ? 'a new' : 'a six-digit'} code to{' '}
-        <Text style={styles.email}>{codeRequest.email}</Text>. It works once, for{' '}
+        <Text style={styles.email}>{formatEmail(codeRequest.email)}</Text>. It works once, for{' '}
         {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
       </PageHeading>
       <CodeField
