@@ -79,6 +79,8 @@ export function TextField({
         {characterLimit !== undefined && (
           <Text
             variant="caption"
+            // It shares the line with the text, which needs the room more.
+            maxFontSizeMultiplier={1.2}
             color={characterCount > characterLimit ? 'danger' : 'textSecondary'}
           >
             {characterCount}/{characterLimit}
