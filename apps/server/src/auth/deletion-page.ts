@@ -2,15 +2,20 @@ import { createHash } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 
 const STYLE = `
-  :root { color-scheme: light dark; font: 17px/1.5 system-ui, sans-serif; }
-  body { max-width: 26rem; margin: 3rem auto; padding: 0 1.25rem; }
-  h1 { line-height: 1.2; }
-  label { font-weight: 600; }
-  input, button { box-sizing: border-box; width: 100%; margin: 0.375rem 0; padding: 0.75rem; border-radius: 0.75rem; font: inherit; }
-  input { border: 1px solid GrayText; }
-  button { border: 0; background: CanvasText; color: Canvas; font-weight: 600; }
+  :root { color-scheme: light dark; font: 17px/1.45 system-ui, sans-serif; --background: #f6f5f1; --surface: #fff; --text: #1b1a17; --secondary: #66635d; --outline: #949089; --danger: #c62f2f; }
+  @media (prefers-color-scheme: dark) {
+    :root { --background: #0e0e10; --surface: #1c1c1f; --text: #f4f3f0; --secondary: #adacb2; --outline: #6d6d75; --danger: #ff847d; }
+  }
+  body { max-width: 26rem; margin: 3rem auto; padding: 0 1.25rem; background: var(--background); color: var(--text); }
+  h1 { font-size: 1.7rem; line-height: 1.2; letter-spacing: -0.02em; }
+  h1 + p, label { color: var(--secondary); }
+  form { margin-top: 1.5rem; }
+  label { font-size: 0.85rem; font-weight: 600; }
+  input, button { box-sizing: border-box; width: 100%; margin: 0.375rem 0; padding: 0.8rem 1rem; font: inherit; }
+  input { border: 1px solid var(--outline); border-radius: 14px; background: var(--surface); color: inherit; }
+  button { border: 0; border-radius: 2rem; background: var(--text); color: var(--surface); font-weight: 600; }
   button:disabled { opacity: 0.5; }
-  #code-form button { background: #b3261e; color: #fff; }
+  #code-form button { background: var(--danger); }
 `;
 
 const SCRIPT = `
