@@ -66,6 +66,11 @@ function resolveDayOfMonth(calendar: Calendar, dayOfMonth: number): DateTerm {
   return { ...createDay(calendar, getLatestDayOfMonth(calendar.today, dayOfMonth)), dayOfMonth };
 }
 
+function resolveDayOfLastMonth(calendar: Calendar, dayOfMonth: number): DateTerm {
+  const { year, month } = getDateParts(getPastMonthRange(calendar.today, 1).startDay);
+  return createDay(calendar, createValidDayNumber(year, month, dayOfMonth));
+}
+
 function resolveLastDays(calendar: Calendar, dayCount: number): DateTerm {
   const { today } = calendar;
   return createPeriod(calendar, { startDay: today - dayCount + 1, endDay: today });
@@ -142,10 +147,7 @@ const CALENDAR_DATE_RULES: Rule[] = [
   ['the? first day of this|the month', (calendar) => resolveDayOfMonth(calendar, 1)],
   ['the? first day of this|the year', (calendar) => resolveMonthDay(calendar, 1, 1)],
   ['the <ordinal> of this|the month', resolveDayOfMonth],
-  [
-    'the <ordinal> of last month',
-    (calendar, day) => createDay(calendar, getPastMonthRange(calendar.today, 1).startDay + day - 1),
-  ],
+  ['the <ordinal> of last month', resolveDayOfLastMonth],
   ['<weekday> ,? the? <ordinal>', (calendar, _, day) => resolveDayOfMonth(calendar, day)],
   [
     '<weekday> ,? <month> the? <day>',

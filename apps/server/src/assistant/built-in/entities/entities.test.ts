@@ -39,6 +39,7 @@ describe('dates', () => {
     ['the 12th', ['05-12']],
     ['May twenty first', ['05-21']],
     ['the last day of May', ['05-31']],
+    ['the 31st of last month', ['05-31']],
     ['2026-06-02', ['06-02']],
     ['25/5', ['05-25']],
     ['Sat-Mon', ['06-06', '06-07', '06-08']],
@@ -68,6 +69,12 @@ describe('dates', () => {
     ['5/6', 'period'],
   ])('"%s" has the precision %s', (text, precision) => {
     expect(listDates(annotate(text))).toMatchObject([{ precision }]);
+  });
+
+  test('the 31st of last month is no day when that month had 30', () => {
+    const july = { today: toDayNumber('2026-07-10'), weekStart: 1 };
+
+    expect(listMonthDays('the 31st of last month', july)).toEqual([]);
   });
 
   test('a week follows weekStart', () => {
