@@ -166,3 +166,7 @@ test('a backup with any one value replaced is read, or refused with a message', 
     { numRuns: 1000 },
   );
 });
+
+test('a section named in another letter case is refused', () => {
+  expect(() => parseSections({ Marks: [] })).toThrow('Its “Marks” section must be named “marks”.');
+});

@@ -42,6 +42,16 @@ function describeFirstIssue(error: z.ZodError): string {
   return `${formatJsonPath(issue?.path ?? [])}: ${issue?.message}`;
 }
 
+/** Unknown keys are ignored, which would silently drop a section such as "Marks". */
+function assertSectionCase(keys: readonly string[], sectionNames: readonly string[]): void {
+  for (const key of keys) {
+    const sectionName = sectionNames.find((name) => name.toLowerCase() === key.toLowerCase());
+    if (sectionName !== undefined && sectionName !== key) {
+      throw createUnreadableBackupError(`Its “${key}” section must be named “${sectionName}”.`);
+    }
+  }
+}
+
 function validateFile(value: unknown): BackupFile {
   const version = backupVersionSchema.safeParse(value);
   if (!version.success) {
@@ -57,6 +67,7 @@ function validateFile(value: unknown): BackupFile {
   }
   const file = backupSchema.safeParse(value);
   if (!file.success) throw createUnreadableBackupError(describeFirstIssue(file.error));
+  assertSectionCase(Object.keys(value as object), Object.keys(file.data));
   return file.data;
 }
 
