@@ -37,13 +37,13 @@ export function getDueRule(habit: Habit): DueRule {
   return rule;
 }
 
-export function isScheduledDay(rule: DueRule, day: DayNumber): boolean {
+function isScheduledDay(rule: DueRule, day: DayNumber): boolean {
   return (
     day >= rule.startDay && (rule.weekdays === null || rule.weekdays.includes(getWeekday(day)))
   );
 }
 
-export function isArchivedDay({ archivedRanges }: DueRule, day: DayNumber): boolean {
+function isArchivedDay({ archivedRanges }: DueRule, day: DayNumber): boolean {
   return (
     archivedRanges.length > 0 &&
     archivedRanges.some(({ startDay, endDay }) => day >= startDay && day <= endDay)

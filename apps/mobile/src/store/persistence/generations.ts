@@ -31,8 +31,16 @@ function addPrefix(generation: number, changes: readonly KeyChange[]): KeyChange
   return changes.map(([key, value]) => [getPrefix(generation) + key, value]);
 }
 
-/** Returns the committed keys that start with `prefix`, without it. */
-function readEntries(storage: KeyValueStorage, prefix: string): Entries {
+export function readPointer(storage: KeyValueStorage): Pointer {
+  const journalValues = new Map(readJournal(storage));
+  const text = journalValues.get(POINTER_KEY) ?? storage.getString(POINTER_KEY);
+  if (text === undefined) throw new Error(`storage key "${POINTER_KEY}" is missing`);
+  return pointerSchema.parse(JSON.parse(text));
+}
+
+/** Returns the committed keys of `generation`, which include those still in the journal. */
+export function readGeneration(storage: KeyValueStorage, generation: number): Entries {
+  const prefix = getPrefix(generation);
   const entries = new Map<string, string>();
   const storedValues = storage
     .getAllKeys()
@@ -44,16 +52,6 @@ function readEntries(storage: KeyValueStorage, prefix: string): Entries {
     else entries.set(key.slice(prefix.length), value);
   }
   return entries;
-}
-
-export function readPointer(storage: KeyValueStorage): Pointer {
-  const text = readEntries(storage, POINTER_KEY).get('');
-  if (text === undefined) throw new Error(`storage key "${POINTER_KEY}" is missing`);
-  return pointerSchema.parse(JSON.parse(text));
-}
-
-export function readGeneration(storage: KeyValueStorage, generation: number): Entries {
-  return readEntries(storage, getPrefix(generation));
 }
 
 /** Writes `data` and the first pointer to empty storage, atomically. */
