@@ -49,7 +49,7 @@ export function Sheet({ title, footer, children }: SheetProps) {
     // Flattened, this view would expose the ScrollView to react-native-screens, which on iOS then
     // forces it to the sheet's frame.
     <View collapsable={false} style={[styles.sheet, { backgroundColor: colors.surface }]}>
-      <View style={[styles.grabber, { backgroundColor: colors.separator }]} />
+      <View style={[styles.grabber, { backgroundColor: colors.outline }]} />
       <ScrollView
         ref={scrollViewRef}
         onLayout={scrollToFocusedInput}
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 38,
     height: 5,
+    opacity: 0.45,
     marginVertical: 10,
     borderRadius: radius.pill,
   },

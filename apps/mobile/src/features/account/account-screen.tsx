@@ -92,7 +92,7 @@ export function AccountScreen() {
         <EmptyState
           icon={Clock}
           title="Your session has ended"
-          message={`Sign in again as ${formatEmail(account.user.email)} to use the assistant. Your board is just as you left it.`}
+          message={`Sign in again as ${account.user.email} to use the assistant. Your board is just as you left it.`}
         >
           <Button label="Sign in again" onPress={openSignIn} />
           <Button label="Sign out" variant="plain" onPress={signOut} />

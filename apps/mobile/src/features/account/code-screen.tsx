@@ -92,8 +92,8 @@ function CodeForm({ codeRequest }: { codeRequest: CodeRequest }) {
   return (
     <Screen>
       <PageHeading title="Check your email">
-        We sent {form.isResent ? 'a new' : 'a six-digit'} code to{' '}
-        <Text style={styles.email}>{formatEmail(codeRequest.email)}</Text>. It works once, for{' '}
+        We sent {form.isResent ? 'a new' : 'a six-digit'} code to{'\n'}
+        <Text style={styles.email}>{formatEmail(codeRequest.email)}</Text>.{'\n'}It works once, for{' '}
         {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
       </PageHeading>
       <CodeField

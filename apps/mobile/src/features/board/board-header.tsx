@@ -13,7 +13,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 import { selectCalendarContext, useStoreState, useToday } from '../../store';
 import { IconButton, spacing, Text, useTheme } from '../../ui';
-import { HEADER_FONT_SCALE } from './board-layout';
+import { HEADER_FONT_SCALE, useBoardLayout } from './board-layout';
 import { getDayLabel } from './board-page';
 import { Celebration } from './celebration';
 import { useCelebration } from './use-celebration';
@@ -59,8 +59,9 @@ function DayProgressLabel() {
 
 export function BoardHeader({ pageIndex }: { pageIndex: number }) {
   const router = useRouter();
+  const { margin } = useBoardLayout();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { paddingHorizontal: margin }]}>
       <View style={styles.titles}>
         <Text variant="largeTitle" role="heading" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
           {pageIndex === 0 ? 'Today' : 'Earlier'}
@@ -90,12 +91,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingStart: spacing.xl,
-    paddingEnd: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: 2,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingStart: spacing.xs },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   progressText: { flexShrink: 1 },
 });

@@ -37,5 +37,5 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  figure: { flexGrow: 1, minWidth: 72 },
+  figure: { flexGrow: 1, minWidth: 64 },
 });
