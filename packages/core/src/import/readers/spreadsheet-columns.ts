@@ -5,7 +5,9 @@ import { createOmission, type ImportNotice } from '../imported-habit';
 import { classifyCell } from './spreadsheet-cell';
 
 const NON_HABIT_COLUMN_PATTERN =
-  /^(#|no\.?|id|date|day|weekday|dayofweek|week|month|year|notes?|comments?|.*totals?|sum|score|streak)$/;
+  /^(#|no\.?|id|date|day|weekday|dayofweek|week|month|year|notes?|comments?|totals?|sum|score|streak)$/;
+/** Matches "Weekly total" and "Subtotal", but not "Teetotal". */
+const TOTAL_COLUMN_PATTERN = /(^|[^a-z])(sub)?totals?$/i;
 /** The headers of a column whose cells would be the names of habits. */
 const HABIT_NAME_COLUMN_NAMES = ['habit', 'habit name', 'task', 'activity', 'goal', 'name'];
 
@@ -27,7 +29,7 @@ function describeOmission({ index, name, values }: SpreadsheetColumn): string | 
   if (isTextColumn(values)) {
     return `The ${quoteText(name)} column holds text rather than ticks or numbers, so it is left out.`;
   }
-  if (NON_HABIT_COLUMN_PATTERN.test(normalizeColumnName(name))) {
+  if (NON_HABIT_COLUMN_PATTERN.test(normalizeColumnName(name)) || TOTAL_COLUMN_PATTERN.test(name)) {
     return `The ${quoteText(name)} column isn’t a habit, so it is left out.`;
   }
   return null;

@@ -36,6 +36,11 @@ test('reads a cross as done when no column has both ticks and crosses', async ()
   expect(getStatesByDate(record)).toEqual({ '2026-06-01': 'done' });
 });
 
+test('keeps a habit whose name only ends in the letters of "total"', async () => {
+  const { names } = await importLines('Date,Walk,Teetotal', '2026-06-01,1,1');
+  expect(names).toEqual(['Walk', 'Teetotal']);
+});
+
 test('leaves out columns of text, totals and weekdays', async () => {
   const { names } = await importLines(
     'Day,Date,Walk,Weather,Total,Weekly total',
