@@ -127,12 +127,12 @@ function findAdjoiningTokens(
 
 /** True for "my morning skincare" and "Skincare AM", or "bedtime meds" and "Evening meds". */
 function sharesTimeOfDay(phrase: readonly Token[], { nameTokens }: HabitProfile): boolean {
-  const words = unmaskEntities(phrase);
+  const phraseTokens = unmaskEntities(phrase);
   const isMorningHabit =
     containsPhrase(nameTokens, EARLY_WORDS) || nameTokens.some(({ word }) => word === 'am');
   return isMorningHabit
-    ? containsPhrase(words, EARLY_WORDS)
-    : containsPhrase(nameTokens, LATE_WORDS) && containsPhrase(words, LATE_WORDS);
+    ? containsPhrase(phraseTokens, EARLY_WORDS)
+    : containsPhrase(nameTokens, LATE_WORDS) && containsPhrase(phraseTokens, LATE_WORDS);
 }
 
 /**

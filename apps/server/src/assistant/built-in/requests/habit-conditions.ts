@@ -59,12 +59,12 @@ function missesTarget(tokens: readonly Token[], nameTokens: readonly Token[]): b
 }
 
 function hasOppositeWord(tokens: readonly Token[], nameTokens: readonly Token[]): boolean {
-  const words = unmaskEntities(tokens);
+  const clauseTokens = unmaskEntities(tokens);
   return OPPOSITES.some(
     ([ownWords, oppositeWords]) =>
       containsPhrase(nameTokens, ownWords) &&
-      containsPhrase(words, oppositeWords) &&
-      !containsPhrase(words, ownWords),
+      containsPhrase(clauseTokens, oppositeWords) &&
+      !containsPhrase(clauseTokens, ownWords),
   );
 }
 

@@ -29,6 +29,10 @@ export function isBreakName(nameTokens: readonly Token[]): boolean {
   return terms.length > 0 && terms.every(isUsuallyBroken);
 }
 
+function isKnownActivity(nameTokens: readonly Token[]): boolean {
+  return findActivityTerms(nameTokens).some(({ synonymOf }) => synonymOf.length > 0);
+}
+
 function isNameBoundary(token: Token | undefined): boolean {
   if (token === undefined || token.entity !== undefined || isPunctuation(token)) return true;
   return NAME_NEIGHBOURS.has(token.word) || token.partOfSpeech === 'SYM';
@@ -64,8 +68,7 @@ function isDestination(tokens: readonly Token[], nameIndex: number): boolean {
 function hasSchedulePrefix({ tokens, nameTokens }: NewHabitReading, nameIndex: number): boolean {
   if (tokens[nameIndex - 1]?.entity === undefined) return false;
   const hasOtherSchedule = listSchedules(tokens).length + listDates(tokens).length > 1;
-  const isActivity = findActivityTerms(nameTokens).some(({ synonymOf }) => synonymOf.length > 0);
-  return hasOtherSchedule || !isActivity;
+  return hasOtherSchedule || !isKnownActivity(nameTokens);
 }
 
 /** False for "Going", and for "French no Spanish", which has a correction in it. */
@@ -126,7 +129,7 @@ function isKindSupported(reading: NewHabitReading): boolean {
     return markerIndexes.length === 0 || markerIndexes.some((index) => governsName(reading, index));
   }
   if (isBreakName(nameTokens)) return !hasSchedule && nameTokens.at(-1)?.form === 'gerund';
-  return hasSchedule || findActivityTerms(nameTokens).some(({ synonymOf }) => synonymOf.length > 0);
+  return hasSchedule || isKnownActivity(nameTokens);
 }
 
 /** True for "three times a week, ideally Mondays" and "weekdays and Saturday". */

@@ -95,9 +95,9 @@ export function parseMessage(
 ): ParsedMessage {
   const profiles = context.habits.map(createHabitProfile);
   const habitWords = profiles.flatMap(({ nameTokens }) => nameTokens.map(({ word }) => word));
-  const words = model.correctSpelling(tokenize(text), habitWords);
+  const correctedTokens = model.correctSpelling(tokenize(text), habitWords);
   const tokens = applyDateExclusions(
-    applySelfCorrections(annotateTokens(words, profiles, context)),
+    applySelfCorrections(annotateTokens(correctedTokens, profiles, context)),
   );
   const clauses = splitClauses(tokens);
   return {
