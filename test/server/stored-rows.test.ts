@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_DAY } from '@habit/core';
 import { expect, test } from 'vitest';
 import { queryDatabase } from '../../dev/server/database-admin';
 import {
@@ -6,8 +7,6 @@ import {
   startServerForTest,
   verifyCode,
 } from '../support/sign-in-requests';
-
-const DAY_MS = 86_400_000;
 
 /** Leaves a row about one user in every table. */
 async function populateTables(instance) {
@@ -48,7 +47,7 @@ test('purges expired rows and keeps the user', async () => {
 
   await startServerForTest({
     databaseUrl: instance.databaseUrl,
-    getCurrentTime: () => new Date(Date.now() + 91 * DAY_MS),
+    getCurrentTime: () => new Date(Date.now() + 91 * MILLISECONDS_PER_DAY),
   });
 
   expect(await listRows(instance)).toEqual(['user']);

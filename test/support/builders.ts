@@ -2,7 +2,10 @@ import {
   createHabitRecord,
   createMarkHistory,
   DEFAULT_SETTINGS,
+  getPrimaryState,
+  getStartDay,
   MILLISECONDS_PER_DAY,
+  replaceMark,
   toDayNumber,
   toIsoDate,
   type DayNumber,
@@ -72,6 +75,18 @@ export function buildRecordEndingOn(
 ): HabitRecord {
   const dayCount = options.days.replaceAll(' ', '').length;
   return buildRecord({ createdAt: toIsoDate(lastDay - dayCount + 1), ...options });
+}
+
+/** Returns `record` with the day `offset` days after its start set to `state`. */
+export function setDayState(
+  record: HabitRecord,
+  offset: number,
+  state: 'primary' | 'rest' | 'clear',
+): HabitRecord {
+  const markState = state === 'rest' ? state : getPrimaryState(record.habit.kind);
+  const mark =
+    state === 'clear' ? null : { state: markState, source: 'tap' as const, updatedAt: 0 };
+  return { ...record, marks: replaceMark(record.marks, getStartDay(record.habit) + offset, mark) };
 }
 
 /** Returns user data with `records` in the order given. */

@@ -15,8 +15,6 @@ export function buildData(days, options = {}) {
   return buildUserData([buildRecordEndingOn(YESTERDAY, { days, ...options })]);
 }
 
-export const readRecord = (app) => app.readStoredData().records[0];
-
 export async function finishStep(buttonName) {
   await press(buttonName);
   await advanceTime(STEP_TRANSITION_MS);

@@ -66,3 +66,6 @@ export async function resumeApp(services: FakeServices, time?: string) {
   act(() => services.lifecycle.emit(true));
   await advanceTime();
 }
+
+/** Returns the first habit's record as `app` has stored it. */
+export const readRecord = (app) => app.readStoredData().records[0];

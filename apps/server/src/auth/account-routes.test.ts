@@ -1,8 +1,7 @@
+import { MILLISECONDS_PER_DAY } from '@habit/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { signOut } from '../../../../test/support/sign-in-requests';
 import { startTestServer } from '../../../../test/support/test-server';
-
-const DAY_MS = 86_400_000;
 
 let server;
 let currentTimeMs = Date.now();
@@ -43,7 +42,7 @@ test.each([
   [90, 401],
 ])('responds to a session aged %i days with %i', async (ageDays, expectedStatus) => {
   const { sessionToken } = await server.signIn();
-  currentTimeMs += ageDays * DAY_MS;
+  currentTimeMs += ageDays * MILLISECONDS_PER_DAY;
 
   expect((await signOut(server, sessionToken)).status).toBe(expectedStatus);
 });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { BASE_DAY, recordArbitrary } from '../../../../test/support/arbitraries';
-import { buildRecord } from '../../../../test/support/builders';
-import { getPrimaryState, getStartDay, replaceMark } from '../habits';
+import { buildRecord, setDayState } from '../../../../test/support/builders';
+import { getStartDay } from '../habits';
 import { listCachedRuns } from './cached-runs';
 import { listRuns } from './runs';
 
@@ -28,12 +28,6 @@ const longRecordArbitrary = fc
       days: habit.kind === 'break' ? days.replaceAll('d', 's') : days,
     });
   });
-
-function setDayState(record, offset, state) {
-  const markState = state === 'rest' ? state : getPrimaryState(record.habit.kind);
-  const mark = state === 'clear' ? null : { state: markState, source: 'tap', updatedAt: 0 };
-  return { ...record, marks: replaceMark(record.marks, getStartDay(record.habit) + offset, mark) };
-}
 
 test('cached runs equal scanned ones after any changes of marks', () => {
   const changeArbitrary = fc.tuple(

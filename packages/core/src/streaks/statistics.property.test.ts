@@ -1,14 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { contextArbitrary, recordArbitrary } from '../../../../test/support/arbitraries';
+import { setDayState } from '../../../../test/support/builders';
 import { listDays } from '../calendar';
-import {
-  getPrimaryState,
-  getStartDay,
-  isWeeklyHabit,
-  replaceMark,
-  sliceMarkHistory,
-} from '../habits';
+import { getStartDay, isWeeklyHabit, replaceMark, sliceMarkHistory } from '../habits';
 import { getCellState, isMissDay } from './cell-state';
 import { computeHabitStatistics, getHabitStatistics } from './statistics';
 
@@ -105,13 +100,7 @@ test('cached statistics equal computed ones through any marks and changes of dat
       fc.array(stepArbitrary),
       (record, context, steps) => {
         for (const { offset, state, nextContext } of steps) {
-          const { habit } = record;
-          const markState = state === 'rest' ? state : getPrimaryState(habit.kind);
-          const mark = state === 'clear' ? null : { state: markState, source: 'tap', updatedAt: 0 };
-          record = {
-            ...record,
-            marks: replaceMark(record.marks, getStartDay(habit) + offset, mark),
-          };
+          record = setDayState(record, offset, state);
           context = nextContext ?? context;
 
           expect(getHabitStatistics(record, context)).toEqual(

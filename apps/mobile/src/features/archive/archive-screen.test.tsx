@@ -1,12 +1,10 @@
 import { getHabitStatistics, toDayNumber } from '@habit/core';
 import { screen } from 'expo-router/testing-library';
 import { buildRecord, buildUserData } from '../../../../../test/support/builders';
-import { press, renderApp, typeText } from '../../../test/render-app';
+import { press, readRecord, renderApp, typeText } from '../../../test/render-app';
 
 // The fake clock says Wednesday 13 January 2027.
 const TODAY = toDayNumber('2027-01-13');
-
-const readRecord = (app) => app.readStoredData().records[0];
 
 const buildArchivedRecord = () =>
   buildRecord({

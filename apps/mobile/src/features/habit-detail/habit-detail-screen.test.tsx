@@ -2,7 +2,7 @@ import { getDayState, toDayNumber } from '@habit/core';
 import { screen } from 'expo-router/testing-library';
 import { buildRecordEndingOn, buildUserData } from '../../../../../test/support/builders';
 import { buildTenYearRecord } from '../../../../../test/support/long-history';
-import { press, renderApp, typeText } from '../../../test/render-app';
+import { press, readRecord, renderApp, typeText } from '../../../test/render-app';
 
 // The fake clock says Wednesday 13 January 2027.
 const TODAY = toDayNumber('2027-01-13');
@@ -12,8 +12,6 @@ function renderDetail(days, options = {}) {
   const record = buildRecordEndingOn(TODAY, { days, ...options });
   return renderApp({ url: '/habits/walk', data: buildUserData([record]) });
 }
-
-const readRecord = (app) => app.readStoredData().records[0];
 
 describe('Habit detail', () => {
   const SIX_RUNS = 'dd.ddd.dd.ddddd.dddddd.ddddddd';

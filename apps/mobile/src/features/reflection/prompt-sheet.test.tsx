@@ -5,10 +5,9 @@ import {
   dragSheetAway,
   finishStep,
   QUESTION,
-  readRecord,
   YESTERDAY,
 } from '../../../test/reflection-steps';
-import { press, renderApp, resumeApp, typeText } from '../../../test/render-app';
+import { press, readRecord, renderApp, resumeApp, typeText } from '../../../test/render-app';
 
 /** The week of 4 to 10 January has one done day of three, and it is the last. */
 const buildFailedWeek = () =>

@@ -1,13 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { buildRecord, buildUserData } from '../../../../../test/support/builders';
-import {
-  buildData,
-  dragSheetAway,
-  finishStep,
-  QUESTION,
-  readRecord,
-} from '../../../test/reflection-steps';
-import { press, renderApp, resumeApp } from '../../../test/render-app';
+import { buildData, dragSheetAway, finishStep, QUESTION } from '../../../test/reflection-steps';
+import { press, readRecord, renderApp, resumeApp } from '../../../test/render-app';
 
 describe('the break offer', () => {
   /** Launches on 13 January with a three-day run through that day, and returns on the 18th. */
